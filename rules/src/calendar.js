@@ -1,0 +1,68 @@
+// Calendar dates are 'YYYY-MM-DD' strings, which compare with < and >.
+// An instant is a Date, an ISO string or epoch milliseconds.
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+const QUARTER_HOUR_MS = HOUR_MS / 4;
+
+const DAY_PARTS = { day: 'numeric', month: 'short', year: 'numeric' };
+const STYLES = {
+  digits: ['en-US', { year: 'numeric', month: '2-digit', day: '2-digit' }],
+  date: ['en-GB', DAY_PARTS],
+  instant: ['en-GB', { ...DAY_PARTS, hour: '2-digit', minute: '2-digit' }],
+};
+const formatters = new Map();
+
+// Building a formatter costs about fifty times as much as using one.
+function format(style, instant, timeZone) {
+  const key = `${style} ${timeZone}`;
+  if (!formatters.has(key)) {
+    const [locale, options] = STYLES[style];
+    formatters.set(key, new Intl.DateTimeFormat(locale, { ...options, timeZone }));
+  }
+  return formatters.get(key).format(new Date(instant));
+}
+
+export const toMs = (instant) => new Date(instant).getTime();
+export const toIso = (instant) => new Date(instant).toISOString();
+
+export const addDaysTo = (date, days) => toIso(toMs(date) + days * DAY_MS).slice(0, 10);
+
+export const isCalendarDate = (value) =>
+  typeof value === 'string' &&
+  /^[12]\d{3}-\d\d-\d\d$/.test(value) &&
+  !Number.isNaN(toMs(value)) &&
+  addDaysTo(value, 0) === value;
+
+/** The date that a picker's Date shows on this device. `toISOString` would shift it. */
+export const fromPickerDate = (picked) => lightFormat(picked, 'yyyy-MM-dd');
+export const toPickerDate = (date) => new Date(`${date}T12:00:00`);
+
+/** A day that the month lacks becomes its last day: 31 Jan + 1 is 28 Feb. */
+export const addMonthsTo = (date, months) => fromPickerDate(addMonths(toPickerDate(date), months));
+
+export function dateInZone(instant, timeZone) {
+  const [month, day, year] = format('digits', instant, timeZone).match(/\d+/g);
+  return `${year}-${month}-${day}`;
+}
+
+/**
+ * The first instant of a date in a zone, in epoch milliseconds. Found by halving, because the
+ * zone libraries read offsets through parts of Intl that Hermes lacks.
+ */
+export function startOfDate(date, timeZone) {
+  // Every zone is a whole number of quarter hours from UTC, and less than 16 hours.
+  let step = 16 * HOUR_MS;
+  let lastBefore = toMs(date) - step;
+  for (; step >= QUARTER_HOUR_MS; step /= 2) {
+    if (dateInZone(lastBefore + step, timeZone) < date) lastBefore += step;
+  }
+  return lastBefore + QUARTER_HOUR_MS;
+}
+
+export const formatDate = (date) => format('date', date, 'UTC');
+
+/** Without a zone, the device's own is used. */
+export const formatInstant = (instant, timeZone) => format('instant', instant, timeZone);

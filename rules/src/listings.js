@@ -1,0 +1,147 @@
+import { AREA_STEP_M2, MAX_AREA_M2 } from './area.js';
+import {
+  choiceCheck,
+  findProblems,
+  isAbsent,
+  listCheck,
+  numberCheck,
+  objectCheck,
+  optional,
+  problem,
+  required,
+  textCheck,
+} from './checks.js';
+import { FACILITIES, SPACE_TYPES } from './enums.js';
+import { pointChecks } from './geo.js';
+import { isPhotoUrl, mediaUrlCheck } from './media.js';
+import { amountCheck, currencyCheck } from './money.js';
+
+export const LISTING_LIMITS = {
+  title: 60,
+  description: 1000,
+  address: 200,
+  pricePerM2Month: 1_000_000_000,
+  accessSlots: 28,
+  photos: 20,
+  videos: 5,
+};
+
+/** A check that also runs `inspect` on the values that `check` accepts. */
+const refine = (check, inspect) =>
+  Object.assign((value) => check(value) ?? inspect(value), { schema: check.schema });
+
+const TIME = /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
+
+const timeCheck = (label) =>
+  required(label, { type: 'string', pattern: TIME.source, example: '09:00' }, (value) =>
+    typeof value === 'string' && TIME.test(value)
+      ? undefined
+      : problem('invalid', `${label} must be a time as HH:MM, such as 09:00`),
+  );
+
+/** Weekday 0 is Sunday, as in JavaScript. */
+export const accessSlotCheck = refine(
+  objectCheck('An access slot', {
+    weekday: numberCheck('Weekday', { min: 0, max: 6, whole: true }),
+    from: timeCheck('Opening time'),
+    to: timeCheck('Closing time'),
+  }),
+  ({ from, to }) =>
+    from < to ? undefined : problem('invalid', 'Closing time must be later than opening time'),
+);
+
+const totalAreaCheck = refine(
+  numberCheck('Area', { min: AREA_STEP_M2, max: MAX_AREA_M2 }),
+  (areaM2) =>
+    Math.round(areaM2 * 100) / 100 === areaM2
+      ? undefined
+      : problem('too_precise', 'Area can have at most two decimals'),
+);
+
+const mediaCheck = refine(
+  listCheck('Photos and videos', mediaUrlCheck, {
+    max: LISTING_LIMITS.photos + LISTING_LIMITS.videos,
+  }),
+  (urls) => {
+    const photos = urls.filter(isPhotoUrl).length;
+    if (photos > LISTING_LIMITS.photos) {
+      return problem('too_many', `A space can have ${LISTING_LIMITS.photos} photos`);
+    }
+    if (urls.length - photos > LISTING_LIMITS.videos) {
+      return problem('too_many', `A space can have ${LISTING_LIMITS.videos} videos`);
+    }
+  },
+);
+
+export const listingChecks = {
+  title: textCheck('Title', { max: LISTING_LIMITS.title }),
+  description: optional(textCheck('Description', { min: 0, max: LISTING_LIMITS.description })),
+  type: choiceCheck('Type', SPACE_TYPES),
+  address: textCheck('Address', { max: LISTING_LIMITS.address }),
+  ...pointChecks,
+  totalAreaM2: totalAreaCheck,
+  pricePerM2Month: amountCheck('Price', { max: LISTING_LIMITS.pricePerM2Month }),
+  currency: currencyCheck,
+  facilities: optional(
+    listCheck('Facilities', choiceCheck('Facility', FACILITIES), { max: FACILITIES.length }),
+  ),
+  accessHours: listCheck('Access hours', accessSlotCheck, { max: LISTING_LIMITS.accessSlots }),
+  mediaUrls: mediaCheck,
+};
+
+const isSet = (field) => (listing) => !isAbsent(listing[field]) && listing[field] !== '';
+const hasPoint = (listing) => isSet('lat')(listing) && isSet('lon')(listing);
+const hasAccessSlot = ({ accessHours }) => accessHours?.length > 0;
+const hasPhoto = ({ mediaUrls }) => mediaUrls?.some(isPhotoUrl);
+
+const HOST_NEEDS = [
+  ['idStatus', 'id_not_verified', 'Verify your ID', ({ idStatus }) => idStatus === 'verified'],
+  ['payoutReady', 'payout_not_ready', 'Set up your payout account', (host) => host.payoutReady],
+];
+
+const LISTING_NEEDS = [
+  ['type', 'no_type', 'Choose the type of space', isSet('type')],
+  ['title', 'no_title', 'Add a title', isSet('title')],
+  ['address', 'no_address', 'Add the address', isSet('address')],
+  ['lat', 'no_point', 'Place the space on the map', hasPoint],
+  ['totalAreaM2', 'no_area', 'Add the area', isSet('totalAreaM2')],
+  ['pricePerM2Month', 'no_price', 'Set a price', isSet('pricePerM2Month')],
+  ['currency', 'no_currency', 'Choose a currency', isSet('currency')],
+  ['accessHours', 'no_access_hours', 'Add at least one access slot', hasAccessSlot],
+  ['mediaUrls', 'no_photo', 'Add at least one photo', hasPhoto],
+];
+
+const unmet = (needs, subject) =>
+  needs
+    .filter(([, , , isMet]) => !isMet(subject))
+    .map(([field, code, message]) => ({ field, code, message }));
+
+export const hostBlockers = (host) => unmet(HOST_NEEDS, host);
+
+/** What stands between a listing and Publish, as [{ field, code, message }] in the wizard's order. */
+export const publishBlockers = (listing, host) => [
+  ...hostBlockers(host),
+  ...unmet(LISTING_NEEDS, listing),
+];
+
+const totalBelowTaken = (takenAreaM2) =>
+  problem('below_taken', `Area must be at least ${takenAreaM2} m², which bookings take up`);
+
+/**
+ * Checks the fields that `changes` names against the listing as it stands.
+ * A draft may lack anything, but a published listing has to stay complete.
+ */
+export function findListingProblems(changes, { takenAreaM2 = 0, ...listing } = {}) {
+  const named = new Set(Object.keys(changes));
+  if (named.has('lat') || named.has('lon')) named.add('lat').add('lon');
+  const checks = Object.entries(listingChecks).filter(([field]) => named.has(field));
+  const problems = findProblems(Object.fromEntries(checks), changes, {
+    totalAreaM2: (total) => (total < takenAreaM2 ? totalBelowTaken(takenAreaM2) : undefined),
+  });
+  if (listing.state !== 'active') return problems;
+
+  const sound = Object.entries(changes).filter(([field]) => !problems[field]);
+  const lacking = unmet(LISTING_NEEDS, { ...listing, ...Object.fromEntries(sound) });
+  for (const { field, message } of lacking) problems[field] = problem('required', message);
+  return problems;
+}

@@ -1,0 +1,81 @@
+import { listCheck, problem, required } from './checks.js';
+
+const MB = 1024 * 1024;
+
+export const MEDIA_LIMITS = {
+  photoBytes: 10 * MB,
+  photoLongEdge: 2048,
+  photoQuality: 0.8,
+  photoPixels: 50_000_000,
+  videoBytes: 100 * MB,
+  videoSeconds: 60,
+};
+
+// Rounded up, so that a file just over the limit never reads as the limit itself.
+const megabytes = (bytes) => Math.ceil((bytes / MB) * 10) / 10;
+
+/** For an upload that is cut off before its kind and size are known. */
+export const FILE_TOO_LARGE = problem(
+  'file_too_large',
+  `A photo can be up to ${megabytes(MEDIA_LIMITS.photoBytes)} MB, and a video up to ${megabytes(MEDIA_LIMITS.videoBytes)} MB`,
+);
+
+/** For a photo that is cut off before its size is known. */
+export const PHOTO_TOO_LARGE = problem(
+  'photo_too_large',
+  `A photo can be up to ${megabytes(MEDIA_LIMITS.photoBytes)} MB`,
+);
+
+function findSizeProblem(kind, bytes, limit) {
+  if (bytes > limit) {
+    return problem(
+      `${kind}_too_large`,
+      `A ${kind} can be up to ${megabytes(limit)} MB. This one is ${megabytes(bytes)} MB`,
+    );
+  }
+}
+
+/** Each measure is optional: pass those that are known. */
+export function findPhotoProblem({ bytes, pixels }) {
+  if (pixels > MEDIA_LIMITS.photoPixels) {
+    const limit = MEDIA_LIMITS.photoPixels / 1e6;
+    return problem('photo_too_many_pixels', `A photo can have up to ${limit} megapixels`);
+  }
+  return findSizeProblem('photo', bytes, MEDIA_LIMITS.photoBytes);
+}
+
+/** Length counts in whole seconds, as a gallery shows it: a one-minute clip often runs 60.02 s. */
+export function findVideoProblem({ bytes, seconds }) {
+  const length = Math.round(seconds);
+  if (length > MEDIA_LIMITS.videoSeconds) {
+    return problem(
+      'video_too_long',
+      `A video can be up to ${MEDIA_LIMITS.videoSeconds} seconds long. This one is ${length} seconds`,
+    );
+  }
+  return findSizeProblem('video', bytes, MEDIA_LIMITS.videoBytes);
+}
+
+const MEDIA_URL = /^\/media\/[\w-]{16,64}\.(jpg|mp4|mov|webm)$/;
+
+export const isPhotoUrl = (url) => url.endsWith('.jpg');
+export const thumbnailUrl = (photoUrl) => photoUrl.replace(/\.jpg$/, '.thumb.jpg');
+
+const uploadCheck = (label, accepts) =>
+  required(label, { type: 'string', example: '/media/4f9c1b7e2a6d8035c1e97b42.jpg' }, (url) =>
+    typeof url === 'string' && MEDIA_URL.test(url) && accepts(url)
+      ? undefined
+      : problem('not_uploaded', `${label} must be one that you uploaded`),
+  );
+
+export const mediaUrlCheck = uploadCheck('A photo or video', () => true);
+export const photoUrlCheck = uploadCheck('A photo', isPhotoUrl);
+
+export function photosCheck({ min = 0, max }) {
+  const list = listCheck('Photos', photoUrlCheck, { min, max });
+  const check = (urls) =>
+    min > 0 && (urls ?? []).length === 0
+      ? problem('required', 'Add at least one photo')
+      : list(urls);
+  return Object.assign(check, { schema: list.schema });
+}

@@ -1,0 +1,136 @@
+import { chargesUntil, monthsOfStay, nextCharge, nextRenewal } from '../src/billing.js';
+import { BOOKING_PROCESS, findMove, nextDeadline } from '../src/booking-process.js';
+import { nextStepOf } from '../src/booking-next-step.js';
+import { toIso, toMs } from '../src/calendar.js';
+import { BOOKING_STATES, OPEN_STATES } from '../src/enums.js';
+
+const now = toMs('2027-03-01T12:00:00Z');
+const paid = { id: 'p', period: 0, status: 'paid', amount: 3000 };
+
+const booking = (fields) => ({
+  areaM2: 2,
+  timeZone: 'Europe/Berlin',
+  currency: 'EUR',
+  monthlyPrice: 3000,
+  startDate: '2027-01-10',
+  endDate: '2027-06-30',
+  createdAt: '2027-02-28T12:00:00Z',
+  acceptedAt: '2027-01-10T12:00:00Z',
+  checkInAt: '2027-01-31T12:00:00Z',
+  checkOutAt: '2027-02-20T12:00:00Z',
+  listing: { totalAreaM2: 5, takenAreaM2: 0 },
+  tenant: { id: 't' },
+  host: { id: 'h' },
+  payments: [paid],
+  transfers: [],
+  ratings: [],
+  ...fields,
+});
+
+/** Between them, these meet the guards of every row. */
+const SITUATIONS = [
+  {},
+  { payments: [{ ...paid, status: 'failed' }] },
+  { submittedAt: '2027-02-01T12:00:00Z', endDate: '2027-02-01' },
+];
+
+const ACTIONS = [...new Set(BOOKING_PROCESS.map(({ action }) => action))];
+const PAIRS = BOOKING_STATES.flatMap((state) =>
+  ['tenant', 'host', 'support', 'system'].map((who) => [state, who]),
+);
+
+test.each(PAIRS)('%s, %s: just the moves of the table can be made', (state, who) => {
+  const possible = ACTIONS.filter((action) =>
+    SITUATIONS.some(
+      (situation) => findMove(booking({ ...situation, state }), action, who, now).move,
+    ),
+  );
+  const listed = BOOKING_PROCESS.filter((row) => row.from.includes(state) && row.who.includes(who));
+  expect(possible).toEqual(listed.map(({ action }) => action));
+});
+
+test("the state changes are the specification's", () => {
+  const edges = BOOKING_PROCESS.flatMap(({ from, to }) =>
+    from.filter((state) => to && to !== state).map((state) => `${state} ${to}`),
+  );
+  expect([...new Set(edges)].sort()).toEqual([
+    'accepted active',
+    'accepted cancelled',
+    'active ending',
+    'ending ended',
+    'requested accepted',
+    'requested cancelled',
+    'requested declined',
+    'requested expired',
+  ]);
+});
+
+test.each(OPEN_STATES)('%s has a way on that needs neither side in particular', (state) => {
+  const actors = BOOKING_PROCESS.filter(
+    ({ from, to }) => from.includes(state) && to && to !== state,
+  ).flatMap(({ who }) => who);
+  expect(new Set(actors).size).toBeGreaterThan(1);
+});
+
+test('a request that expired during downtime sends no late reminder', () => {
+  const request = booking({ state: 'requested', payments: [] });
+  expect(nextDeadline(request, now).move.action).toBe('remind-host');
+  expect(nextDeadline(request, toMs('2027-03-09')).move.action).toBe('expire');
+});
+
+test('a renewal on the end date waits until that day is over', () => {
+  const dueAt = (endDate) => toIso(nextRenewal(booking({ state: 'ending', endDate })).dueAt);
+  expect(dueAt('2027-03-01')).toBe('2027-02-27T23:00:00.000Z');
+  expect(dueAt('2027-02-28')).toBe('2027-02-28T23:00:00.000Z');
+});
+
+test('notice shows the charges still to come', () => {
+  const datesUntil = (endDate) => chargesUntil(booking({}), endDate).map(({ date }) => date);
+  expect(datesUntil('2027-03-31')).toEqual(['2027-02-28']);
+  expect(datesUntil('2027-04-01')).toEqual(['2027-02-28', '2027-03-31']);
+});
+
+test('the next step names who must act and by when', () => {
+  const request = booking({ state: 'requested', payments: [] });
+  expect(nextStepOf(request, 'tenant', now)).toEqual({
+    actor: 'host',
+    message: 'Waiting for the host to accept or decline by 2 Mar 2027, 13:00.',
+    deadline: '2027-03-02T12:00:00.000Z',
+  });
+  expect(nextStepOf(request, 'host', now).message).toBe('Accept or decline by 2 Mar 2027, 13:00.');
+});
+
+test('a stay of a month and a day pays for two months', () => {
+  expect(monthsOfStay('2027-08-31', '2027-09-30')).toEqual(['2027-08-31']);
+  expect(monthsOfStay('2027-08-31', '2027-10-01')).toEqual(['2027-08-31', '2027-09-30']);
+});
+
+test('once the end date has passed, the next charge is announced again', () => {
+  const chargeOn = (instant) =>
+    nextCharge(booking({ state: 'ending', endDate: '2027-02-14' }), instant);
+  expect(chargeOn('2027-02-14T22:59:59Z')).toBeNull();
+  expect(chargeOn('2027-02-14T23:00:00Z')).toEqual({ date: '2027-02-28', amount: 3000 });
+});
+
+test.each([
+  [{ state: 'ended', host: { isDeleted: true } }, 'This booking has ended.'],
+  [{ state: 'accepted', startDate: '2027-03-02' }, 'Nothing to do until check-in on 2 Mar 2027.'],
+  [
+    { state: 'active', endDate: '2027-02-28' },
+    'The end date has passed, so check-out opens tomorrow.',
+  ],
+  [
+    {
+      state: 'requested',
+      payments: [{ ...paid, status: 'failed' }],
+      payBlocker: { message: 'Only 1 m² is free, and this needs 2 m²' },
+    },
+    'The card was declined, so nothing was charged. Only 1 m² is free, and this needs 2 m².',
+  ],
+])('the tenant is not urged to do what is early or impossible %#', (fields, message) => {
+  expect(nextStepOf(booking(fields), 'tenant', now)).toEqual({
+    actor: null,
+    message,
+    deadline: null,
+  });
+});

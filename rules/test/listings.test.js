@@ -1,0 +1,73 @@
+import { findListingProblems, publishBlockers } from '../src/listings.js';
+
+const media = (count, extension) =>
+  Array.from({ length: count }, (_, index) => `/media/0123456789abcdef${index}.${extension}`);
+const slot = (from, to, weekday = 1) => [{ weekday, from, to }];
+
+const readyHost = { idStatus: 'verified', payoutReady: true };
+const complete = {
+  title: 'Dry cellar',
+  type: 'basement',
+  address: 'Rua Augusta 1',
+  lat: 0,
+  lon: 0,
+  totalAreaM2: 8.29,
+  pricePerM2Month: 1_000_000_000,
+  currency: 'EUR',
+  accessHours: slot('00:00', '24:00'),
+  mediaUrls: [...media(20, 'jpg'), ...media(5, 'mp4')],
+};
+
+test('a complete listing at every limit passes, and so does an empty draft', () => {
+  expect(findListingProblems(complete)).toEqual({});
+  expect(findListingProblems({})).toEqual({});
+  expect(publishBlockers(complete, readyHost)).toEqual([]);
+});
+
+test.each([
+  ['title', 'x'.repeat(61), 'too_long'],
+  ['title', null, 'required'],
+  ['totalAreaM2', 0.49, 'too_small'],
+  ['totalAreaM2', 10_000.01, 'too_large'],
+  ['totalAreaM2', 2.555, 'too_precise'],
+  ['pricePerM2Month', 0, 'too_small'],
+  ['pricePerM2Month', 1_000_000_001, 'too_large'],
+  ['facilities', ['pool'], 'invalid'],
+  ['accessHours', slot('9:00', '17:00'), 'invalid'],
+  ['accessHours', slot('17:00', '17:00'), 'invalid'],
+  ['accessHours', slot('09:00', '17:00', 7), 'too_large'],
+  ['mediaUrls', media(21, 'jpg'), 'too_many'],
+  ['mediaUrls', media(6, 'mp4'), 'too_many'],
+])('%s: refuses case %#', (field, value, code) => {
+  expect(findListingProblems({ [field]: value })).toEqual({
+    [field]: { code, message: expect.any(String) },
+  });
+});
+
+test('half a point is refused', () => {
+  expect(Object.keys(findListingProblems({ lat: 1 }, complete))).toEqual(['lon']);
+});
+
+test('the total can go down to what is taken, and no further', () => {
+  expect(findListingProblems({ totalAreaM2: 3 }, { takenAreaM2: 3 })).toEqual({});
+  const { totalAreaM2 } = findListingProblems({ totalAreaM2: 2.99 }, { takenAreaM2: 3 });
+  expect(totalAreaM2.code).toBe('below_taken');
+});
+
+test('only a published listing has to stay complete', () => {
+  const changes = { mediaUrls: media(1, 'mp4'), accessHours: [] };
+  expect(findListingProblems(changes, { ...complete, state: 'paused' })).toEqual({});
+  const problems = findListingProblems(changes, { ...complete, state: 'active' });
+  expect(Object.keys(problems)).toEqual(['accessHours', 'mediaUrls']);
+});
+
+test('blockers name what the host and the listing lack', () => {
+  const listing = { ...complete, lat: null, mediaUrls: media(1, 'mp4') };
+  const blockers = publishBlockers(listing, { idStatus: 'pending', payoutReady: false });
+  expect(blockers.map(({ code }) => code)).toEqual([
+    'id_not_verified',
+    'payout_not_ready',
+    'no_point',
+    'no_photo',
+  ]);
+});
