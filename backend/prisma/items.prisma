@@ -1,0 +1,20 @@
+model Item {
+  id        String   @id @db.Uuid
+  /// Null only where the deletion arrived before the item did.
+  bookingId String?  @db.Uuid
+  ownerId   String   @db.Uuid
+  name      String
+  category  String
+  quantity  Int
+  value     BigInt
+  photoUrls String[] @default([])
+  retrieved Boolean  @default(false)
+  /// The row stays, so that an older edit can't revive the item.
+  deleted   Boolean  @default(false)
+  updatedAt DateTime @db.Timestamptz(3)
+
+  booking Booking? @relation(fields: [bookingId], references: [id])
+
+  @@index([bookingId, id])
+  @@index([ownerId, id])
+}
