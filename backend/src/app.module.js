@@ -1,0 +1,57 @@
+import { Module } from '@nestjs/common';
+import { ConditionalModule, ConfigModule } from '@nestjs/config';
+import { ScheduleModule } from '@nestjs/schedule';
+import { AuthModule } from './auth/auth.module';
+import { ClockModule } from './clock/clock.module';
+import { DatabaseModule } from './database/database.module';
+import { ConnectionDrain } from './http/connection-drain';
+import { HealthModule } from './health/health.module';
+import { ChatModule } from './chat/chat.module';
+import { ItemsModule } from './items/items.module';
+import { ListingsModule } from './listings/listings.module';
+import { MediaModule } from './media/media.module';
+import { AuditModule } from './audit/audit.module';
+import { BookingsModule } from './bookings/bookings.module';
+import { ClaimsModule } from './claims/claims.module';
+import { JobsModule } from './jobs/jobs.module';
+import { SandboxModule } from './sandbox/sandbox.module';
+import { loadSettings, parseSettings } from './settings/settings';
+import { UsersModule } from './users/users.module';
+import { VerificationModule } from './verification/verification.module';
+import { NotificationsModule } from './notifications/notifications.module';
+import { ClientConfigModule } from './client-config/client-config.module';
+import { RateLimitsModule } from './rate-limits/rate-limits.module';
+
+@Module({
+  imports: [
+    ConfigModule.forRoot({
+      isGlobal: true,
+      load: [loadSettings],
+      ignoreEnvFile: true,
+      skipProcessEnv: true,
+    }),
+    ScheduleModule.forRoot(),
+    DatabaseModule,
+    ClockModule,
+    HealthModule,
+    AuthModule,
+    RateLimitsModule,
+    ClientConfigModule,
+    NotificationsModule,
+    VerificationModule,
+    UsersModule,
+    BookingsModule,
+    ClaimsModule,
+    JobsModule,
+    AuditModule,
+    ConditionalModule.registerWhen(SandboxModule, (env) => parseSettings(env).SANDBOX, {
+      debug: false,
+    }),
+    MediaModule,
+    ListingsModule,
+    ItemsModule,
+    ChatModule,
+  ],
+  providers: [ConnectionDrain],
+})
+export class AppModule {}

@@ -1,0 +1,111 @@
+import {
+  amountDue,
+  BOOKING_EVENT_LABELS,
+  coverageOf,
+  findMove,
+  freeArea,
+  isFlagged,
+  isPhotoUrl,
+  listActions,
+  nextCharge,
+  nextStepOf,
+  RUNNING_STATES,
+  unpaidPayments,
+} from '@storage/rules';
+import { presentPublicUser } from '../users/user.presenter';
+
+function presentListing({ listing, state }, role) {
+  const knowsAddress = role !== 'tenant' || RUNNING_STATES.includes(state);
+  return {
+    id: listing.id,
+    title: listing.title,
+    type: listing.type,
+    town: listing.town,
+    photoUrl: listing.mediaUrls.find(isPhotoUrl) ?? null,
+    freeAreaM2: freeArea(listing),
+    accessHours: listing.accessHours,
+    address: knowsAddress ? listing.address : null,
+    lat: knowsAddress ? listing.lat : null,
+    lon: knowsAddress ? listing.lon : null,
+  };
+}
+
+function presentPayments(booking, role) {
+  const unpaid = unpaidPayments(booking);
+  return booking.payments.map((payment) => {
+    const { failures, providerRef, retryAt, ...shown } = payment;
+    return {
+      ...shown,
+      providerRef: role === 'tenant' ? providerRef : null,
+      retryAt: unpaid.includes(payment) ? retryAt : null,
+    };
+  });
+}
+
+const presentEvent = ({ id, type, actor, detail, at }) => ({
+  id,
+  type,
+  label: BOOKING_EVENT_LABELS[type],
+  actor,
+  detail,
+  at,
+});
+
+/** The host needs to recognise each item, not to know what it is worth. */
+const hideWorth = (event) => ({
+  ...event,
+  items: event.items.map(({ value, category, ...item }) => item),
+});
+
+export function presentBookingSummary(booking, role, now) {
+  const due = amountDue(booking);
+  const summary = {
+    id: booking.id,
+    listingId: booking.listingId,
+    tenantId: booking.tenantId,
+    hostId: booking.hostId,
+    role,
+    state: booking.state,
+    areaM2: booking.areaM2,
+    holdsArea: booking.holdsArea,
+    startDate: booking.startDate,
+    endDate: booking.endDate,
+    timeZone: booking.timeZone,
+    currency: booking.currency,
+    pricePerM2Month: booking.pricePerM2Month,
+    monthlyPrice: booking.monthlyPrice,
+    feeAmount: booking.feeAmount,
+    hostPayout: booking.monthlyPrice - booking.feeAmount,
+    declaredValue: booking.declaredValue,
+    claimsReserved: booking.claimsReserved,
+    claimsApproved: booking.claimsApproved,
+    // Renewals are billed by this server, so the gateway holds no subscription.
+    paymentSubscriptionId: null,
+    createdAt: booking.createdAt,
+    hostAcceptedAt: booking.hostAcceptedAt,
+    acceptedAt: booking.acceptedAt,
+    submittedAt: booking.submittedAt,
+    sentBackAt: booking.sentBackAt,
+    checkInAt: booking.checkInAt,
+    checkOutAt: booking.checkOutAt,
+    listing: presentListing(booking, role),
+    tenant: presentPublicUser(booking.tenant),
+    host: presentPublicUser(booking.host),
+    coverage: coverageOf(booking, now),
+    payments: presentPayments(booking, role),
+    flagged: isFlagged(booking),
+    amountDue: due,
+    payBlocker: (due > 0 && findMove(booking, 'pay', 'tenant', now).blocker) || null,
+    nextCharge: nextCharge(booking, now),
+    ratings: booking.ratings,
+    ...listActions(booking, role, now),
+  };
+  return Object.assign(summary, { nextStep: nextStepOf(summary, role, now) });
+}
+
+export function presentBooking(booking, role, now) {
+  return Object.assign(presentBookingSummary(booking, role, now), {
+    timeline: booking.timeline.map(presentEvent),
+    checkEvents: role === 'host' ? booking.checkEvents.map(hideWorth) : booking.checkEvents,
+  });
+}

@@ -1,0 +1,28 @@
+import { Module } from '@nestjs/common';
+import { PaymentsModule } from '../payments/payments.module';
+import { BookingActionsController } from './booking-actions.controller';
+import { BookingActionsService } from './booking-actions.service';
+import { BookingChecksService } from './booking-checks.service';
+import { BookingRequestsService } from './booking-requests.service';
+import { BookingsController } from './bookings.controller';
+import { BookingsService } from './bookings.service';
+import { BookingEngine } from './engine/booking.engine';
+import { BookingReader } from './engine/booking.reader';
+import { BookingWriter } from './engine/booking.writer';
+import { SupportBookingsController } from './support-bookings.controller';
+
+@Module({
+  imports: [PaymentsModule],
+  controllers: [BookingsController, BookingActionsController, SupportBookingsController],
+  providers: [
+    BookingReader,
+    BookingWriter,
+    BookingEngine,
+    BookingsService,
+    BookingRequestsService,
+    BookingActionsService,
+    BookingChecksService,
+  ],
+  exports: [BookingEngine, BookingReader],
+})
+export class BookingsModule {}

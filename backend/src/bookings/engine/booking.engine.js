@@ -1,0 +1,121 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { HOUR_MS, nextDeadline, toIso, toMs } from '@storage/rules';
+import AsyncLock from 'async-lock';
+import { ClockService } from '../../clock/clock.service';
+import { DatabaseService } from '../../database/database.service';
+import { conflict, notFound } from '../../http/refusals';
+import { GatewayService } from '../../payments/gateway.service';
+import { BookingChange } from './booking-change';
+import { BookingReader } from './booking.reader';
+import { BookingWriter } from './booking.writer';
+import { DEADLINE_MOVES } from './deadline-moves';
+import { recordAnswer } from './money-moves';
+
+const MAX_ATTEMPTS = 100;
+const FIRST_RECHECK_MS = 5000;
+
+const unansweredTransfers = ({ transfers }) => transfers.filter(({ result }) => !result);
+
+/** The next deadline or, if sooner, the next time to ask the gateway about an open order. */
+function nextLookAt(booking, now) {
+  const rechecks = unansweredTransfers(booking).map(({ createdAt }) => {
+    const waited = now - toMs(createdAt);
+    return toMs(now) + Math.min(Math.max(waited / 2, FIRST_RECHECK_MS), HOUR_MS);
+  });
+  const earliest = Math.min(nextDeadline(booking, now)?.dueAt ?? Infinity, ...rechecks);
+  return earliest === Infinity ? null : toIso(earliest);
+}
+
+/**
+ * The only way a booking, its money or its claims change: read, apply what has fallen due, run
+ * the command, and save if nothing else changed it meanwhile. The gateway is called afterwards.
+ */
+@Injectable()
+@Dependencies(BookingReader, BookingWriter, GatewayService, ClockService, DatabaseService)
+export class BookingEngine {
+  // The version check makes changes safe. Queueing them only spares retries.
+  queues = new AsyncLock({ maxPending: Infinity });
+
+  constructor(reader, writer, gateway, clock, database) {
+    this.reader = reader;
+    this.writer = writer;
+    this.gateway = gateway;
+    this.clock = clock;
+    this.database = database;
+  }
+
+  /** Runs `command(change)`, maybe more than once. → { booking, result } once money has moved. */
+  async change(id, command, options) {
+    const { change, result } = await this.commit(id, command, options);
+    const booking = await this.askGateway('send', change.written('Transfer'));
+    return { booking: booking ?? change.booking, result };
+  }
+
+  async create(booking, command) {
+    const change = new BookingChange(booking, this.clock.now());
+    command(change);
+    await this.save(change);
+    return booking;
+  }
+
+  /** The booking with passed deadlines applied, even if the sweep has not come yet. */
+  async upToDate(booking) {
+    const now = this.clock.now();
+    const isDue = nextDeadline(booking, now)?.dueAt <= now;
+    return isDue ? (await this.change(booking.id, () => {})).booking : booking;
+  }
+
+  /** The sweep's visit: applies deadlines, and settles orders that a crash or lost reply left open. */
+  async advance(id) {
+    const { result: leftOpen } = await this.change(
+      id,
+      (change) => {
+        const fresh = change.written('Transfer');
+        return unansweredTransfers(change.booking).filter((transfer) => !fresh.includes(transfer));
+      },
+      { withHistory: false },
+    );
+    await this.askGateway('settle', leftOpen);
+  }
+
+  /** Asks about all orders at once, so that a silent gateway costs one wait and not one each. */
+  async askGateway(method, transfers) {
+    const answers = await Promise.all(transfers.map((transfer) => this.gateway[method](transfer)));
+    let booking;
+    for (const [index, { id, bookingId }] of transfers.entries()) {
+      if (!answers[index]) continue;
+      ({ booking } = await this.change(bookingId, (change) =>
+        recordAnswer(change, id, answers[index]),
+      ));
+    }
+    return booking;
+  }
+
+  commit(id, command, options) {
+    return this.queues.acquire(id, async () => {
+      for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
+        const booking = await this.reader.find(id, options);
+        if (!booking) throw notFound('Booking');
+        const change = new BookingChange(booking, this.clock.now());
+        await this.applyDeadlines(change);
+        const result = await command(change);
+        await this.applyDeadlines(change);
+        if (await this.save(change)) return { change, result };
+      }
+      throw conflict('busy', 'This booking is being changed right now. Try again');
+    });
+  }
+
+  async applyDeadlines(change) {
+    let due;
+    while ((due = nextDeadline(change.booking, change.now))?.dueAt <= change.now) {
+      change.move(due.move.action, 'system');
+      await DEADLINE_MOVES[due.move.action](change, { dueAt: due.dueAt, database: this.database });
+    }
+  }
+
+  save(change) {
+    change.booking.dueAt = nextLookAt(change.booking, change.now);
+    return this.writer.save(change);
+  }
+}

@@ -1,0 +1,82 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DatabaseService } from '../../database/database.service';
+import { jsonRow, jsonRows, withIsoInstants } from '../../database/json-rows';
+
+const PARTY = `id, "displayName", "photoUrl", "idStatus", "ratingSum", "ratingCount", status`;
+
+const listingOf = (id) =>
+  jsonRow(`SELECT id, "hostId", title, type, town, address, lat, lon, "accessHours", "mediaUrls",
+                  "totalAreaM2", "takenAreaM2", "pricePerM2Month", currency, "timeZone", state,
+                  "suspendedAt"
+           FROM "Listing" WHERE id = ${id}`);
+
+const hostOf = (id) => jsonRow(`SELECT ${PARTY}, "payoutAccountId" FROM "User" WHERE id = ${id}`);
+
+const tenantOf = (id) =>
+  jsonRow(`SELECT ${PARTY},
+                  (SELECT "providerRef" FROM "Card" WHERE "userId" = u.id ORDER BY id DESC LIMIT 1) AS "cardRef"
+           FROM "User" u WHERE id = ${id}`);
+
+const childrenOf = (table, order) =>
+  jsonRows(`SELECT * FROM "${table}" WHERE "bookingId" = b.id ORDER BY ${order}`);
+
+const STATE = `
+  row_to_json(b) AS booking,
+  ${listingOf('b."listingId"')} AS listing,
+  ${tenantOf('b."tenantId"')} AS tenant,
+  ${hostOf('b."hostId"')} AS host,
+  ${childrenOf('Payment', 'period')} AS payments,
+  ${childrenOf('Rating', 'id')} AS ratings,
+  ${jsonRows(`SELECT t.*, ${jsonRow('SELECT * FROM "TransferResult" WHERE id = t.id')} AS result
+              FROM "Transfer" t WHERE "bookingId" = b.id ORDER BY id`)} AS transfers`;
+
+const HISTORY = `
+  ${childrenOf('BookingEvent', 'version, id')} AS timeline,
+  ${childrenOf('CheckEvent', 'at, id')} AS "checkEvents"`;
+
+const WITHOUT_HISTORY = `SELECT ${STATE} FROM "Booking" b WHERE id = $1`;
+const WITH_HISTORY = `SELECT ${STATE}, ${HISTORY} FROM "Booking" b WHERE id = $1`;
+const MANY = `SELECT ${STATE} FROM "Booking" b WHERE id = ANY($1) ORDER BY id DESC`;
+
+const PARTIES = `
+  SELECT ${listingOf('l.id')} AS listing, ${hostOf('l."hostId"')} AS host, ${tenantOf('$2')} AS tenant
+  FROM "Listing" l WHERE id = $1`;
+
+function toBooking({ booking, ...related }) {
+  for (const rows of Object.values(related)) {
+    if (Array.isArray(rows)) rows.forEach(withIsoInstants);
+  }
+  return Object.assign(withIsoInstants(booking), related);
+}
+
+/** Reads a booking with all that the rules need, in one statement and so as of one instant. */
+@Injectable()
+@Dependencies(DatabaseService)
+export class BookingReader {
+  constructor(database) {
+    this.database = database;
+  }
+
+  async find(id, { withHistory = true } = {}) {
+    const [row] = await this.database.query(withHistory ? WITH_HISTORY : WITHOUT_HISTORY, [id]);
+    return row && toBooking(row);
+  }
+
+  async findMany(ids) {
+    return (await this.database.query(MANY, [ids])).map(toBooking);
+  }
+
+  /** → { listing, host, tenant } for a booking that is yet to be made. */
+  async findParties(listingId, tenantId) {
+    const [parties] = await this.database.query(PARTIES, [listingId, tenantId]);
+    return parties;
+  }
+
+  findInventory(bookingId) {
+    return this.database.query(
+      `SELECT id, name, category, quantity, value, "photoUrls", retrieved, deleted, "updatedAt"
+       FROM "Item" WHERE "bookingId" = $1 ORDER BY name, id`,
+      [bookingId],
+    );
+  }
+}

@@ -1,0 +1,93 @@
+import { Dependencies } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import { ThrottlerStorageService } from '@nestjs/throttler';
+import { WebSocketGateway } from '@nestjs/websockets';
+import { CHAT_LIMITS, messageChecks } from '@storage/rules';
+import { AccessTokenService } from '../auth/access-token.service';
+import { readDto } from '../http/dto';
+import { assertNotSuspended, notSignedIn, Refusal } from '../http/refusals';
+import { ChatRooms } from './chat-rooms';
+import { ChatSocket } from './chat-socket';
+import { NewMessageDto } from './dto/chat.dto';
+import { MessagesService } from './messages.service';
+import { ThreadsService } from './threads.service';
+
+const { authSeconds, frameBytes, framesPerWindow, windowSeconds } = CHAT_LIMITS;
+/** Refusals of one message. Any other ends the socket. */
+const MESSAGE_REFUSALS = [400, 409];
+
+/**
+ * In: `auth` { token }, then `message.send` { clientId, text | mediaUrl }.
+ * Out: `ready` (earlier messages are in the history, later ones come here), `message.new` and
+ * `message.ack` (both a Message), and `error` { code, message, fields?, clientId? }.
+ */
+@WebSocketGateway({ path: '/ws', maxPayload: frameBytes })
+@Dependencies(
+  ConfigService,
+  AccessTokenService,
+  ThreadsService,
+  MessagesService,
+  ChatRooms,
+  ThrottlerStorageService,
+)
+export class ChatGateway {
+  constructor(config, tokens, threads, messages, rooms, frameCounts) {
+    this.isRateLimited = config.get('RATE_LIMITS');
+    this.tokens = tokens;
+    this.threads = threads;
+    this.messages = messages;
+    this.rooms = rooms;
+    this.frameCounts = frameCounts;
+  }
+
+  async handleConnection(webSocket, request) {
+    const socket = new ChatSocket(webSocket);
+    const threadId = new URLSearchParams(request.url.split('?')[1]).get('thread');
+    const deadline = setTimeout(() => socket.user ?? socket.end(notSignedIn()), authSeconds * 1000);
+    for await (const frame of socket.frames()) {
+      const handled = socket.user
+        ? this.receive(socket, frame)
+        : this.admit(socket, threadId, frame);
+      await handled.catch((error) => socket.end(error));
+    }
+    clearTimeout(deadline);
+    this.rooms.leave(socket);
+  }
+
+  async admit(socket, threadId, { event, data }) {
+    const user = event === 'auth' && (await this.tokens.findUser(data.token));
+    if (!user) throw notSignedIn();
+    assertNotSuspended(user);
+    await this.assertNotTooFast(user);
+    const thread = await this.threads.findOwn(user, threadId);
+    this.rooms.join(Object.assign(socket, { user, threadId: thread.id }));
+    await this.messages.markSeen([user.id], thread.id);
+    socket.send('ready', {});
+  }
+
+  async receive(socket, { event, data }) {
+    await this.assertNotTooFast(socket.user);
+    if (event !== 'message.send') {
+      const expected = 'Send JSON as { "event": "message.send", "data": { … } }';
+      return socket.refuse(new Refusal(400, 'unknown_event', expected));
+    }
+    try {
+      const input = readDto(NewMessageDto, data);
+      socket.send('message.ack', await this.messages.send(socket.user, socket.threadId, input));
+    } catch (error) {
+      if (!MESSAGE_REFUSALS.includes(error.status)) throw error;
+      socket.refuse(error, messageChecks.clientId(data.clientId) ? undefined : data.clientId);
+    }
+  }
+
+  /** Counted per user, so that more sockets buy nothing. */
+  async assertNotTooFast(user) {
+    if (!this.isRateLimited) return;
+    const windowMs = windowSeconds * 1000;
+    const count = await this.frameCounts.increment(user.id, windowMs, framesPerWindow, 0, 'chat');
+    if (count.isBlocked) {
+      const limit = `You can send ${framesPerWindow} messages in ${windowSeconds} seconds`;
+      throw new Refusal(429, 'too_fast', `${limit}. Wait a moment`);
+    }
+  }
+}

@@ -1,0 +1,15 @@
+// A route needs a signed-in user unless one of these decorators says otherwise.
+import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
+import { ApiSecurity } from '@nestjs/swagger';
+
+export const ACCESS = 'access';
+
+export const Public = () => applyDecorators(SetMetadata(ACCESS, 'public'), ApiSecurity({}));
+
+export const SupportOnly = () =>
+  applyDecorators(SetMetadata(ACCESS, 'support'), ApiSecurity('support'));
+
+/** `{ id, displayName, status, idStatus, payoutReady, roles }`, as the database has them now. */
+export const CurrentUser = createParamDecorator(
+  (_data, context) => context.switchToHttp().getRequest().user,
+);

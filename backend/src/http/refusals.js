@@ -1,0 +1,33 @@
+import { HttpException } from '@nestjs/common';
+import { hasProblems } from '@storage/rules';
+
+/** An answer of `{ code, message, fields? }`, whose message is fit to show a user. */
+export class Refusal extends HttpException {
+  constructor(status, code, message, fields) {
+    super({ code, message, fields }, status);
+  }
+}
+
+export function badFields(fields) {
+  const [first, ...others] = Object.values(fields);
+  const message = others.length > 0 ? 'Some fields need correcting' : first.message;
+  return new Refusal(400, 'invalid_input', message, fields);
+}
+
+export const unauthorized = (code, message) => new Refusal(401, code, message);
+export const notSignedIn = () => unauthorized('not_signed_in', 'Sign in to continue');
+export const forbidden = (code, message) => new Refusal(403, code, message);
+export const notFound = (what) => new Refusal(404, 'not_found', `${what} not found`);
+export const conflict = (code, message) => new Refusal(409, code, message);
+export const tooLarge = (code, message) => new Refusal(413, code, message);
+export const unavailable = (code, message) => new Refusal(503, code, message);
+
+export function assertNoProblems(problems) {
+  if (hasProblems(problems)) throw badFields(problems);
+}
+
+export function assertNotSuspended(user) {
+  if (user.status === 'suspended') {
+    throw forbidden('suspended', 'Your account is suspended. Contact support to find out more');
+  }
+}

@@ -1,0 +1,91 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import {
+  BEST_VALUE_DOUBLING_KM,
+  DEFAULT_RADIUS_KM,
+  DEFAULT_SORT,
+  LISTING_LIMITS,
+} from '@storage/rules';
+import { DatabaseService } from '../../database/database.service';
+import { pageLimit } from '../../http/paging';
+import { presentPublicListing } from '../listing.presenter';
+import { readCursor, START, writeCursor } from './search-cursor';
+import { closest, lowestRanked, nextCurrency, withListings } from './search-sql';
+import { traitsOf } from './traits';
+
+const DOUBLING_KM = { cheapest: Infinity, best_value: BEST_VALUE_DOUBLING_KM };
+
+const presentHit = (row) => ({
+  ...presentPublicListing(row),
+  distanceKm: Math.round(row.distance * 1000) / 1000,
+});
+
+@Injectable()
+@Dependencies(DatabaseService)
+export class SearchService {
+  constructor(database) {
+    this.database = database;
+  }
+
+  async search(query) {
+    const { sort = DEFAULT_SORT, cursor } = query;
+    const limit = pageLimit(query);
+    const { mainCurrency, after = START } = cursor ? readCursor(cursor, sort) : {};
+    const search = {
+      origin: { lat: query.lat, lon: query.lon },
+      radiusKm: query.radiusKm ?? DEFAULT_RADIUS_KM,
+      traits: traitsOf(query),
+      minArea: query.minArea ?? 0,
+      hasMaxPrice: query.maxPrice !== undefined,
+      maxPrice: Math.min(query.maxPrice ?? Infinity, LISTING_LIMITS.pricePerM2Month),
+      after,
+      count: limit + 1,
+    };
+    const { currency, rows } = await this.find(search, sort, mainCurrency);
+    return {
+      items: rows.slice(0, limit).map(presentHit),
+      nextCursor: rows.length > limit ? writeCursor(sort, currency, rows[limit - 1]) : null,
+      currency,
+    };
+  }
+
+  async find(search, sort, knownCurrency) {
+    const isFiltered = search.traits > 0 || search.minArea > 0 || search.hasMaxPrice;
+    if (sort === 'closest' && !isFiltered) {
+      const rows = await this.run(withListings(closest(search)));
+      return { rows, currency: knownCurrency ?? rows[0]?.currency ?? null };
+    }
+    const currency = knownCurrency ?? (await this.nearestCurrency(search));
+    if (!currency) return { rows: [], currency: null };
+    if (sort !== 'closest') {
+      return { currency, rows: await this.rankByPrice(search, DOUBLING_KM[sort], currency) };
+    }
+    const hits = closest(search.hasMaxPrice ? { ...search, currency } : search);
+    return { currency, rows: await this.run(withListings(hits)) };
+  }
+
+  /** Filters play no part, so that changing one never changes what the max price means. */
+  async nearestCurrency(search) {
+    const [nearest] = await this.run(closest({ ...search, traits: 0, minArea: 0, count: 1 }));
+    return nearest?.currency;
+  }
+
+  /** Ranks one currency at a time: the main one, then the others by their codes. */
+  async rankByPrice(search, doublingKm, mainCurrency) {
+    const rows = [];
+    let { after } = search;
+    let currency = after.currency ?? mainCurrency;
+    while (currency) {
+      const rest = { ...search, currency, after, count: search.count - rows.length };
+      rows.push(...(await this.run(withListings(lowestRanked(rest, doublingKm)))));
+      if (rows.length === search.count || search.hasMaxPrice) break;
+      const previous = currency === mainCurrency ? '' : currency;
+      [{ currency }] = await this.run(nextCurrency(search, previous, mainCurrency));
+      after = START;
+    }
+    return rows;
+  }
+
+  run({ text, values }) {
+    return this.database.query(text, values);
+  }
+}

@@ -1,0 +1,56 @@
+import { rm } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { Bind, Controller, Dependencies, Get, Post, Res, UploadedFile } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import { FILE_TOO_LARGE, MEDIA_LIMITS } from '@storage/rules';
+import { CurrentUser, Public } from '../http/access';
+import { PatternParam } from '../http/input';
+import { Described, Link } from '../http/replies';
+import { FileUpload } from './file-upload';
+import { MediaFolder } from './media-folder';
+import { MediaService } from './media.service';
+
+const FILE_NAME = /^[0-9a-f]{32}\.(thumb\.jpg|jpg|mp4|mov|webm)$/;
+// A name never gets other content. Private, so that no shared cache outlives a deletion.
+const CACHE_FOREVER = { 'Cache-Control': 'private, max-age=31536000, immutable' };
+
+@ApiTags('Media')
+@Controller('media')
+@Dependencies(MediaService, MediaFolder)
+export class MediaController {
+  constructor(media, folder) {
+    this.media = media;
+    this.folder = folder;
+  }
+
+  @Post()
+  @Described('Upload a photo or a video', Link)
+  @FileUpload({
+    maxBytes: MEDIA_LIMITS.videoBytes,
+    sizeProblem: FILE_TOO_LARGE,
+    missingMessage: 'Send one file, in the multipart field "file"',
+  })
+  @Bind(CurrentUser(), UploadedFile())
+  async upload(user, file) {
+    try {
+      return { url: await this.media.storeFile(user.id, file.path) };
+    } finally {
+      await rm(file.path, { force: true });
+    }
+  }
+
+  /** Public, because image and video views send no token. The random name is the secret. */
+  @Get(':name')
+  @Described('A stored photo, thumbnail or video')
+  @Public()
+  @Bind(PatternParam('name', FILE_NAME, 'File'), Res())
+  async download(name, response) {
+    const sendFile = promisify(response.sendFile).bind(response);
+    await sendFile(name, { root: this.folder.root, headers: CACHE_FOREVER }).catch((error) => {
+      // A player that seeks hangs up in mid-file, which is no fault.
+      if (response.headersSent || response.destroyed) return response.destroy();
+      response.removeHeader('Cache-Control');
+      throw error;
+    });
+  }
+}

@@ -1,0 +1,7 @@
+import { choiceCheck, optional, textCheck } from '@storage/rules';
+import { defineDto } from '../../http/input';
+
+export const DeviceDto = defineDto('Device', {
+  token: textCheck('Token', { max: 512 }),
+  platform: optional(choiceCheck('Platform', ['ios', 'android', 'web'])),
+});

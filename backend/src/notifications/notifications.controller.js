@@ -1,0 +1,40 @@
+import { Bind, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import { CurrentUser } from '../http/access';
+import { ValidBody, ValidQuery } from '../http/input';
+import { PageQuery } from '../http/paging';
+import { Described, pageOf } from '../http/replies';
+import { DeviceDto } from './dto/notification.dto';
+import { Device, MarkedRead, Notification } from './dto/notification.reply';
+import { NotificationsService } from './notifications.service';
+
+@ApiTags('Notifications')
+@Controller()
+@Dependencies(NotificationsService)
+export class NotificationsController {
+  constructor(notifications) {
+    this.notifications = notifications;
+  }
+
+  @Get('notifications')
+  @Described('List your notifications', pageOf(Notification))
+  @Bind(CurrentUser(), ValidQuery(PageQuery))
+  list(user, query) {
+    return this.notifications.list(user.id, query);
+  }
+
+  @Post('notifications/read')
+  @Described('Mark your notifications as read, except those of messages', MarkedRead)
+  @HttpCode(200)
+  @Bind(CurrentUser())
+  markAllRead(user) {
+    return this.notifications.markAllRead(user.id);
+  }
+
+  @Post('devices')
+  @Described("Store this device's push token", Device)
+  @Bind(CurrentUser(), ValidBody(DeviceDto))
+  registerDevice(user, device) {
+    return this.notifications.registerDevice(user.id, device);
+  }
+}

@@ -1,0 +1,44 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { NOTIFICATION_TYPES } from '@storage/rules';
+import { ClockService } from '../clock/clock.service';
+import { DatabaseService } from '../database/database.service';
+import { newestFirst, toPage } from '../http/paging';
+
+const presentNotification = ({ userId, ...notification }) => ({
+  ...notification,
+  ...NOTIFICATION_TYPES[notification.type],
+});
+
+@Injectable()
+@Dependencies(DatabaseService, ClockService)
+export class NotificationsService {
+  constructor(database, clock) {
+    this.prisma = database.prisma;
+    this.clock = clock;
+  }
+
+  async list(userId, query) {
+    const notifications = await this.prisma.notification.findMany(newestFirst(query, { userId }));
+    return toPage(notifications, query, presentNotification);
+  }
+
+  /** Returns `{ count }` of those that were unread. A message is read only in its thread. */
+  markAllRead(userId) {
+    return this.prisma.notification.updateMany({
+      where: { userId, readAt: null, threadId: null },
+      data: { readAt: this.clock.now() },
+    });
+  }
+
+  /** A device belongs to whoever signed in on it last. */
+  registerDevice(userId, device) {
+    const token = device.token.trim();
+    const owner = { userId, platform: device.platform ?? 'unknown' };
+    return this.prisma.device.upsert({
+      where: { token },
+      create: { token, ...owner },
+      update: owner,
+      omit: { userId: true },
+    });
+  }
+}

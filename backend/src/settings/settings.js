@@ -1,0 +1,75 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { StartupError } from '../startup-error';
+import * as parse from './parsers';
+import { keptSecret } from './secrets';
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+const NEEDED_IN_PRODUCTION = ['DATABASE_URL', 'JWT_SECRET', 'SUPPORT_TOKEN', 'PAYMENT_GATEWAY'];
+
+/** name → [parser, default]. */
+const VARIABLES = {
+  PORT: [parse.port, 3000],
+  HOST: [String, '127.0.0.1'],
+  PUBLIC_URL: [parse.webAddress],
+  DATA_DIR: [path.resolve, path.resolve('.data')],
+  WEB_DIR: [path.resolve, path.join(__dirname, '../../../mobile/dist')],
+  DATABASE_URL: [parse.postgresUrl],
+  DATABASE_IN_MEMORY: [parse.onOrOff, false],
+  JWT_SECRET: [parse.secret],
+  SUPPORT_TOKEN: [parse.secret],
+  SUPPORT_EMAIL: [parse.email],
+  SANDBOX: [parse.onOrOff, false],
+  PAYMENT_GATEWAY: [path.resolve],
+  RATE_LIMITS: [parse.onOrOff, true],
+  TRUST_PROXY: [parse.trustedProxies, false],
+  CORS_ORIGINS: [parse.origins, []],
+  NOMINATIM_URL: [parse.webAddress],
+  OIDC_PROVIDERS: [parse.oidcProviders, []],
+  LOG_LEVEL: [parse.oneOf(Object.fromEntries(LOG_LEVELS.map((level) => [level, level]))), 'info'],
+};
+
+function productionFaults(env, settings) {
+  const missing = NEEDED_IN_PRODUCTION.filter((name) => !env[name]?.trim());
+  return [
+    ...(settings.SANDBOX ? ['SANDBOX must be off in production'] : []),
+    ...missing.map((name) => `${name} must be set in production`),
+  ];
+}
+
+/** Parses the environment, or throws with every fault in it. Touches no file. */
+export function parseSettings(env) {
+  const settings = {};
+  const faults = [];
+  for (const [name, [parser, fallback]] of Object.entries(VARIABLES)) {
+    const text = env[name]?.trim();
+    try {
+      settings[name] = text ? parser(text) : fallback;
+    } catch (error) {
+      faults.push(`${name} ${error.message}`);
+    }
+  }
+  if (env.NODE_ENV === 'production') faults.push(...productionFaults(env, settings));
+  if (faults.length > 0) {
+    throw new StartupError(['These settings need attention:', ...faults].join('\n  - '));
+  }
+  return { ...settings, RATE_LIMITS: settings.RATE_LIMITS || !settings.SANDBOX };
+}
+
+function prepareDataDir(folder) {
+  try {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    accessSync(folder, constants.W_OK);
+  } catch ({ code }) {
+    throw new StartupError(`DATA_DIR: ${folder} is not a folder that can be written to (${code}).`);
+  }
+}
+
+/** What `ConfigService` holds: the parsed settings, with generated secrets where none is given. */
+export function loadSettings() {
+  const settings = parseSettings(process.env);
+  prepareDataDir(settings.DATA_DIR);
+  settings.JWT_SECRET ??= keptSecret(settings.DATA_DIR, 'JWT_SECRET');
+  settings.SUPPORT_TOKEN ??= keptSecret(settings.DATA_DIR, 'SUPPORT_TOKEN');
+  return settings;
+}

@@ -1,0 +1,54 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { normalizeEmail, problem } from '@storage/rules';
+import { ClockService } from '../clock/clock.service';
+import { DatabaseService } from '../database/database.service';
+import { newestFirst, toPage } from '../http/paging';
+import { badFields, conflict, notFound } from '../http/refusals';
+import { supportAction } from '../support/support-log';
+import { recordIdStatus } from '../verification/id-decision';
+import { announceBlocked } from './blocked-users';
+import { presentUserForSupport } from './user.presenter';
+
+@Injectable()
+@Dependencies(DatabaseService, ClockService)
+export class SupportUsersService {
+  constructor(database, clock) {
+    this.prisma = database.prisma;
+    this.clock = clock;
+  }
+
+  async search(query) {
+    const { status, idStatus, email } = query;
+    const filter = { status, idStatus, email: email && normalizeEmail(email) };
+    const users = await this.prisma.user.findMany(newestFirst(query, filter));
+    return toPage(users, query, presentUserForSupport);
+  }
+
+  async documentOf(userId) {
+    const check = await this.prisma.idCheck.findUnique({ where: { userId } });
+    if (!check?.document) throw notFound('Document');
+    return check.document;
+  }
+
+  decide(id, { agent, status, idStatus }) {
+    if (!status && !idStatus) {
+      throw badFields({ status: problem('required', 'Give a status or an ID status') });
+    }
+    const at = this.clock.now();
+    return this.prisma.$transaction(async (tx) => {
+      const [user] = await tx.$queryRaw`
+        SELECT status FROM "User" WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
+      if (!user) throw notFound('User');
+      if (user.status === 'deleted') throw conflict('user_deleted', 'This account was deleted');
+
+      if (status) await tx.user.update({ where: { id }, data: { status } });
+      if (status === 'suspended') await announceBlocked(tx, id);
+      if (idStatus) await recordIdStatus(tx, id, idStatus, at);
+      const detail = { status, idStatus };
+      await tx.supportAction.create({
+        data: supportAction({ agent, action: 'user_updated', subjectId: id, detail, at }),
+      });
+      return presentUserForSupport(await tx.user.findUnique({ where: { id } }));
+    });
+  }
+}

@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { AccountDeletionService } from './account-deletion.service';
+import { SupportUsersController } from './support-users.controller';
+import { SupportUsersService } from './support-users.service';
+import { UsersController } from './users.controller';
+import { UsersService } from './users.service';
+
+@Module({
+  controllers: [UsersController, SupportUsersController],
+  providers: [UsersService, AccountDeletionService, SupportUsersService],
+})
+export class UsersModule {}

@@ -1,0 +1,72 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { fileTypeFromBuffer } from 'file-type';
+import { hashToken, newSecretToken } from '../auth/secret-token';
+import { ClockService } from '../clock/clock.service';
+import { DatabaseService } from '../database/database.service';
+import { conflict, Refusal } from '../http/refusals';
+import { unusableFile } from '../media/file-refusal';
+import { convertPhoto, PHOTO_MIME_TYPES } from '../media/photo-converter';
+import { recordIdStatus } from './id-decision';
+
+const LINK_LIFETIME_MS = 30 * 60 * 1000;
+const EXPIRED = new Date(0);
+
+const linkExpired = () =>
+  new Refusal(404, 'link_expired', 'This link was used or has expired. Start again from the app');
+
+const byLink = (token) => ({ linkHash: hashToken(token), linkExpiresAt: { gt: new Date() } });
+
+@Injectable()
+@Dependencies(DatabaseService, ClockService)
+export class VerificationService {
+  constructor(database, clock) {
+    this.prisma = database.prisma;
+    this.clock = clock;
+  }
+
+  /** Returns the token of a new link. It replaces any earlier link, but not a sent document. */
+  async start(user) {
+    if (user.idStatus === 'verified') {
+      throw conflict('already_verified', 'Your ID is verified already');
+    }
+    const token = newSecretToken();
+    const linkExpiresAt = new Date(Date.now() + LINK_LIFETIME_MS);
+    const link = { linkHash: hashToken(token), linkExpiresAt };
+    await this.prisma.idCheck.upsert({
+      where: { userId: user.id },
+      create: { userId: user.id, ...link },
+      update: link,
+      select: { userId: true },
+    });
+    return token;
+  }
+
+  async userIdOf(token) {
+    const where = byLink(token);
+    const check = await this.prisma.idCheck.findFirst({ where, select: { userId: true } });
+    if (!check) throw linkExpired();
+    return check.userId;
+  }
+
+  /** The document is kept in the database, so that no URL but support's leads to it. */
+  async submit(token, file) {
+    const type = await fileTypeFromBuffer(file.buffer).catch(() => undefined);
+    if (!PHOTO_MIME_TYPES.includes(type?.mime)) {
+      throw unusableFile('unsupported_type', 'Choose a photo in JPEG, PNG or WebP');
+    }
+    const { photo } = await convertPhoto(file.buffer, file.size);
+    await this.useLink(token, 'pending', { document: photo });
+  }
+
+  async useLink(token, idStatus, changes = {}) {
+    const userId = await this.userIdOf(token);
+    await this.prisma.$transaction(async (tx) => {
+      // The user is locked before the check, in the same order as when support decides.
+      await tx.$executeRaw`SELECT FROM "User" WHERE id = ${userId}::uuid FOR NO KEY UPDATE`;
+      const data = { ...changes, linkExpiresAt: EXPIRED };
+      const { count } = await tx.idCheck.updateMany({ where: byLink(token), data });
+      if (count === 0) throw linkExpired();
+      await recordIdStatus(tx, userId, idStatus, this.clock.now());
+    });
+  }
+}
