@@ -1,0 +1,112 @@
+import { sumOfAmounts } from '@storage/rules';
+import {
+  Deal,
+  dealIn,
+  goToDate,
+  notificationTypes,
+  skipDays,
+  skipHours,
+} from '../support/bookings';
+import { bodyOf } from '../support/client';
+import { auditedServer } from '../support/suite';
+
+const server = auditedServer({ durable: true });
+const useCard = (deal, token) => bodyOf(deal.tenant.post('/payment-methods', { token }));
+const periodsOf = async (deal) => (await deal.get()).payments.map(({ periodStart }) => periodStart);
+const totalOf = async (deal, kind) =>
+  sumOfAmounts((await deal.ledger()).filter((entry) => entry.kind === kind));
+
+async function activeSince(date, options) {
+  await goToDate(server(), date);
+  return dealIn(server(), 'active', options);
+}
+
+test('6 m² at €12 from 31 January to 31 August is 7 payments', async () => {
+  const deal = await activeSince('2101-01-31', { request: { areaM2: 6, endDate: '2101-08-31' } });
+  await goToDate(server(), '2101-08-31', { hour: 23.9 });
+  expect(await deal.get()).toMatchObject({ state: 'ending', nextCharge: null });
+  await deal.check('out');
+  await skipDays(server(), 90);
+  expect(await periodsOf(deal)).toEqual(
+    ['01-31', '02-28', '03-31', '04-30', '05-31', '06-30', '07-31'].map((day) => `2101-${day}`),
+  );
+  expect([await totalOf(deal, 'charge'), await totalOf(deal, 'payout')]).toEqual([50_400, 42_840]);
+  const { items } = await bodyOf(deal.host.get('/payouts'));
+  expect(items).toHaveLength(7);
+  expect(items[0]).toMatchObject({
+    amount: 6120,
+    fee: 1080,
+    status: 'paid',
+    periodStart: '2101-07-31',
+  });
+});
+
+test("the host's share waits for check-in, from which the months count", async () => {
+  await goToDate(server(), '2102-03-01');
+  const deal = await dealIn(server(), 'accepted', { request: { startDate: '2102-03-20' } });
+  await goToDate(server(), '2102-03-05');
+  expect(await totalOf(deal, 'payout')).toBe(0);
+  expect((await deal.check('in')).nextCharge).toEqual({ date: '2102-04-05', amount: 3000 });
+  expect(await totalOf(deal, 'payout')).toBe(2550);
+  await goToDate(server(), '2102-04-04', { hour: 23.99 });
+  expect(await periodsOf(deal)).toEqual(['2102-03-05']);
+  await goToDate(server(), '2102-04-05', { hour: 0 });
+  expect(await totalOf(deal, 'charge')).toBe(6000);
+  await deal.act('host', 'notice');
+  await deal.check('out');
+});
+
+test('only the first check-out submission pauses billing', async () => {
+  const deal = await activeSince('2103-01-10');
+  await deal.act('tenant', 'notice');
+  await deal.submit('out');
+  await goToDate(server(), '2103-03-15');
+  expect(await periodsOf(deal)).toHaveLength(1);
+  await deal.act('host', 'send-back', { note: 'The sofa is still here' });
+  expect(await totalOf(deal, 'charge')).toBe(9000);
+  await deal.submit('out');
+  await goToDate(server(), '2103-04-10');
+  expect(await totalOf(deal, 'charge')).toBe(12_000);
+  await deal.confirm('out');
+});
+
+test('the second scheduled failure flags; arrears block nothing; paying clears', async () => {
+  const deal = await activeSince('2104-01-10');
+  await useCard(deal, 'sandbox_declined');
+  await goToDate(server(), '2104-02-12', { hour: 23.9 });
+  await deal.act('tenant', 'pay');
+  expect(await deal.act('tenant', 'pay')).toMatchObject({ flagged: false, amountDue: 3000 });
+  await goToDate(server(), '2104-02-13', { hour: 0 });
+  expect(await deal.get('host')).toMatchObject({ flagged: true, state: 'active' });
+  for (const side of [deal.tenant, deal.host]) {
+    expect(await notificationTypes(side, deal.id)).toContain('booking_flagged');
+  }
+  await goToDate(server(), '2104-03-20');
+  await deal.claim();
+  await deal.act('host', 'notice');
+  expect(await deal.check('out')).toMatchObject({ state: 'ended', amountDue: 6000 });
+  await useCard(deal, 'sandbox_ok');
+  expect(await deal.act('tenant', 'pay')).toMatchObject({ flagged: false, amountDue: 0 });
+  expect([await totalOf(deal, 'charge'), await totalOf(deal, 'payout')]).toEqual([9000, 7650]);
+});
+
+test('a failed payout is sent again, to the newest account', async () => {
+  const deal = await activeSince('2105-01-10', { payout: 'sandbox_declined' });
+  const statuses = async () =>
+    (await bodyOf(deal.host.get('/payouts'))).items.map(({ status }) => status);
+  expect(await statuses()).toEqual(['failed']);
+  await bodyOf(deal.host.post('/payout-account', { token: 'sandbox_lost_reply' }));
+  await skipHours(server(), 72);
+  expect(await statuses()).toEqual(['paid']);
+  expect(await totalOf(deal, 'payout')).toBe(2550);
+  await deal.act('host', 'notice');
+  await deal.check('out');
+});
+
+test('business time and due work outlive a restart', async () => {
+  const deal = await activeSince('2106-01-10');
+  await server().restart({ signal: 'SIGKILL' });
+  expect(await (await Deal.open(server())).dateAhead(0)).toBe('2106-01-10');
+  await goToDate(server(), '2106-03-10');
+  expect(await totalOf(deal, 'charge')).toBe(9000);
+});

@@ -1,0 +1,21 @@
+// Prints how often the embedded database in DATA_DIR syncs to disk during three commits.
+const fs = require('node:fs');
+const { startEmbeddedDatabase } = require('../../src/database/embedded-database');
+const { createPool } = require('../../src/database/pool');
+
+async function count() {
+  const { connection, stop } = await startEmbeddedDatabase(process.env.DATA_DIR);
+  const pool = createPool(connection);
+  const { fsyncSync } = fs;
+  let syncs = 0;
+  fs.fsyncSync = (descriptor) => {
+    syncs += 1;
+    fsyncSync(descriptor);
+  };
+  for (const name of ['a', 'b', 'c']) await pool.query(`CREATE TABLE ${name} ()`);
+  process.stdout.write(String(syncs));
+  await pool.end();
+  await stop();
+}
+
+count();
