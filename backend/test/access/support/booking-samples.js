@@ -1,0 +1,73 @@
+// Samples for the routes that change a booking or a claim. See samples.js.
+import { skipDays } from '../../support/bookings';
+import { bodyOf } from '../../support/client';
+import { CLAIM, EVIDENCE_NOTE, ITEM } from './world';
+
+const SUPPORT_NOTE = { agent: 'Sam', note: 'No answer' };
+
+/** `prepare(deal, world)` takes a new booking on from `state`, and returns the body if any. */
+const onBooking = (role, state, prepare) => async (world) => {
+  const deal = await world.deal(state);
+  return { as: world[role], params: { id: deal.id }, body: await prepare?.(deal, world) };
+};
+
+const onClaim = (role, prepare) => async (world) => {
+  const { id } = await world.newClaim();
+  return { as: world[role], params: { id }, body: await prepare?.(id, world) };
+};
+
+const newRequest = async ({ tenant, running }) => ({
+  as: tenant,
+  body: await running.requestBody({ endDate: await running.dateAhead(60) }),
+});
+
+export const SUPPORT_BOOKING_SAMPLES = {
+  'POST /support/bookings/{id}/close': onBooking('support', 'ending', async ({ server }) => {
+    await skipDays(server, 29);
+    return SUPPORT_NOTE;
+  }),
+  'POST /support/bookings/{id}/confirm': onBooking('support', 'accepted', async (deal) => {
+    await deal.submit('in');
+    await skipDays(deal.server, 3);
+    return SUPPORT_NOTE;
+  }),
+};
+
+export const BOOKING_SAMPLES = {
+  'POST /bookings/quote': newRequest,
+  'POST /bookings': newRequest,
+  'PATCH /bookings/{id}': onBooking('tenant', 'accepted', () => ({ declaredValue: 1000 })),
+  'POST /bookings/{id}/accept': onBooking('host', 'requested'),
+  'POST /bookings/{id}/decline': onBooking('host', 'requested'),
+  'POST /bookings/{id}/cancel': onBooking('tenant', 'accepted'),
+  'POST /bookings/{id}/pay': onBooking('tenant', 'requested', async (deal) => {
+    await bodyOf(deal.tenant.post('/payment-methods', { token: 'sandbox_declined' }));
+    await deal.act('host', 'accept');
+    await bodyOf(deal.tenant.post('/payment-methods', { token: 'sandbox_ok' }));
+  }),
+  'POST /bookings/{id}/check-in': onBooking('tenant', 'accepted', async (deal) => ({
+    items: [{ id: (await deal.addItem(ITEM)).id, photoUrls: deal.tenant.photoUrls }],
+  })),
+  'POST /bookings/{id}/send-back': onBooking('host', 'accepted', async (deal) => {
+    await deal.addItem(ITEM);
+    await deal.submit('in');
+    return { note: 'Too dark' };
+  }),
+  'POST /bookings/{id}/notice': onBooking('tenant', 'active', async (deal) => ({
+    endDate: await deal.dateAhead(20),
+  })),
+  'POST /bookings/{id}/check-out': onBooking('host', 'ending', async (deal) => {
+    await deal.submit('out');
+    return { photoUrls: deal.host.photoUrls };
+  }),
+  'POST /bookings/{id}/ratings': onBooking('tenant', 'ended', () => ({ stars: 5 })),
+  'POST /bookings/{id}/claims': onBooking('tenant', 'active', async (deal) =>
+    deal.claimBody({ ...CLAIM, itemIds: [(await deal.addItem(ITEM)).id] }),
+  ),
+  'POST /claims/{id}/evidence': onClaim('tenant', () => ({ note: EVIDENCE_NOTE })),
+  'POST /claims/{id}/withdraw': onClaim('tenant'),
+  'PATCH /support/claims/{id}': onClaim('support', async (id, { support }) => {
+    await bodyOf(support.patch(`/support/claims/${id}`, { agent: 'Sam', status: 'reviewing' }));
+    return { agent: 'Sam', status: 'approved', approvedAmount: 50, reason: 'Wear and tear' };
+  }),
+};
