@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { makeHost, makeTenant, uploadPhoto } from '../support/actors';
+import { brokenInvariants } from '../support/bookings';
+import { startServer } from '../support/server';
+import { History, historyArbitrary } from './history';
+
+const HISTORIES = Number(process.env.HISTORIES ?? 20);
+const SEED = Number(process.env.SEED ?? 1);
+// A history lasts months, so each batch gets a new server with its clock at today.
+const BATCH_SIZE = 250;
+const BATCH_TIMEOUT_MS = 30 * 60_000;
+
+const batches = Array.from({ length: Math.ceil(HISTORIES / BATCH_SIZE) }, (_, index) => ({
+  seed: SEED + index,
+  numRuns: Math.min(BATCH_SIZE, HISTORIES - index * BATCH_SIZE),
+}));
+
+async function castOn(server) {
+  const clients = await Promise.all(
+    [makeHost, makeTenant, makeTenant, makeTenant].map((make) => make(server)),
+  );
+  for (const client of clients) client.photoUrls = [await uploadPhoto(client)];
+  const [host, ...tenants] = clients;
+  return { server, host, tenants };
+}
+
+test.each(batches)(
+  '$numRuns random histories from seed $seed keep area, money and coverage right',
+  async (batch) => {
+    const server = await startServer({ env: { LOG_LEVEL: 'error' } });
+    try {
+      const cast = await castOn(server);
+      const seen = new Set();
+      const property = fc.asyncProperty(historyArbitrary, (history) =>
+        new History(cast, seen).run(history),
+      );
+      await fc.assert(property, { ...batch, endOnFailure: true, unbiased: true });
+      expect(await brokenInvariants(server)).toEqual([]);
+      // Histories that never got far would prove nothing.
+      expect([...seen]).toEqual(
+        expect.arrayContaining([
+          'checked_out',
+          'expired',
+          'payment_failed',
+          'payment_refunded',
+          'payout_sent',
+          'claim 201',
+          'claim 400',
+          'claim settled',
+        ]),
+      );
+    } finally {
+      await server.stop();
+    }
+  },
+  BATCH_TIMEOUT_MS,
+);
