@@ -1,0 +1,5 @@
+import { http } from './client';
+
+export const fetchNotifications = (cursor) => http.get('/notifications', { cursor });
+export const markNotificationsRead = () => http.post('/notifications/read');
+export const registerDevice = (device) => http.post('/devices', device);

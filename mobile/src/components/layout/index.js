@@ -1,0 +1,3 @@
+export { PriceFooter } from './PriceFooter';
+export { Screen } from './Screen';
+export { TabScreen } from './TabScreen';

@@ -1,0 +1,3 @@
+export { isMapAvailable } from './MapSurface';
+export * from './markers';
+export * from './PlaceMap';

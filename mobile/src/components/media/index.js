@@ -1,0 +1,4 @@
+export * from './MediaViewer';
+export * from './Photo';
+export * from './PhotoStrip';
+export * from './VideoPlayer';

@@ -1,0 +1,64 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, GUTTER, radii, themedStyles } from '../../theme';
+import { Row } from './Boxes';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export function Sheet({ visible, title, onClose, footer, scroll = true, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
+        >
+          <Row spread style={styles.header}>
+            <Text variant="heading">{title}</Text>
+            <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+          </Row>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+        {/* Last, so that focus starts inside the sheet. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  outside: StyleSheet.absoluteFill,
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    maxHeight: '88%',
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { paddingLeft: GUTTER, paddingRight: 8, paddingTop: 12, paddingBottom: 4 },
+  body: { paddingHorizontal: GUTTER, paddingVertical: 4, gap: 16 },
+  footer: { paddingHorizontal: GUTTER, paddingTop: 16, gap: 8 },
+}));

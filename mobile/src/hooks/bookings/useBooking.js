@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { RUNNING_STATES } from '@storage/rules';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { fetchBookings } from '../../api/bookings';
+import { usePagedQuery } from '../usePagedQuery';
+import { bookingQuery, findListedBooking, keepOnDevice } from './bookingCache';
+
+// Short enough that the other side's step shows within five seconds.
+const POLL_MS = 3000;
+
+/** Screens stay mounted out of sight, where polling would only drain the battery. */
+const usePollInterval = (isWanted) => useIsFocused() && isWanted && POLL_MS;
+
+export function useBooking(id) {
+  return useQuery({
+    ...bookingQuery(id),
+    enabled: Boolean(id),
+    refetchInterval: usePollInterval(true),
+  });
+}
+
+/** `useBooking`, with a list's copy standing in until the booking itself is on the device. */
+export function useListedBooking(id) {
+  const query = useBooking(id);
+  return query.data ? query : { ...query, data: findListedBooking(id) };
+}
+
+/** Newest first, as `items`. With `live`, the list polls while its screen is in front. */
+export function useBookings({ role, states, limit = 50, live = false }) {
+  const query = usePagedQuery({
+    queryKey: ['bookings', { role, states, limit }],
+    fetchPage: (cursor) => fetchBookings({ role, states, limit, cursor }),
+    refetchInterval: usePollInterval(live),
+  });
+
+  // A tenant needs the address, the check screens and the coverage where there is no signal.
+  const { items } = query;
+  useEffect(() => {
+    if (role !== 'tenant') return;
+    items.filter(({ state }) => RUNNING_STATES.includes(state)).forEach(keepOnDevice);
+  }, [role, items]);
+  return query;
+}

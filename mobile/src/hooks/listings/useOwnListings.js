@@ -1,0 +1,53 @@
+import { randomUUID } from 'expo-crypto';
+import * as api from '../../api/listings';
+import { queryClient } from '../../api/queryClient';
+import { ensureAllUploaded } from '../../services/media';
+import {
+  changeListingDraft,
+  dropListingDraft,
+  NEW_LISTING,
+  useListingDrafts,
+} from '../../stores/listingDrafts';
+import { usePagedQuery } from '../usePagedQuery';
+
+const OWN_LISTINGS = ['listings', 'mine'];
+
+export const useOwnListings = () =>
+  usePagedQuery({ queryKey: OWN_LISTINGS, fetchPage: api.fetchOwnListings });
+
+async function remember(listing) {
+  queryClient.setQueryData(['listing', listing.id], listing);
+  await queryClient.invalidateQueries({ queryKey: OWN_LISTINGS });
+  return listing;
+}
+
+/** A request that got no answer is repeated as it was, and later changes follow as an edit. */
+async function createOnce(fields) {
+  const { unanswered } = useListingDrafts.getState().byKey[NEW_LISTING];
+  const request = unanswered ?? { fields, key: randomUUID() };
+  changeListingDraft(NEW_LISTING, { unanswered: request });
+  const listing = await api.createListing(request.fields, request.key).catch((error) => {
+    if (!error.isTemporary) changeListingDraft(NEW_LISTING, { unanswered: undefined });
+    throw error;
+  });
+  return unanswered ? api.editListing(listing.id, fields) : listing;
+}
+
+/** Creates the listing when there is no `id` yet. */
+export async function saveListing(id, fields, media) {
+  const complete = { ...fields, mediaUrls: await ensureAllUploaded(media) };
+  return remember(await (id ? api.editListing(id, complete) : createOnce(complete)));
+}
+
+/** Resolves to the listing. If its `missing` isn't empty, it was not published. */
+export async function publishIfReady(id) {
+  const listing = await api.fetchListing(id);
+  return remember(listing.missing.length > 0 ? listing : await api.publishListing(id));
+}
+
+export const pauseListing = async (id) => remember(await api.pauseListing(id));
+
+export async function deleteListing(id) {
+  await remember(await api.deleteListing(id));
+  dropListingDraft(id);
+}

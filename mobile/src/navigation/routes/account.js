@@ -1,0 +1,27 @@
+import { usePushAlerts } from '../../hooks/account/usePushAlerts';
+import { EarningsScreen } from '../../screens/EarningsScreen';
+import { EditProfileScreen } from '../../screens/EditProfileScreen';
+import { NotificationSettingsScreen } from '../../screens/NotificationSettingsScreen';
+import { NotificationsScreen } from '../../screens/NotificationsScreen';
+import { PaymentMethodsScreen } from '../../screens/PaymentMethodsScreen';
+import { PayoutAccountScreen } from '../../screens/PayoutAccountScreen';
+import { ProfileScreen } from '../../screens/ProfileScreen';
+import { RatingsScreen } from '../../screens/RatingsScreen';
+import { VerificationScreen } from '../../screens/VerificationScreen';
+
+export const tabs = [
+  { name: 'Earnings', component: EarningsScreen },
+  { name: 'Profile', component: ProfileScreen },
+];
+
+export const screens = [
+  { name: 'EditProfile', component: EditProfileScreen, modal: true },
+  { name: 'Verification', component: VerificationScreen },
+  { name: 'PaymentMethods', component: PaymentMethodsScreen },
+  { name: 'PayoutAccount', component: PayoutAccountScreen },
+  { name: 'Notifications', component: NotificationsScreen },
+  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+  { name: 'Ratings', component: RatingsScreen },
+];
+
+export const effects = [usePushAlerts];

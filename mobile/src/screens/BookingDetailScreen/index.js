@@ -1,0 +1,50 @@
+import { wasNeverStored } from '@storage/rules';
+import { mainActionOf, otherActionsOf } from '../../components/bookings/actionLooks';
+import { QueryView } from '../../components/data';
+import { CoverageCard } from '../../components/insurance/CoverageCard';
+import { Screen } from '../../components/layout';
+import { useBooking, useSpentDraftCleanup } from '../../hooks/bookings';
+import { AccessCard } from './components/AccessCard';
+import { ActionList } from './components/ActionList';
+import { CheckPhotos } from './components/CheckPhotos';
+import { DetailFooter } from './components/DetailFooter';
+import { HistoryCard } from './components/HistoryCard';
+import { NextStep } from './components/NextStep';
+import { PaymentsCard } from './components/PaymentsCard';
+import { PersonCard } from './components/PersonCard';
+import { SummaryCard } from './components/SummaryCard';
+
+function BookingDetail({ booking }) {
+  useSpentDraftCleanup(booking);
+  const isOnTheWay = booking.role === 'tenant' && booking.state === 'accepted';
+  const coverage = !wasNeverStored(booking) && <CoverageCard booking={booking} />;
+  return (
+    <>
+      <SummaryCard booking={booking} />
+      <NextStep booking={booking} />
+      {booking.role === 'tenant' && coverage}
+      {isOnTheWay && <AccessCard booking={booking} />}
+      <PersonCard booking={booking} />
+      <PaymentsCard booking={booking} />
+      {booking.role === 'host' && coverage}
+      {!isOnTheWay && <AccessCard booking={booking} />}
+      <ActionList booking={booking} actions={otherActionsOf(booking)} />
+      <CheckPhotos booking={booking} />
+      <HistoryCard booking={booking} />
+    </>
+  );
+}
+
+export function BookingDetailScreen({ route }) {
+  const query = useBooking(route.params.bookingId);
+  const action = query.data && mainActionOf(query.data);
+  return (
+    <Screen
+      title="Booking"
+      onRefresh={query.refetch}
+      footer={action && <DetailFooter booking={query.data} action={action} />}
+    >
+      <QueryView query={query}>{(booking) => <BookingDetail booking={booking} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { fonts, radii, themedStyles } from '../../theme';
+
+export const useStyles = themedStyles(({ colors }) => ({
+  // It takes the focus only so that reading and tabbing start from it.
+  question: { outlineStyle: 'solid', outlineWidth: 0 },
+  fields: { gap: 20 },
+  amount: { fontFamily: fonts.semibold, fontSize: 22 },
+  item: { padding: 12 },
+  pickedItem: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  reviewCard: { paddingTop: 4, gap: 8 },
+  editButton: { marginRight: -12 },
+  listingPhoto: { width: 56, height: 56, borderRadius: radii.control },
+  shortcut: { alignSelf: 'flex-start' },
+  mainAction: { flex: 1 },
+}));

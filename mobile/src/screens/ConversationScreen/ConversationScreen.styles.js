@@ -1,0 +1,56 @@
+import { Platform } from 'react-native';
+import { fonts, GUTTER, radii, themedStyles, TOUCH_TARGET } from '../../theme';
+
+export const useStyles = themedStyles(({ colors }) => ({
+  subject: {
+    marginTop: -12,
+    pointerEvents: 'none',
+    flexShrink: 0,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 12,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  banner: { marginHorizontal: GUTTER, marginTop: 12 },
+  list: { gap: 12, paddingHorizontal: GUTTER, paddingVertical: 16 },
+  day: { paddingVertical: 8 },
+  message: { maxWidth: '82%', gap: 4 },
+  mine: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  theirs: { alignSelf: 'flex-start', alignItems: 'flex-start' },
+  bubble: {
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+  },
+  myBubble: { borderBottomRightRadius: 4, backgroundColor: colors.accentFill },
+  theirBubble: {
+    borderBottomLeftRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  media: { width: 216, height: 162, borderRadius: radii.card },
+  composer: { marginHorizontal: -8 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    maxHeight: 120,
+    marginHorizontal: 6,
+    paddingHorizontal: 16,
+    paddingTop: 10,
+    paddingBottom: 10,
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.page,
+    outlineColor: colors.accent,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    lineHeight: 22,
+    // On a phone, a multiline field grows with its text by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+}));

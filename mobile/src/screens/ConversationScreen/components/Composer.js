@@ -1,0 +1,74 @@
+import { messageChecks } from '@storage/rules';
+import { useState } from 'react';
+import { Platform, TextInput } from 'react-native';
+import { FieldError } from '../../../components/form';
+import { IconButton, Row } from '../../../components/ui';
+import { queueMessage } from '../../../services/chat';
+import { pickAttachments } from '../../../services/media';
+import { setDraft, useChatOutbox } from '../../../stores/chatOutbox';
+import { useTheme } from '../../../theme';
+import { useStyles } from '../ConversationScreen.styles';
+
+const FILES_AT_ONCE = 10;
+
+export function Composer({ threadId }) {
+  const styles = useStyles();
+  const { colors, name: themeName } = useTheme();
+  const draft = useChatOutbox(({ drafts }) => drafts[threadId] ?? '');
+  const [fileProblem, setFileProblem] = useState();
+  const text = draft.trim();
+  const textProblem = text && messageChecks.text(text);
+
+  function type(typed) {
+    setFileProblem(undefined);
+    setDraft(threadId, typed);
+  }
+
+  function send() {
+    queueMessage(threadId, { text });
+    type('');
+  }
+
+  async function attach(source) {
+    setFileProblem(undefined);
+    const picked = await pickAttachments({ source, allowVideo: true, limit: FILES_AT_ONCE });
+    setFileProblem(picked.problem);
+    picked.ids.forEach((attachmentId) => queueMessage(threadId, { attachmentId }));
+  }
+
+  return (
+    <>
+      <FieldError error={textProblem || fileProblem} />
+      <Row gap={0} align="flex-end" style={styles.composer}>
+        <IconButton
+          icon="camera-outline"
+          label="Take photo"
+          onPress={() => void attach('camera')}
+        />
+        <IconButton
+          icon="images-outline"
+          label="Send a photo or video"
+          onPress={() => void attach('library')}
+        />
+        <TextInput
+          multiline
+          rows={Platform.select({ web: 1 })}
+          aria-label="Write a message"
+          placeholder="Message"
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={themeName}
+          value={draft}
+          onChangeText={type}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          variant="primary"
+          disabled={!text || Boolean(textProblem)}
+          onPress={send}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import { radii, themedStyles } from '../../theme';
+
+export const useStyles = themedStyles(({ colors }) => ({
+  grow: { flexGrow: 1 },
+  map: { height: 220, borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline },
+}));

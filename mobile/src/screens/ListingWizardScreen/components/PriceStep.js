@@ -1,0 +1,54 @@
+import { AREA_STEP_M2, currencyChoices, FEE_PERCENT, priceBooking } from '@storage/rules';
+import { MoneyField, SelectField, TextField } from '../../../components/form';
+import { PRICE_UNIT } from '../../../components/listings/labels';
+import { Card, Divider, ValueRow } from '../../../components/ui';
+import { showArea, showMoney } from '../../../utils/format';
+
+const currencyOptions = (current) =>
+  currencyChoices(current).map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+
+function EarningsPreview({ fields: { totalAreaM2, pricePerM2Month, currency } }) {
+  const bookableM2 = Math.floor(totalAreaM2 / AREA_STEP_M2) * AREA_STEP_M2;
+  const { monthlyPrice, feeAmount, hostPayout } = priceBooking(bookableM2, pricePerM2Month);
+  const show = (amount) => showMoney(amount, currency);
+  return (
+    <Card>
+      <ValueRow label={`With ${showArea(bookableM2)} booked`} value={show(monthlyPrice)} />
+      <ValueRow label={`Service fee (${FEE_PERCENT}%)`} value={`−${show(feeAmount)}`} />
+      <Divider />
+      <ValueRow strong tone="success" label="You get each month" value={show(hostPayout)} />
+    </Card>
+  );
+}
+
+export function PriceStep({ draft, fields, problems, errors, change }) {
+  return (
+    <>
+      <TextField
+        label="Total area"
+        inputMode="decimal"
+        suffix="m²"
+        hint={`Tenants book part or all of it, in steps of ${showArea(AREA_STEP_M2)}.`}
+        value={draft.areaText}
+        error={errors.totalAreaM2}
+        onChangeText={(areaText) => change({ areaText })}
+      />
+      <SelectField
+        label="Currency"
+        options={currencyOptions(draft.currency)}
+        value={draft.currency}
+        error={errors.currency}
+        onChange={(currency) => change({ currency })}
+      />
+      <MoneyField
+        label="Price"
+        counter={PRICE_UNIT}
+        currency={draft.currency}
+        value={draft.priceText}
+        error={errors.pricePerM2Month}
+        onChangeText={(priceText) => change({ priceText })}
+      />
+      {!problems.totalAreaM2 && !problems.pricePerM2Month && <EarningsPreview fields={fields} />}
+    </>
+  );
+}

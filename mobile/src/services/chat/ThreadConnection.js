@@ -1,0 +1,135 @@
+import { CHAT_CLOSE_CODE_BASE } from '@storage/rules';
+import { openChatSocket } from '../../api/chat';
+import { renewAccessToken } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
+import { waitingMessages } from '../../stores/chatOutbox';
+import { backoffMs } from '../../utils/backoff';
+import { ensureUploaded } from '../media';
+import { currentTokens } from '../tokens';
+import { addToHistory, catchUp } from './history';
+import { dropMessage, setMessageProblem } from './outbox';
+
+const ANSWER_MS = 15_000;
+/** Suspended, or not this user's thread: trying again won't help. */
+const FINAL_STATUSES = [403, 404];
+
+/** Keeps one thread's socket open, and sends its outbox in order, one message at a time. */
+export class ThreadConnection {
+  failures = 0;
+
+  constructor(threadId) {
+    this.threadId = threadId;
+    this.connect();
+  }
+
+  waiting() {
+    return waitingMessages().filter(({ threadId }) => threadId === this.threadId);
+  }
+
+  connect() {
+    const token = currentTokens()?.accessToken;
+    this.isRefused = false;
+    this.socket = Object.assign(openChatSocket(this.threadId), {
+      onopen: () => this.emit('auth', { token }),
+      onmessage: ({ data }) => this.receive(JSON.parse(data)),
+      onclose: ({ code }) => this.handleClose(code - CHAT_CLOSE_CODE_BASE, token),
+    });
+    this.expectAnswer();
+  }
+
+  close() {
+    clearTimeout(this.timer);
+    const silenced = { onopen: null, onmessage: null, onclose: null };
+    if (this.socket) Object.assign(this.socket, silenced).close();
+    Object.assign(this, { socket: null, isReady: false, sending: null });
+  }
+
+  /** Call whenever the outbox changes. */
+  async sendNext() {
+    const [message] = this.waiting();
+    if (message && this.isRefused) return this.connect();
+    if (!message || !this.isReady || this.sending) return;
+
+    const { clientId, text, attachmentId } = message;
+    const attempt = { clientId };
+    this.sending = attempt;
+    try {
+      const mediaUrl = attachmentId && (await ensureUploaded(attachmentId));
+      if (this.sending !== attempt) return;
+      // The user may have deleted the message while its file went up.
+      if (!this.waiting().includes(message)) return this.finish(clientId);
+      this.emit('message.send', { clientId, text, mediaUrl });
+      this.expectAnswer();
+    } catch (error) {
+      if (this.sending !== attempt) return;
+      if (error.isTemporary) this.reconnectLater();
+      else this.refuse(clientId, error);
+    }
+  }
+
+  emit(event, data) {
+    this.socket.send(JSON.stringify({ event, data }));
+  }
+
+  /** A connection can die without a word, and only silence shows it. */
+  expectAnswer() {
+    this.timer = setTimeout(() => this.reconnectLater(), ANSWER_MS);
+  }
+
+  receive({ event, data }) {
+    if (event === 'ready') this.handleReady();
+    if (event === 'message.new') addToHistory(data);
+    if (event === 'message.ack') {
+      this.failures = 0;
+      addToHistory(data);
+      dropMessage(data.clientId);
+      this.finish(data.clientId);
+    }
+    if (event === 'error') {
+      if (data.clientId) this.refuse(data.clientId, data);
+      else this.reasonForClosing = data.message;
+    }
+  }
+
+  handleReady() {
+    if (!this.isReady) clearTimeout(this.timer);
+    this.isReady = true;
+    // With messages waiting, only an acknowledgement proves that the trouble is over.
+    if (this.waiting().length === 0) this.failures = 0;
+    catchUp(this.threadId);
+    // Joining has marked the thread as read.
+    queryClient.invalidateQueries({ queryKey: ['notifications'] });
+    this.sendNext();
+  }
+
+  refuse(clientId, { message }) {
+    setMessageProblem(clientId, message);
+    this.finish(clientId);
+  }
+
+  finish(clientId) {
+    if (this.sending?.clientId !== clientId) return;
+    clearTimeout(this.timer);
+    this.sending = null;
+    this.sendNext();
+  }
+
+  handleClose(status, token) {
+    if (FINAL_STATUSES.includes(status)) {
+      this.close();
+      this.waiting().forEach(({ clientId }) => setMessageProblem(clientId, this.reasonForClosing));
+      this.isRefused = true;
+      queryClient.invalidateQueries({ queryKey: ['me'] });
+      return;
+    }
+    // If this fails, the next try is refused as well and asks again.
+    if (status === 401) renewAccessToken(token).catch(() => {});
+    this.reconnectLater();
+  }
+
+  reconnectLater() {
+    this.close();
+    this.failures += 1;
+    this.timer = setTimeout(() => this.connect(), backoffMs(this.failures));
+  }
+}

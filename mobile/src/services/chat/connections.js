@@ -1,0 +1,53 @@
+import { focusManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { useChatOutbox, waitingMessages } from '../../stores/chatOutbox';
+import { isOnline, onOnlineChange } from '../connectivity';
+import { ThreadConnection } from './ThreadConnection';
+
+const shown = create(() => ({ threadId: null }));
+
+/** Keeps a thread live while it is on screen. Returns the way to stop. */
+export function watchThread(threadId) {
+  shown.setState({ threadId });
+  return () => {
+    if (shown.getState().threadId === threadId) shown.setState({ threadId: null });
+  };
+}
+
+function wantedThreadIds() {
+  if (!isOnline()) return new Set();
+  // In the background nobody is reading, and a new message should become a notification.
+  const shownId = focusManager.isFocused() && shown.getState().threadId;
+  return new Set([shownId, ...waitingMessages().map(({ threadId }) => threadId)].filter(Boolean));
+}
+
+/** Holds a socket for the thread on screen and for each with unsent messages, until stopped. */
+export function runChatConnections() {
+  const connections = new Map();
+
+  function keepOnly(wanted) {
+    for (const [threadId, connection] of connections) {
+      if (wanted.has(threadId)) continue;
+      connections.delete(threadId);
+      connection.close();
+    }
+    for (const threadId of wanted) {
+      if (!connections.has(threadId)) connections.set(threadId, new ThreadConnection(threadId));
+      connections.get(threadId).sendNext();
+    }
+  }
+
+  const update = () => keepOnly(wantedThreadIds());
+  const subscriptions = [
+    shown.subscribe(update),
+    useChatOutbox.subscribe(update),
+    focusManager.subscribe(update),
+    onOnlineChange(update),
+  ];
+  update();
+
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    keepOnly(new Set());
+  };
+}

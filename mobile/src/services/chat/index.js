@@ -1,0 +1,2 @@
+export { runChatConnections, watchThread } from './connections';
+export { dropMessage, queueMessage, retryMessage } from './outbox';

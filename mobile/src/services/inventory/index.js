@@ -1,0 +1,2 @@
+export { deleteItem, discardSentPhotos, dismissRefusedEdit, saveItem } from './edits';
+export { flushInventory, startInventorySync } from './sync';

@@ -1,0 +1,88 @@
+import { networkError } from '../../api/ApiError';
+import { sendItemEdit } from '../../api/inventory';
+import { queryClient } from '../../api/queryClient';
+import { findAttachment } from '../../stores/attachments';
+import { useInventoryQueue } from '../../stores/inventoryQueue';
+import { useSession } from '../../stores/session';
+import { backoffMs } from '../../utils/backoff';
+import { isOnline } from '../connectivity';
+import { ensureAllUploaded, isUploadedUrl } from '../media';
+import { applyEdits, inventoryKey } from './applyEdits';
+
+let running = null;
+let failures = 0;
+let retryTimer;
+
+const nextEdit = () => useInventoryQueue.getState().edits[0];
+
+async function send(edit) {
+  if (edit.deleted) return sendItemEdit(edit);
+  // A photo that the user has removed since is left out.
+  const photos = edit.photoUrls.filter((each) => isUploadedUrl(each) || findAttachment(each));
+  return sendItemEdit({ ...edit, photoUrls: await ensureAllUploaded(photos) });
+}
+
+async function rememberStanding(bookingId, item) {
+  const queryKey = inventoryKey(bookingId);
+  // A read that began before the edit would put the old item back.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(
+    queryKey,
+    (known) => known && { items: applyEdits(known.items, [item]) },
+  );
+}
+
+function settle(edit, refusal) {
+  // Signing out empties the queue, even while an edit is on its way.
+  if (nextEdit() !== edit) return;
+  useInventoryQueue.setState(({ edits, refused, sentPhotos }) => {
+    const others = refused.filter(({ id }) => id !== edit.id);
+    return {
+      edits: edits.slice(1),
+      refused: refusal ? [...others, { ...edit, problem: refusal.message }] : others,
+      sentPhotos: [...sentPhotos, ...edit.photoUrls.filter((each) => !isUploadedUrl(each))],
+    };
+  });
+}
+
+async function drain() {
+  for (let edit = nextEdit(); edit; edit = nextEdit()) {
+    if (!isOnline() || !useSession.getState().isSignedIn) throw networkError();
+    try {
+      await rememberStanding(edit.bookingId, await send(edit));
+      settle(edit);
+    } catch (error) {
+      if (error.isTemporary) throw error;
+      settle(edit, error);
+    }
+    failures = 0;
+    if (nextEdit()?.bookingId !== edit.bookingId) {
+      queryClient.invalidateQueries({ queryKey: inventoryKey(edit.bookingId) });
+    }
+  }
+}
+
+function retryLater(error) {
+  failures += 1;
+  // Otherwise reconnecting or signing in starts the next try.
+  if (isOnline() && useSession.getState().isSignedIn) {
+    retryTimer = setTimeout(startInventorySync, backoffMs(failures));
+  }
+  throw error;
+}
+
+/** Resolves once the queue is empty. Rejects if the server can't be reached; the edits stay queued. */
+export async function flushInventory() {
+  while (nextEdit()) {
+    clearTimeout(retryTimer);
+    running ??= drain()
+      .catch(retryLater)
+      .finally(() => (running = null));
+    await running;
+  }
+}
+
+/** For callers that don't wait: the queue shows what is unsent. */
+export function startInventorySync() {
+  flushInventory().catch(() => {});
+}

@@ -1,0 +1,39 @@
+import { logOut } from '../api/account';
+import { persistOptions, queryClient } from '../api/queryClient';
+import { emptyUserStores, storesRestored } from '../stores/persistedStore';
+import { useSession } from '../stores/session';
+import { deleteAllDraftFiles } from './media/draftFiles';
+import { currentTokens, dropTokens, loadTokens, saveTokens } from './tokens';
+
+export async function restoreSession() {
+  // A keychain that can't be read, as after a restore from backup, means signing in again.
+  const [tokens] = await Promise.all([loadTokens().catch(() => null), storesRestored()]);
+  // The iOS keychain outlives the app, so a new install can find the last one's tokens.
+  const isLeftOver = tokens && !useSession.getState().userId;
+  if (isLeftOver) await dropTokens();
+  useSession.setState({ isSignedIn: Boolean(currentTokens()) });
+}
+
+async function eraseUserData() {
+  useSession.setState({ userId: null, chosenRole: null });
+  emptyUserStores();
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'config' });
+  await Promise.all([persistOptions.persister.removeClient(), deleteAllDraftFiles()]);
+}
+
+/** Drafts left by an expired session are kept for the same user, and only for them. */
+export async function beginSession({ user, ...tokens }) {
+  if (useSession.getState().userId !== user.id) await eraseUserData();
+  await saveTokens(tokens);
+  queryClient.setQueryData(['me'], user);
+  useSession.setState({ isSignedIn: true, userId: user.id });
+}
+
+export async function signOut() {
+  const tokens = currentTokens();
+  useSession.setState({ isSignedIn: false });
+  await dropTokens();
+  await eraseUserData();
+  // Signing out works offline too. The server's copy of the token then expires by itself.
+  if (tokens) logOut(tokens.refreshToken).catch(() => {});
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import { createUserStore } from './persistedStore';
+
+/** id → { id, kind: 'photo' | 'video', mimeType, fileName, url?, error? } */
+export const useAttachments = createUserStore('attachments', () => ({ byId: {} }));
+
+/** id → 0…1, while an upload runs. Apart, so that progress is never written to disk. */
+export const useUploadProgress = create(() => ({}));
+
+/** The field that has opened the picker, kept in case the app is ended meanwhile. */
+export const useOpenPicker = createUserStore('openPicker', () => ({ fieldKey: null }));
+
+export const findAttachment = (id) => useAttachments.getState().byId[id];
+
+export function saveAttachment(attachment) {
+  useAttachments.setState(({ byId }) => ({ byId: { ...byId, [attachment.id]: attachment } }));
+}
+
+export function updateAttachment(id, changes) {
+  const attachment = findAttachment(id);
+  if (attachment) saveAttachment({ ...attachment, ...changes });
+}
+
+export function forgetAttachment(id) {
+  useAttachments.setState(({ byId: { [id]: _forgotten, ...byId } }) => ({ byId }));
+}

@@ -1,0 +1,20 @@
+import { showCount } from '../utils/format';
+import { createUserStore } from './persistedStore';
+
+/**
+ * `messages`: { clientId, threadId, text | attachmentId, problem? }, oldest first, until the server
+ * confirms them. One with a `problem` waits for the user. `drafts`: thread id → typed text.
+ */
+export const useChatOutbox = createUserStore('chatOutbox', () => ({ messages: [], drafts: {} }), {
+  describeUnsent: ({ messages }) =>
+    messages.length > 0 && showCount(messages.length, 'unsent message'),
+});
+
+export const waitingMessages = () =>
+  useChatOutbox.getState().messages.filter(({ problem }) => !problem);
+
+export function setDraft(threadId, text) {
+  useChatOutbox.setState(({ drafts }) => ({
+    drafts: { ...drafts, [threadId]: text || undefined },
+  }));
+}

@@ -1,0 +1,35 @@
+import { showCount } from '../utils/format';
+import { createUserStore } from './persistedStore';
+
+const BLANK = {};
+
+/** Drafts by key, kept on the device. `noun` names one in the warning before signing out. */
+export function createDrafts(name, noun) {
+  const useStore = createUserStore(name, () => ({ byKey: {} }), {
+    describeUnsent({ byKey }) {
+      const count = Object.keys(byKey).length;
+      return count > 0 && showCount(count, noun);
+    },
+  });
+
+  return {
+    useStore,
+    useDraft: (key) => useStore(({ byKey }) => byKey[key] ?? BLANK),
+
+    /** `changes` is some fields, or a function of the draft that gives them. Returns the draft. */
+    change(key, changes) {
+      const { byKey } = useStore.getState();
+      const current = byKey[key] ?? BLANK;
+      const next = { ...current, ...(typeof changes === 'function' ? changes(current) : changes) };
+      useStore.setState({ byKey: { ...byKey, [key]: next } });
+      return next;
+    },
+
+    /** Returns the draft that it dropped. */
+    drop(key) {
+      const { [key]: dropped, ...byKey } = useStore.getState().byKey;
+      if (dropped) useStore.setState({ byKey });
+      return dropped ?? BLANK;
+    },
+  };
+}

@@ -1,0 +1,6 @@
+import { createDeviceStore } from './persistedStore';
+
+export const usePreferences = createDeviceStore('preferences', (set) => ({
+  appearance: 'dark',
+  chooseAppearance: (appearance) => set({ appearance }),
+}));
