@@ -1,0 +1,1 @@
+module.exports = { displayName: 'scripts', testMatch: ['<rootDir>/test/*.test.js'], transform: {} };
