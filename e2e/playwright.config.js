@@ -1,0 +1,42 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const found = process.env.PATH.split(path.delimiter)
+    .flatMap((folder) => BROWSER_NAMES.map((name) => path.join(folder, name)))
+    .find(existsSync);
+  if (!found) throw new Error('No Chromium on PATH. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
+
+export default defineConfig({
+  testMatch: '*.spec.js',
+  outputDir: '../reports/browser',
+  reporter: 'list',
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  // Two steps must show within 5 s, which a stalled CI machine can miss. A retry is reported.
+  retries: process.env.CI ? 1 : 0,
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  use: {
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--no-first-run',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        // The map needs WebGL, which is drawn in software here.
+        '--enable-unsafe-swiftshader',
+      ],
+    },
+  },
+});

@@ -1,0 +1,184 @@
+import { randomUUID } from 'node:crypto';
+import { button, chooseFiles, makeHost, PASSWORD, setOffline, text } from '../support';
+import { back, booking, choose, close, closeSheet, press, tab, type } from './moves';
+import { LONG_ITEM, titleOf } from './scene';
+
+const addPhoto = (label) => async (page) => {
+  await chooseFiles(button(page, `Choose from library: ${label}`));
+  await button(page, 'Remove photo 1').waitFor();
+};
+const waitFor = (words) => (page) => text(page, words).first().waitFor();
+const typeToday = (page, { today }) => type('Incident date', today)(page);
+const signUpAnew = (page) => type('Email', `${randomUUID()}@example.com`)(page);
+const goOn = press('Continue');
+const next = press('Continue');
+
+/**
+ * A stop is its name, then the moves that reach it from the stop before. The name starts with the
+ * screen's route. `stages` are the bookings that the tour needs, and `as` is who takes it.
+ */
+export const TOURS = {
+  'a newcomer': {
+    stages: [],
+    stops: [
+      ['Welcome', waitFor('Save up to 60%')],
+      ['Welcome: sign in', press('Sign in')],
+      ['Welcome: errors', back, press('Create account'), press('Create account')],
+      [
+        'FirstRun',
+        signUpAnew,
+        type('Password', PASSWORD),
+        press('Create account'),
+        type('Your name', 'Ana Souza'),
+      ],
+      ['Explore: no location', goOn, waitFor("We don't have your location")],
+      ['Bookings: empty', tab('Bookings')],
+      ['Inventory: empty', tab('Inventory')],
+      ['Chat: empty', tab('Chat')],
+      ['Claims: empty', tab('Profile'), press(/Insurance claims/)],
+      ['Verification', back, press(/^ID verification/)],
+      ['PaymentMethods: test cards', back, press(/^Payment methods/), press('Add a card')],
+      ['MySpaces: empty', closeSheet, back, choose('radio', 'Host'), tab('My Spaces')],
+      ['Requests: empty', tab('Requests')],
+      ['Earnings: empty', tab('Earnings')],
+      ['PayoutAccount', press(/^Payout account/)],
+    ],
+  },
+
+  'a tenant who looks for a space': {
+    as: 'tenant',
+    stages: ['Ended'],
+    stops: [
+      ['Explore', waitFor(titleOf('Ended'))],
+      ['Explore: filters', press('Filters')],
+      ['Explore: sort', closeSheet, press(/^Sort/)],
+      ['Explore: radius', closeSheet, press(/^Radius/)],
+      ['Explore: map', closeSheet, press('Map'), press(/CHF/)],
+      ['ListingDetail', press('List'), press(/^Ended/)],
+      ['ListingDetail: photo', press('Photo 1 of 2')],
+      [
+        'BookingForm',
+        closeSheet,
+        press('Request storage'),
+        type('Area', '120.5'),
+        type('Declared value', '98765.43'),
+      ],
+      ['BookingForm: errors', type('Area', '2000'), type('Declared value', 'a lot')],
+      ['Profile', close, back, tab('Profile')],
+      ['EditProfile', press('Edit profile')],
+      ['EditProfile: discard', type('Your name', 'Maxi'), close],
+      ['Ratings', press(/^Discard/), press(/^Ratings received/)],
+      ['Notifications', back, press(/^Notifications/)],
+      ['NotificationSettings', back, press(/^Notification settings/)],
+      ['PaymentMethods', back, press(/^Payment methods/)],
+      ['PaymentMethods: remove', press(/^Remove .* ending in/)],
+      ['Profile: delete', closeSheet, back, press('Delete account')],
+    ],
+  },
+
+  'a tenant with bookings': {
+    as: 'tenant',
+    stages: ['Unpaid', 'Accepted', 'Ending', 'Ended'],
+    stops: [
+      ['Bookings', tab('Bookings')],
+      ['BookingDetail: pay', booking('Unpaid'), press('Pay now')],
+      ['BookingDetail: accepted', closeSheet, back, booking('Accepted')],
+      ['BookingDetail: declared value', press('Correct declared value')],
+      ['BookingDetail: cancel', closeSheet, press('Cancel')],
+      ['Check: in', closeSheet, press('Check in'), addPhoto('Bicycle')],
+      ['Check: out', close, back, booking('Ending'), press('Check out')],
+      ['BookingDetail: rate', close, back, booking('Ended'), press('Rate')],
+      ['Inventory: bookings', closeSheet, back, tab('Inventory'), press(/^Booking:/)],
+      ['Inventory', choose('radio', 'Accepted:')],
+      ['ItemForm', press(new RegExp(`^${LONG_ITEM}`))],
+      ['ItemForm: category', press(/^Category/)],
+      ['ItemForm: delete', closeSheet, press(/^Delete/)],
+      ['ItemForm: discard', closeSheet, type('Name', 'Sideboard'), close],
+      ['Inventory: offline', closeSheet, (page) => setOffline(page, true), press('Save item')],
+      ['Profile: unsent work', tab('Profile'), press('Sign out')],
+    ],
+  },
+
+  'a tenant who claims': {
+    as: 'tenant',
+    stages: ['Active'],
+    stops: [
+      ['Chat', tab('Chat')],
+      ['Conversation', press(/Active:/), waitFor('I am so sorry')],
+      ['BookingDetail: active', back, tab('Bookings'), booking('Active')],
+      ['BookingDetail: notice', press('Give notice')],
+      ['Coverage', closeSheet, press('View coverage')],
+      ['ClaimDetail: decided', press(/Partly approved/)],
+      ['Claims', back, back, back, tab('Profile'), press(/Insurance claims/)],
+      ['ClaimDetail: open', press(/1,111\.11/)],
+      ['ClaimDetail: evidence', press('Add evidence')],
+      ['ClaimDetail: withdraw', closeSheet, press('Withdraw claim')],
+      ['ClaimForm: booking', closeSheet, back, press('File a claim')],
+      [
+        'ClaimForm: incident',
+        press(/You can claim up to/),
+        choose('radio', 'Theft'),
+        typeToday,
+        type('Description', 'The bicycle is gone.'),
+      ],
+      ['ClaimForm: items', goOn, choose('checkbox', 'Grandmother')],
+      ['ClaimForm: too much', goOn, type('Amount', '148148.04')],
+      ['ClaimForm: photos', type('Amount', '1111.11'), goOn, addPhoto('Photos')],
+      ['ClaimForm: review', goOn],
+      ['ClaimForm: similar', press('File claim'), waitFor('Is this a separate claim?')],
+      ['ClaimForm: discard', closeSheet, press('Discard draft')],
+    ],
+  },
+
+  'a host with bookings': {
+    as: 'host',
+    stages: ['Requested', 'Submitted', 'Active'],
+    stops: [
+      ['MySpaces', waitFor(titleOf('Active'))],
+      ['MySpaces: delete', press('Delete')],
+      [
+        'ListingWizard: discard',
+        closeSheet,
+        press('Edit'),
+        type('Title', 'Cellar'),
+        press('Discard changes'),
+      ],
+      ['Requests', press('Discard'), tab('Requests')],
+      ['BookingDetail: request', booking('Requested')],
+      ['BookingDetail: decline', press('Decline')],
+      ['Check: confirm', closeSheet, back, press('Confirm check-in')],
+      ['Check: send back', press('Send back')],
+      ['Earnings', closeSheet, close, tab('Earnings')],
+    ],
+  },
+
+  'a host who lists a space': {
+    as: (server) => makeHost(server, { payout: null }),
+    stages: [],
+    stops: [
+      ['ListingWizard: type', press('New listing'), next],
+      [
+        'ListingWizard: address',
+        choose('radio', 'Warehouse'),
+        type('Title', titleOf('New')),
+        next,
+        type('Address', 'Bahnhofquai 128b, Zürich'),
+        press('Find address'),
+        waitFor('We found only the town'),
+      ],
+      [
+        'ListingWizard: price',
+        press('Confirm pin'),
+        next,
+        type('Total area', '987.5'),
+        type('Price', '1234.56'),
+      ],
+      ['ListingWizard: currency', press(/^Currency/)],
+      ['ListingWizard: access', closeSheet, next],
+      ['ListingWizard: media', next, addPhoto('Photos and videos')],
+      ['MySpaces: unfinished', close],
+      ['MySpaces: discard', press('Discard')],
+      ['ListingWizard: blocked', closeSheet, goOn, press('Publish'), waitFor('Not ready')],
+    ],
+  },
+};
