@@ -7,8 +7,9 @@ import { refusalOf, statusesOf } from '../support/suite';
 import { CHARGE, PAYOUT, useRig } from './support/rig';
 import { eventually } from './support/wait';
 
+// All at once: a wait for each would take so long that it cut the servers' recovery too.
 const CUT_CONNECTIONS = `
-  SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+  SELECT pg_terminate_backend(pid) FROM pg_stat_activity
   WHERE datname = current_database() AND pid <> pg_backend_pid()`;
 
 let second;

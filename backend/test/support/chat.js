@@ -30,7 +30,12 @@ class TestSocket {
   async next(...events) {
     const position = () => this.unread.findIndex(({ event }) => events.includes(event));
     const signal = AbortSignal.timeout(20_000);
-    while (position() < 0) await once(this.socket, 'message', { signal });
+    while (position() < 0) {
+      await once(this.socket, 'message', { signal }).catch((cause) => {
+        const state = this.socket.readyState === WebSocket.OPEN ? 'open' : 'closed';
+        throw new Error(`No ${events.join(' or ')} came. The socket is ${state}`, { cause });
+      });
+    }
     return this.unread.splice(position(), 1)[0].data;
   }
 
