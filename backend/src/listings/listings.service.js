@@ -14,6 +14,7 @@ import {
 } from '../http/refusals';
 import { MediaService } from '../media/media.service';
 import { Gazetteer } from '../places/gazetteer';
+import { notifyOfAccessChanges } from './access-changes';
 import { columnsFor } from './listing-columns';
 import { lockListing, saveListing } from './listing-rows';
 import { LISTING_FOR_CALLER } from './listing-sql';
@@ -130,7 +131,9 @@ export class ListingsService {
     return this.database.prisma.$transaction(async (tx) => {
       const listing = await lockListing(tx, id);
       assertIsHost(user, listing);
-      return saveListing(tx, listing, decide(listing));
+      const saved = await saveListing(tx, listing, decide(listing));
+      await notifyOfAccessChanges(tx, listing, saved, this.clock.now());
+      return saved;
     });
   }
 

@@ -1,5 +1,6 @@
 import { DAY_MS, distanceKm } from '@storage/rules';
 import { makeHost, makeTenant, publishListing } from '../support/actors';
+import { dealIn, notificationTypes } from '../support/bookings';
 import { bodyOf } from '../support/client';
 import { startServer } from '../support/server';
 
@@ -57,6 +58,37 @@ test('deleting declines requests, and a running booking still sees the listing',
   expect(await bodyOf(tenant.get(path))).toMatchObject({ ...EXACT, state: 'deleted' });
   await tenant.post(`${running}/cancel`).expect(200);
   await tenant.get(path).expect(404);
+});
+
+describe("a host's edit", () => {
+  const MONDAY = { weekday: 1, from: '07:00', to: '08:00' };
+  const FRIDAY = { weekday: 5, from: '07:00', to: '08:00' };
+  const changesToldIn = async (deal) =>
+    (await notificationTypes(deal.tenant, deal.id)).filter((type) => type.endsWith('_changed'));
+
+  test.each([
+    [{ address: 'Torstraße 9, Berlin' }, 'address_changed'],
+    [{ lat: 52.53, lon: 13.405 }, 'address_changed'],
+    [{ accessHours: [MONDAY] }, 'access_hours_changed'],
+  ])('of %j is told to the tenant of each open booking', async (changes, type) => {
+    const deals = [];
+    for (const state of ['requested', 'active', 'cancelled']) {
+      deals.push(await dealIn(server, state, { host, listing }));
+    }
+    deals.push(await dealIn(server, 'accepted', { host }));
+    await host.patch(path, changes).expect(200);
+    expect(await Promise.all(deals.map(changesToldIn))).toEqual([[type], [type], [], []]);
+  });
+
+  test('tells nobody if it is refused, or leaves the address and hours as they were', async () => {
+    await host.patch(path, { accessHours: [MONDAY, FRIDAY] }).expect(200);
+    const deal = await dealIn(server, 'accepted', { host, listing });
+    const { address, lat, lon } = EXACT;
+    const same = { address: ` ${address} `, lat, lon, accessHours: [FRIDAY, MONDAY] };
+    await host.patch(path, { ...same, title: 'Very dry garage' }).expect(200);
+    await host.patch(path, { address: 'Torstraße 9, Berlin', totalAreaM2: 1 }).expect(400);
+    expect(await changesToldIn(deal)).toEqual([]);
+  });
 });
 
 test('the total can go down to what is taken, and search sees the free area', async () => {
