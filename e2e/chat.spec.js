@@ -7,6 +7,7 @@ import {
   expect,
   expectAccessible,
   field,
+  fillNotificationsPage,
   openTab,
   reloadOffline,
   screenshot,
@@ -55,7 +56,9 @@ test('Acceptance check 10: Chat video limit', async ({ server, openApp }) => {
 });
 
 test('an unread conversation is marked until it is opened', async ({ server, openApp }) => {
-  const page = await openApp((await startChat(server)).host);
+  const { host } = await startChat(server);
+  await fillNotificationsPage(host);
+  const page = await openApp(host);
   await openTab(page, 'Chat, 1 waiting');
   await expect(text(page, /^New$/)).toBeVisible();
   await enterConversation(page);

@@ -5,7 +5,7 @@ import { ValidBody, ValidQuery } from '../http/input';
 import { PageQuery } from '../http/paging';
 import { Described, pageOf } from '../http/replies';
 import { DeviceDto } from './dto/notification.dto';
-import { Device, MarkedRead, Notification } from './dto/notification.reply';
+import { Device, MarkedRead, Notification, Unread } from './dto/notification.reply';
 import { NotificationsService } from './notifications.service';
 
 @ApiTags('Notifications')
@@ -21,6 +21,13 @@ export class NotificationsController {
   @Bind(CurrentUser(), ValidQuery(PageQuery))
   list(user, query) {
     return this.notifications.list(user.id, query);
+  }
+
+  @Get('notifications/unread')
+  @Described('Count your unread notifications, and name the threads with unread messages', Unread)
+  @Bind(CurrentUser())
+  countUnread(user) {
+    return this.notifications.countUnread(user.id);
   }
 
   @Post('notifications/read')

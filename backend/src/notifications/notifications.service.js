@@ -22,6 +22,19 @@ export class NotificationsService {
     return toPage(notifications, query, presentNotification);
   }
 
+  /** A thread has at most one unread notification, so its id comes once. */
+  async countUnread(userId) {
+    const where = { userId, readAt: null };
+    const [count, ofMessages] = await Promise.all([
+      this.prisma.notification.count({ where }),
+      this.prisma.notification.findMany({
+        where: { ...where, threadId: { not: null } },
+        select: { threadId: true },
+      }),
+    ]);
+    return { count, threadIds: ofMessages.map(({ threadId }) => threadId) };
+  }
+
   /** Returns `{ count }` of those that were unread. A message is read only in its thread. */
   markAllRead(userId) {
     return this.prisma.notification.updateMany({

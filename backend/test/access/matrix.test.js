@@ -39,7 +39,7 @@ const EXPECTED = Object.fromEntries([
     'GET /verification/{token}', 'POST /verification/{token}', 'POST /verification/{token}/{result}'),
   ...each(ANY_USER,
     'GET /me', 'PATCH /me', 'DELETE /me', 'GET /users/{id}/ratings', 'POST /verification/start',
-    'GET /notifications', 'POST /notifications/read', 'POST /devices', 'POST /media',
+    'GET /notifications', 'GET /notifications/unread', 'POST /notifications/read', 'POST /devices', 'POST /media',
     'GET /payment-setup', 'GET /payment-methods', 'POST /payment-methods', 'POST /payout-account', 'GET /payouts',
     'GET /geocode', 'GET /geocode/network', 'GET /listings', 'GET /listings/mine', 'GET /listings/{id}', 'POST /listings',
     'GET /bookings', 'POST /bookings/quote', 'GET /claims', 'GET /items', 'GET /threads'),

@@ -1,5 +1,5 @@
 import { CHAT_LIMITS } from '@storage/rules';
-import { makeTenant, updateAsSupport, uploadPhoto } from '../support/actors';
+import { fillNotificationsPage, makeTenant, updateAsSupport, uploadPhoto } from '../support/actors';
 import { joinThread, openSocket, startThread } from '../support/chat';
 import { bodyOf } from '../support/client';
 import { startServer } from '../support/server';
@@ -136,6 +136,20 @@ test('many messages make one notification, and none stays unread while reading',
   const { id } = await mine.say({ text: 'four' });
   while ((await theirs.next('message.new')).id !== id);
   expect(await unread()).toEqual([]);
+});
+
+test('an unread conversation counts behind a page of newer notifications', async () => {
+  await host.post('/notifications/read').expect(200);
+  await (await joinThread(tenant, thread.id)).say({ text: 'Hello' });
+  await fillNotificationsPage(host);
+  await host.get('/notifications/unread').expect(200, { count: 21, threadIds: [thread.id] });
+
+  await host.post('/notifications/read').expect(200);
+  await host.get('/notifications/unread').expect(200, { count: 1, threadIds: [thread.id] });
+  expect((await bodyOf(tenant.get('/notifications/unread'))).threadIds).toEqual([]);
+
+  await joinThread(host, thread.id);
+  await host.get('/notifications/unread').expect(200, { count: 0, threadIds: [] });
 });
 
 test('a suspension is told to open sockets and closes them', async () => {

@@ -22,6 +22,13 @@ export const updateAsSupport = (client, changes) =>
     }),
   );
 
+/** Adds 20 unread notifications, which is a whole page of the list. */
+export async function fillNotificationsPage(client) {
+  for (let round = 0; round < 10; round++) {
+    for (const idStatus of ['failed', 'verified']) await updateAsSupport(client, { idStatus });
+  }
+}
+
 async function makeVerified(server, profile, paymentRoute, token) {
   const client = await signUp(server);
   await updateAsSupport(client, { idStatus: 'verified' });

@@ -1,5 +1,6 @@
 import { http } from './client';
 
 export const fetchNotifications = (cursor) => http.get('/notifications', { cursor });
+export const fetchUnread = () => http.get('/notifications/unread');
 export const markNotificationsRead = () => http.post('/notifications/read');
 export const registerDevice = (device) => http.post('/devices', device);

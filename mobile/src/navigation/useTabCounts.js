@@ -1,10 +1,10 @@
 import { useActiveRole } from '../hooks/account/useMe';
-import { useNotifications } from '../hooks/account/useNotifications';
+import { useUnread } from '../hooks/account/useNotifications';
 import { NEEDS_YOU, useBookingGroups } from '../hooks/bookings';
 
 /** How much waits for the user, by tab. This also puts the bookings on the device at start. */
 export function useTabCounts() {
   const { groups } = useBookingGroups(useActiveRole(), { live: false });
   const tasks = groups.find(({ key }) => key === NEEDS_YOU)?.bookings.length;
-  return { Bookings: tasks, Requests: tasks, Chat: useNotifications().unreadThreadIds.length };
+  return { Bookings: tasks, Requests: tasks, Chat: useUnread().threadIds.length };
 }

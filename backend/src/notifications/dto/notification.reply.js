@@ -14,6 +14,8 @@ export const Notification = is.defineReply('Notification', {
   createdAt: is.instant,
 });
 
+export const Unread = is.shape({ count: is.count, threadIds: is.listOf(is.id) });
+
 export const MarkedRead = is.shape({ count: is.count });
 
 export const Device = is.shape({ token: is.text, platform: is.text });

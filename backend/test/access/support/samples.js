@@ -88,6 +88,7 @@ export const SAMPLES = {
   'DELETE /me': withNewPeople,
   'GET /users/{id}/ratings': ({ tenant, host }) => ({ as: tenant, params: { id: host.user.id } }),
   'GET /notifications': by('tenant', { query: PAGE }),
+  'GET /notifications/unread': by('tenant'),
   'POST /notifications/read': by('tenant'),
   'POST /devices': by('tenant', { body: { token: 'phone' } }),
   'POST /media': async ({ tenant }) => ({ as: tenant, file: await makePhoto() }),

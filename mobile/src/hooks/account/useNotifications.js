@@ -1,15 +1,16 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { fetchNotifications, markNotificationsRead } from '../../api/notifications';
+import { fetchNotifications, fetchUnread, markNotificationsRead } from '../../api/notifications';
 import { useSession } from '../../stores/session';
 import { usePagedQuery } from '../usePagedQuery';
 
-export function useNotifications() {
-  const query = usePagedQuery({ queryKey: ['notifications'], fetchPage: fetchNotifications });
-  const unread = query.items.filter(({ readAt }) => !readAt);
-  const unreadThreadIds = unread.map(({ threadId }) => threadId).filter(Boolean);
-  return { ...query, unreadCount: unread.length, unreadThreadIds };
-}
+const NOTHING_UNREAD = { count: 0, threadIds: [] };
+
+export const useNotifications = () =>
+  usePagedQuery({ queryKey: ['notifications'], fetchPage: fetchNotifications });
+
+export const useUnread = () =>
+  useQuery({ queryKey: ['notifications', 'unread'], queryFn: fetchUnread }).data ?? NOTHING_UNREAD;
 
 /** On leaving, so that what is new stays marked while the user reads. */
 export function useMarkReadOnLeave() {

@@ -1,7 +1,7 @@
 import { EmptyState, PagedList } from '../../components/data';
 import { TabScreen } from '../../components/layout';
 import { useActiveRole } from '../../hooks/account/useMe';
-import { useNotifications } from '../../hooks/account/useNotifications';
+import { useUnread } from '../../hooks/account/useNotifications';
 import { useThreads } from '../../hooks/chat/useThreads';
 import { openTab } from '../../navigation/navigationRef';
 import { useChatOutbox } from '../../stores/chatOutbox';
@@ -21,7 +21,7 @@ const FIRST_STEPS = {
 export function ChatListScreen({ navigation }) {
   const query = useThreads();
   const role = useActiveRole();
-  const { unreadThreadIds } = useNotifications();
+  const unreadThreadIds = useUnread().threadIds;
   const outbox = useChatOutbox(({ messages }) => messages);
   // Opening a conversation starts its thread. It is listed once someone has written.
   const threads = query.items

@@ -5,7 +5,7 @@ import { TabScreen } from '../../components/layout';
 import { IconButton, MenuCard, MenuRow, Notice } from '../../components/ui';
 import { useConfig } from '../../hooks/account/useConfig';
 import { useActiveRole, useMeQuery } from '../../hooks/account/useMe';
-import { useNotifications } from '../../hooks/account/useNotifications';
+import { useUnread } from '../../hooks/account/useNotifications';
 import { Identity } from './components/Identity';
 import { LeaveCard } from './components/LeaveCard';
 import { RoleSwitch } from './components/RoleSwitch';
@@ -13,7 +13,7 @@ import { ThemeChoice } from './components/ThemeChoice';
 
 function AccountMenu({ me, navigation }) {
   const isHost = useActiveRole() === 'host';
-  const { unreadCount } = useNotifications();
+  const unreadCount = useUnread().count;
   const { supportEmail } = useConfig();
   const opens = (name, params) => () => navigation.navigate(name, params);
 
