@@ -127,6 +127,11 @@ export const publishBlockers = (listing, host) => [
 const totalBelowTaken = (takenAreaM2) =>
   problem('below_taken', `Area must be at least ${takenAreaM2} m², which bookings take up`);
 
+const TENANTS_LOCKED_OUT = problem(
+  'required',
+  'Keep at least one access slot, so that your tenants can reach their things',
+);
+
 /**
  * Checks the fields that `changes` names against the listing as it stands.
  * A draft may lack anything, but a published listing has to stay complete.
@@ -137,6 +142,8 @@ export function findListingProblems(changes, { takenAreaM2 = 0, ...listing } = {
   const checks = Object.entries(listingChecks).filter(([field]) => named.has(field));
   const problems = findProblems(Object.fromEntries(checks), changes, {
     totalAreaM2: (total) => (total < takenAreaM2 ? totalBelowTaken(takenAreaM2) : undefined),
+    accessHours: (slots) =>
+      takenAreaM2 > 0 && slots.length === 0 ? TENANTS_LOCKED_OUT : undefined,
   });
   if (listing.state !== 'active') return problems;
 

@@ -61,6 +61,15 @@ test('only a published listing has to stay complete', () => {
   expect(Object.keys(problems)).toEqual(['accessHours', 'mediaUrls']);
 });
 
+test('a paused listing keeps an access slot while any of it is booked', () => {
+  const booked = { ...complete, state: 'paused', takenAreaM2: 0.5 };
+  expect(findListingProblems({ mediaUrls: [] }, booked)).toEqual({});
+  expect(findListingProblems({ accessHours: complete.accessHours }, booked)).toEqual({});
+  expect(findListingProblems({ accessHours: [] }, booked)).toEqual({
+    accessHours: { code: 'required', message: expect.stringContaining('reach their things') },
+  });
+});
+
 test('blockers name what the host and the listing lack', () => {
   const listing = { ...complete, lat: null, mediaUrls: media(1, 'mp4') };
   const blockers = publishBlockers(listing, { idStatus: 'pending', payoutReady: false });

@@ -60,6 +60,18 @@ test('deleting declines requests, and a running booking still sees the listing',
   await tenant.get(path).expect(404);
 });
 
+test("pausing a space doesn't let its host take away a tenant's access", async () => {
+  const booking = await request(2);
+  await host.post(`${booking}/accept`).expect(200);
+  await host.post(`${path}/pause`).expect(200);
+  const { body } = await host.patch(path, { accessHours: [] }).expect(400);
+  expect(body.fields.accessHours.code).toBe('required');
+  expect((await bodyOf(tenant.get(path))).accessHours).toEqual(listing.accessHours);
+
+  await tenant.post(`${booking}/cancel`).expect(200);
+  await host.patch(path, { accessHours: [] }).expect(200);
+});
+
 describe("a host's edit", () => {
   const MONDAY = { weekday: 1, from: '07:00', to: '08:00' };
   const FRIDAY = { weekday: 5, from: '07:00', to: '08:00' };
