@@ -25,7 +25,9 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
           style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
         >
           <Row spread style={styles.header}>
-            <Text variant="heading">{title}</Text>
+            <Text variant="heading" style={styles.title}>
+              {title}
+            </Text>
             <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
           </Row>
           {scroll ? (
@@ -59,6 +61,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   header: { paddingLeft: GUTTER, paddingRight: 8, paddingTop: 12, paddingBottom: 4 },
+  title: { paddingVertical: 8 },
   body: { paddingHorizontal: GUTTER, paddingVertical: 4, gap: 16 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 16, gap: 8 },
 }));

@@ -39,7 +39,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   // A long price moves below the title instead of squeezing it.
   headline: { columnGap: 12 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-  price: { alignItems: 'flex-end' },
+  price: { alignItems: 'flex-end', marginLeft: 'auto' },
   amount: { fontFamily: fonts.bold, fontSize: 18 },
   host: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   cardFooter: { paddingHorizontal: 16, paddingVertical: 10 },
