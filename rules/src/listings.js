@@ -129,7 +129,7 @@ const totalBelowTaken = (takenAreaM2) =>
 
 const TENANTS_LOCKED_OUT = problem(
   'required',
-  'Keep at least one access slot, so that your tenants can reach their things',
+  'Keep at least one access slot, so that tenants can reach their things',
 );
 
 /**
@@ -142,8 +142,9 @@ export function findListingProblems(changes, { takenAreaM2 = 0, ...listing } = {
   const checks = Object.entries(listingChecks).filter(([field]) => named.has(field));
   const problems = findProblems(Object.fromEntries(checks), changes, {
     totalAreaM2: (total) => (total < takenAreaM2 ? totalBelowTaken(takenAreaM2) : undefined),
+    // A paused space still has its tenants, and its requests can still be accepted.
     accessHours: (slots) =>
-      takenAreaM2 > 0 && slots.length === 0 ? TENANTS_LOCKED_OUT : undefined,
+      listing.state === 'paused' && slots.length === 0 ? TENANTS_LOCKED_OUT : undefined,
   });
   if (listing.state !== 'active') return problems;
 

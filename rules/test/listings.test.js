@@ -56,16 +56,16 @@ test('the total can go down to what is taken, and no further', () => {
 
 test('only a published listing has to stay complete', () => {
   const changes = { mediaUrls: media(1, 'mp4'), accessHours: [] };
-  expect(findListingProblems(changes, { ...complete, state: 'paused' })).toEqual({});
+  expect(findListingProblems(changes, { ...complete, state: 'draft' })).toEqual({});
   const problems = findListingProblems(changes, { ...complete, state: 'active' });
   expect(Object.keys(problems)).toEqual(['accessHours', 'mediaUrls']);
 });
 
-test('a paused listing keeps an access slot while any of it is booked', () => {
-  const booked = { ...complete, state: 'paused', takenAreaM2: 0.5 };
-  expect(findListingProblems({ mediaUrls: [] }, booked)).toEqual({});
-  expect(findListingProblems({ accessHours: complete.accessHours }, booked)).toEqual({});
-  expect(findListingProblems({ accessHours: [] }, booked)).toEqual({
+test('a paused listing may lose its photos, but keeps an access slot', () => {
+  const paused = { ...complete, state: 'paused' };
+  expect(findListingProblems({ mediaUrls: [] }, paused)).toEqual({});
+  expect(findListingProblems({ accessHours: complete.accessHours }, paused)).toEqual({});
+  expect(findListingProblems({ accessHours: [] }, paused)).toEqual({
     accessHours: { code: 'required', message: expect.stringContaining('reach their things') },
   });
 });
