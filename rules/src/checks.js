@@ -5,6 +5,8 @@ import { isCalendarDate } from './calendar.js';
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
+// Pasted text can hold zero-width characters, which trim() keeps.
+const INVISIBLE = /^[\s\u200b-\u200f\u2060]*$/;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 export const problem = (code, message) => ({ code, message });
@@ -36,7 +38,7 @@ export const textCheck = (label, { min = 1, max }) =>
       return problem('invalid', `${label} has a character that can't be stored`);
     }
     const length = countCharacters(value);
-    if (length === 0 && min > 0) return problem('required', `${label} is required`);
+    if (min > 0 && INVISIBLE.test(value)) return problem('required', `${label} is required`);
     if (length < min) {
       return problem('too_short', `${label} needs at least ${min} characters. Add ${min - length}`);
     }

@@ -70,6 +70,11 @@ test('a paused listing may lose its photos, but keeps an access slot', () => {
   });
 });
 
+test('an address needs something that can be seen', () => {
+  expect(findListingProblems({ address: ' \u200b\u2060' }).address.code).toBe('required');
+  expect(findListingProblems({ address: '\u200bTorstraße 1\u200b' })).toEqual({});
+});
+
 test('blockers name what the host and the listing lack', () => {
   const listing = { ...complete, lat: null, mediaUrls: media(1, 'mp4') };
   const blockers = publishBlockers(listing, { idStatus: 'pending', payoutReady: false });
