@@ -231,6 +231,29 @@ test('a blocked draft leads to the step that it lacks', async ({ server, openApp
   await expect(field(page, 'Price')).toBeVisible();
 });
 
+test('a new title keeps the address and hours set on another device', async ({
+  server,
+  openApp,
+}) => {
+  const host = await makeHost(server);
+  const { id } = await publishListing(host, GRAZ);
+  const page = await openApp(host);
+  const loaded = page.waitForResponse(`**/listings/${id}`);
+  await button(spaceCard(page, 'Dry garage'), 'Edit').click();
+  await loaded;
+  await field(page, 'Title').fill('Very dry garage');
+  const elsewhere = {
+    address: 'Annenstraße 9, Graz',
+    accessHours: [{ weekday: 6, from: '07:00', to: '08:00' }],
+  };
+  await host.patch(`/listings/${id}`, elsewhere).expect(200);
+
+  await button(page, 'Save changes').click();
+  await expect
+    .poll(() => ownListings(host))
+    .toMatchObject([{ title: 'Very dry garage', ...elsewhere }]);
+});
+
 test('a host edits, pauses and deletes a space', async ({ server, openApp }) => {
   const host = await makeHost(server);
   const before = await publishListing(host, GRAZ);

@@ -1,6 +1,7 @@
 // A draft is a listing as the wizard's fields hold it: text as typed, and hours as periods.
 import { currencyCheck, findListingProblems, isAbsent, publishBlockers } from '@storage/rules';
 import { getLocales } from 'expo-localization';
+import isEqual from 'fast-deep-equal';
 import { amountAsText, areaAsText, readAmount, readArea } from '../../utils/format';
 
 export const WIZARD_STEPS = [
@@ -94,4 +95,16 @@ export function readDraft(draft, { listing, mediaUrls, host }) {
     ...(draft.pin && !draft.isPinConfirmed && { lat: UNCONFIRMED_PIN }),
   };
   return { fields, problems };
+}
+
+/**
+ * The fields of the steps that differ from `listing`, so that a save undoes no edit made elsewhere.
+ * A step goes whole, as a price means nothing without its currency.
+ */
+export function editedFields(fields, listing) {
+  const entries = Object.entries(fields);
+  const editedSteps = entries
+    .filter(([field, value]) => !isEqual(value, listing[field]))
+    .map(([field]) => stepOf(field));
+  return Object.fromEntries(entries.filter(([field]) => editedSteps.includes(stepOf(field))));
 }

@@ -53,7 +53,7 @@ export function useListingWizard(listing, firstStep) {
   async function save() {
     if (hasProblems(problems)) return showFirstOf(problems);
     try {
-      const saved = await saveListing(listing?.id, fields, draft.media);
+      const saved = await saveListing(listing, fields, draft.media);
       dropListingDraft(key);
       return saved;
     } catch (error) {

@@ -9,6 +9,7 @@ import {
   useListingDrafts,
 } from '../../stores/listingDrafts';
 import { usePagedQuery } from '../usePagedQuery';
+import { editedFields } from './listingDraft';
 
 const OWN_LISTINGS = ['listings', 'mine'];
 
@@ -33,10 +34,11 @@ async function createOnce(fields) {
   return unanswered ? api.editListing(listing.id, fields) : listing;
 }
 
-/** Creates the listing when there is no `id` yet. */
-export async function saveListing(id, fields, media) {
+/** Edits `listing`, or creates one when there is none yet. */
+export async function saveListing(listing, fields, media) {
   const complete = { ...fields, mediaUrls: await ensureAllUploaded(media) };
-  return remember(await (id ? api.editListing(id, complete) : createOnce(complete)));
+  if (!listing) return remember(await createOnce(complete));
+  return remember(await api.editListing(listing.id, editedFields(complete, listing)));
 }
 
 /** Resolves to the listing. If its `missing` isn't empty, it was not published. */
