@@ -174,7 +174,7 @@ test('a notification alerts and opens its booking, unless its topic is off', asy
   await button(page, 'Back').click();
 
   await deal.act('tenant', 'cancel');
-  await expect(row(page, 'Notifications')).toContainText('3 new');
+  await expect(row(page, 'Notifications')).toContainText('2 new');
   expect(await text(page, 'Booking cancelled').count()).toBe(0);
   await row(page, 'Notifications').click();
   await expect(row(page, 'Booking cancelled')).toBeVisible();
@@ -210,6 +210,29 @@ for (const theme of ['dark', 'light']) {
     await inspect(page, `notifications-${theme}`);
   });
 }
+
+test('an alert of a new address opens on it, and is then read', async ({ server, openApp }) => {
+  const { tenant, host, listing } = await dealIn(server, 'active');
+  await tenant.post('/notifications/read').expect(200);
+  const page = await openApp(tenant);
+  await openTab(page, 'Profile');
+  await page.waitForResponse('**/notifications');
+  await host.patch(`/listings/${listing.id}`, { address: 'Torstraße 9, Berlin' }).expect(200);
+
+  await row(page, 'The host changed the address').click();
+  await expect(text(page, 'Torstraße 9, Berlin')).toBeInViewport();
+  await expect.poll(() => bodyOf(tenant.get('/notifications/unread'))).toMatchObject({ count: 0 });
+  await inspect(page, 'address-changed');
+});
+
+test('notifications that were never opened can be read offline', async ({ server, openApp }) => {
+  const page = await openApp(await makeHost(server));
+  await openTab(page, 'Profile');
+  await expect(row(page, 'Notifications')).toContainText('1 new');
+  await setOffline(page, true);
+  await row(page, 'Notifications').click();
+  await expect(row(page, 'Your ID is verified')).toBeVisible();
+});
 
 test("signing out clears the user's data and keeps the theme", async ({ server, openApp }) => {
   const tenant = await makeTenant(server);

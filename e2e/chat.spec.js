@@ -115,6 +115,31 @@ test('after a reconnect, queued messages go and missed ones come', async ({ serv
   await expect(text(messages(page), 'Second')).toHaveCount(1);
 });
 
+test('sending a queued message leaves an unseen reply unread', async ({ server, openApp }) => {
+  const { tenant, host, thread, history } = await startChat(server);
+  const page = await enterConversation(await openApp(tenant));
+  await setOffline(page, true);
+  await expect(text(page, "You're offline")).toBeVisible();
+  await write(page, 'I am at the door');
+  await button(page, 'Back').click();
+  await (await joinThread(host, thread.id)).say({ text: 'The gate code changed' });
+
+  await setOffline(page, false);
+  await expect.poll(history).toHaveLength(3);
+  expect((await bodyOf(tenant.get('/notifications/unread'))).threadIds).toEqual([thread.id]);
+  await expect(text(page, /^New$/)).toBeVisible();
+});
+
+test('a conversation read on another device loses its mark', async ({ server, openApp }) => {
+  const { host, thread } = await startChat(server);
+  const page = await openApp(host);
+  await openTab(page, 'Chat, 1 waiting');
+  await openTab(page, 'Earnings');
+  await joinThread(host, thread.id);
+  await openTab(page, 'Chat');
+  await expect(page.locator('[aria-label="Chat, 1 waiting"]')).toHaveCount(0);
+});
+
 test('an unsent message and a draft survive a restart', async ({ server, openApp }) => {
   const { tenant, history } = await startChat(server);
   const page = await enterConversation(await openApp(tenant));

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import Toast from 'react-native-toast-message';
 
-jest.mock('react-native-toast-message', () => ({ show: jest.fn() }));
+jest.mock('react-native-toast-message', () => ({ show: jest.fn(), hide: jest.fn() }));
 
 const server = jest.fn();
 axios.defaults.adapter = async (config) => {
@@ -120,13 +120,15 @@ test('a refresh that answers after sign-out does not sign back in', async () => 
   expect(currentTokens()).toBeNull();
 });
 
-test('signing out offline clears tokens, drafts and cached data', async () => {
+test('signing out offline clears tokens, drafts, cached data and any alert', async () => {
   useDrafts.setState({ drafts: ['claim'] });
   server.mockImplementation(timeOut);
+  Toast.hide.mockClear();
   await signOut();
   expect(await loadTokens()).toBeNull();
   expect(useDrafts.getState().drafts).toEqual([]);
   expect(queryClient.getQueryData(['me'])).toBeUndefined();
+  expect(Toast.hide).toHaveBeenCalledTimes(1);
 });
 
 test('a wrong password starts no refresh', async () => {

@@ -10,7 +10,7 @@ const TITLES_BY_TOPIC = {
     booking_cancelled: 'Booking cancelled',
     booking_expired: 'Request expired',
     declared_value_changed: 'Declared value corrected',
-    address_changed: 'The host changed the address',
+    address_changed: 'The host changed the address or map pin',
     access_hours_changed: 'The host changed the access hours',
     check_in_submitted: 'Check-in to confirm',
     check_in_confirmed: 'Check-in confirmed',

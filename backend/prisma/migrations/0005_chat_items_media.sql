@@ -12,3 +12,6 @@ ALTER TABLE "Message"
 -- However many messages arrive, a thread has one unread notification per person.
 CREATE UNIQUE INDEX notification_once_per_thread ON "Notification" ("userId", "threadId")
   WHERE "readAt" IS NULL AND "threadId" IS NOT NULL;
+
+-- Counting what is unread must not slow down as the read ones pile up.
+CREATE INDEX notification_unread ON "Notification" ("userId") WHERE "readAt" IS NULL;

@@ -58,7 +58,9 @@ export class ChatRooms {
     const sockets = () => this.byThread.members(threadId);
     const broadcast = async () => {
       const message = await this.messages.find(messageId);
-      const readers = sockets().map(({ user }) => user.id);
+      const readers = sockets()
+        .filter(({ isReading }) => isReading)
+        .map(({ user }) => user.id);
       await this.messages.markSeen(readers, threadId);
       if (message) sockets().forEach((socket) => socket.send('message.new', message));
     };

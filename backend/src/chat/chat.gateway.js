@@ -17,7 +17,7 @@ const { authSeconds, frameBytes, framesPerWindow, windowSeconds } = CHAT_LIMITS;
 const MESSAGE_REFUSALS = [400, 409];
 
 /**
- * In: `auth` { token }, then `message.send` { clientId, text | mediaUrl }.
+ * In: `auth` { token, sendOnly? }, then `message.send` { clientId, text | mediaUrl }.
  * Out: `ready` (earlier messages are in the history, later ones come here), `message.new` and
  * `message.ack` (both a Message), and `error` { code, message, fields?, clientId? }.
  */
@@ -60,8 +60,9 @@ export class ChatGateway {
     assertNotSuspended(user);
     await this.assertNotTooFast(user);
     const thread = await this.threads.findOwn(user, threadId);
-    this.rooms.join(Object.assign(socket, { user, threadId: thread.id }));
-    await this.messages.markSeen([user.id], thread.id);
+    const isReading = data.sendOnly !== true;
+    this.rooms.join(Object.assign(socket, { user, threadId: thread.id, isReading }));
+    if (isReading) await this.messages.markSeen([user.id], thread.id);
     socket.send('ready', {});
   }
 

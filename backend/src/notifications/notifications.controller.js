@@ -4,7 +4,7 @@ import { CurrentUser } from '../http/access';
 import { ValidBody, ValidQuery } from '../http/input';
 import { PageQuery } from '../http/paging';
 import { Described, pageOf } from '../http/replies';
-import { DeviceDto } from './dto/notification.dto';
+import { DeviceDto, ReadingDto } from './dto/notification.dto';
 import { Device, MarkedRead, Notification, Unread } from './dto/notification.reply';
 import { NotificationsService } from './notifications.service';
 
@@ -31,11 +31,11 @@ export class NotificationsController {
   }
 
   @Post('notifications/read')
-  @Described('Mark your notifications as read, except those of messages', MarkedRead)
+  @Described('Mark one notification as read, or with no id all but those of messages', MarkedRead)
   @HttpCode(200)
-  @Bind(CurrentUser())
-  markAllRead(user) {
-    return this.notifications.markAllRead(user.id);
+  @Bind(CurrentUser(), ValidBody(ReadingDto))
+  markRead(user, { id }) {
+    return this.notifications.markRead(user.id, id);
   }
 
   @Post('devices')

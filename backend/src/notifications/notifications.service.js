@@ -35,10 +35,10 @@ export class NotificationsService {
     return { count, threadIds: ofMessages.map(({ threadId }) => threadId) };
   }
 
-  /** Returns `{ count }` of those that were unread. A message is read only in its thread. */
-  markAllRead(userId) {
+  /** Returns `{ count }` of those that were unread. Seeing the list doesn't read a message. */
+  markRead(userId, id) {
     return this.prisma.notification.updateMany({
-      where: { userId, readAt: null, threadId: null },
+      where: { userId, readAt: null, ...(id ? { id } : { threadId: null }) },
       data: { readAt: this.clock.now() },
     });
   }

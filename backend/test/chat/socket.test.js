@@ -152,6 +152,30 @@ test('an unread conversation counts behind a page of newer notifications', async
   await host.get('/notifications/unread').expect(200, { count: 0, threadIds: [] });
 });
 
+test('a socket that only sends leaves earlier and new messages unread', async () => {
+  const unreadThreads = async () => (await bodyOf(host.get('/notifications/unread'))).threadIds;
+  const writer = await joinThread(tenant, thread.id);
+  await writer.say({ text: 'Before' });
+  await writer.next('message.new');
+  const sender = await openSocket(server, thread.id);
+  sender.emit('auth', { token: host.token, sendOnly: true });
+  await sender.next('ready');
+  expect(await unreadThreads()).toEqual([thread.id]);
+
+  await writer.say({ text: 'During' });
+  await sender.next('message.new');
+  expect(await unreadThreads()).toEqual([thread.id]);
+});
+
+test('one notification is marked as read by its id, and only by its owner', async () => {
+  await (await joinThread(tenant, thread.id)).say({ text: 'Hello' });
+  const [{ id }] = (await bodyOf(host.get('/notifications'))).items;
+  const { count } = await bodyOf(host.get('/notifications/unread'));
+  await tenant.post('/notifications/read', { id }).expect(200, { count: 0 });
+  await host.post('/notifications/read', { id }).expect(200, { count: 1 });
+  await host.get('/notifications/unread').expect(200, { count: count - 1, threadIds: [] });
+});
+
 test('a suspension is told to open sockets and closes them', async () => {
   const socket = await joinThread(tenant, thread.id);
   await updateAsSupport(tenant, { status: 'suspended' });

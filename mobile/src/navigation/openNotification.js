@@ -1,5 +1,8 @@
+import { markRead } from '../services/push/markRead';
 import { useSession } from '../stores/session';
 import { navigationRef, openTab } from './navigationRef';
+
+const ACCESS_CHANGES = ['address_changed', 'access_hours_changed'];
 
 function openMySpaces() {
   useSession.setState({ chosenRole: 'host' });
@@ -12,11 +15,13 @@ function subjectOf({ type, claimId, threadId, bookingId }) {
   if (type.startsWith('id_')) return ['Verification'];
   if (claimId) return ['ClaimDetail', { claimId }];
   if (threadId) return ['Conversation', { threadId }];
+  if (ACCESS_CHANGES.includes(type)) return ['BookingDetail', { bookingId, accessFirst: true }];
   if (bookingId) return ['BookingDetail', { bookingId }];
   return ['Notifications'];
 }
 
 export function openNotification(notification) {
+  markRead(notification.id);
   if (notification.type === 'listing_suspended') openMySpaces();
   else navigationRef.navigate(...subjectOf(notification));
 }

@@ -3,6 +3,7 @@ import { persistOptions, queryClient } from '../api/queryClient';
 import { emptyUserStores, storesRestored } from '../stores/persistedStore';
 import { useSession } from '../stores/session';
 import { deleteAllDraftFiles } from './media/draftFiles';
+import { hideToast } from './toast';
 import { currentTokens, dropTokens, loadTokens, saveTokens } from './tokens';
 
 export async function restoreSession() {
@@ -31,6 +32,8 @@ export async function beginSession({ user, ...tokens }) {
 
 export async function signOut() {
   const tokens = currentTokens();
+  // An alert may name the user's space or claim.
+  hideToast();
   useSession.setState({ isSignedIn: false });
   await dropTokens();
   await eraseUserData();

@@ -1,29 +1,34 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { fetchNotifications, fetchUnread, markNotificationsRead } from '../../api/notifications';
+import { fetchNotifications, fetchUnread } from '../../api/notifications';
+import { markRead } from '../../services/push/markRead';
 import { useSession } from '../../stores/session';
 import { usePagedQuery } from '../usePagedQuery';
+import { useRefetchOnFocus } from '../useRefetchOnFocus';
 
 const NOTHING_UNREAD = { count: 0, threadIds: [] };
+// Nothing announces what was read on another device.
+const UNREAD_POLL_MS = 30_000;
 
 export const useNotifications = () =>
   usePagedQuery({ queryKey: ['notifications'], fetchPage: fetchNotifications });
 
-export const useUnread = () =>
-  useQuery({ queryKey: ['notifications', 'unread'], queryFn: fetchUnread }).data ?? NOTHING_UNREAD;
+export function useUnread() {
+  const query = useQuery({
+    queryKey: ['notifications', 'unread'],
+    queryFn: fetchUnread,
+    refetchInterval: UNREAD_POLL_MS,
+  });
+  useRefetchOnFocus(query);
+  return query.data ?? NOTHING_UNREAD;
+}
 
 /** On leaving, so that what is new stays marked while the user reads. */
 export function useMarkReadOnLeave() {
-  const queryClient = useQueryClient();
   useEffect(
     () => () => {
-      if (!useSession.getState().isSignedIn) return;
-      markNotificationsRead().then(
-        () => queryClient.invalidateQueries({ queryKey: ['notifications'] }),
-        // Offline they simply stay unread.
-        () => {},
-      );
+      if (useSession.getState().isSignedIn) markRead();
     },
-    [queryClient],
+    [],
   );
 }

@@ -1,3 +1,4 @@
+import { useNotifications } from '../../hooks/account/useNotifications';
 import { usePushAlerts } from '../../hooks/account/usePushAlerts';
 import { EarningsScreen } from '../../screens/EarningsScreen';
 import { EditProfileScreen } from '../../screens/EditProfileScreen';
@@ -24,4 +25,5 @@ export const screens = [
   { name: 'Ratings', component: RatingsScreen },
 ];
 
-export const effects = [usePushAlerts];
+// Watching the notifications keeps them on the device, to be read offline.
+export const effects = [usePushAlerts, useNotifications];

@@ -14,20 +14,22 @@ import { PaymentsCard } from './components/PaymentsCard';
 import { PersonCard } from './components/PersonCard';
 import { SummaryCard } from './components/SummaryCard';
 
-function BookingDetail({ booking }) {
+function BookingDetail({ booking, accessFirst }) {
   useSpentDraftCleanup(booking);
   const isOnTheWay = booking.role === 'tenant' && booking.state === 'accepted';
   const coverage = !wasNeverStored(booking) && <CoverageCard booking={booking} />;
+  const access = !accessFirst && <AccessCard booking={booking} />;
   return (
     <>
       <SummaryCard booking={booking} />
+      {accessFirst && <AccessCard booking={booking} />}
       <NextStep booking={booking} />
       {booking.role === 'tenant' && coverage}
-      {isOnTheWay && <AccessCard booking={booking} />}
+      {isOnTheWay && access}
       <PersonCard booking={booking} />
       <PaymentsCard booking={booking} />
       {booking.role === 'host' && coverage}
-      {!isOnTheWay && <AccessCard booking={booking} />}
+      {!isOnTheWay && access}
       <ActionList booking={booking} actions={otherActionsOf(booking)} />
       <CheckPhotos booking={booking} />
       <HistoryCard booking={booking} />
@@ -36,7 +38,8 @@ function BookingDetail({ booking }) {
 }
 
 export function BookingDetailScreen({ route }) {
-  const query = useBooking(route.params.bookingId);
+  const { bookingId, accessFirst } = route.params;
+  const query = useBooking(bookingId);
   const action = query.data && mainActionOf(query.data);
   return (
     <Screen
@@ -44,7 +47,9 @@ export function BookingDetailScreen({ route }) {
       onRefresh={query.refetch}
       footer={action && <DetailFooter booking={query.data} action={action} />}
     >
-      <QueryView query={query}>{(booking) => <BookingDetail booking={booking} />}</QueryView>
+      <QueryView query={query}>
+        {(booking) => <BookingDetail booking={booking} accessFirst={accessFirst} />}
+      </QueryView>
     </Screen>
   );
 }

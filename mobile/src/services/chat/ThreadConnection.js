@@ -17,8 +17,10 @@ const FINAL_STATUSES = [403, 404];
 export class ThreadConnection {
   failures = 0;
 
-  constructor(threadId) {
+  /** With `sendOnly` nobody is looking, so the other side's messages stay unread. */
+  constructor(threadId, { sendOnly }) {
     this.threadId = threadId;
+    this.sendOnly = sendOnly;
     this.connect();
   }
 
@@ -30,7 +32,7 @@ export class ThreadConnection {
     const token = currentTokens()?.accessToken;
     this.isRefused = false;
     this.socket = Object.assign(openChatSocket(this.threadId), {
-      onopen: () => this.emit('auth', { token }),
+      onopen: () => this.emit('auth', { token, sendOnly: this.sendOnly }),
       onmessage: ({ data }) => this.receive(JSON.parse(data)),
       onclose: ({ code }) => this.handleClose(code - CHAT_CLOSE_CODE_BASE, token),
     });
@@ -98,7 +100,7 @@ export class ThreadConnection {
     if (this.waiting().length === 0) this.failures = 0;
     catchUp(this.threadId);
     // Joining has marked the thread as read.
-    queryClient.invalidateQueries({ queryKey: ['notifications'] });
+    if (!this.sendOnly) queryClient.invalidateQueries({ queryKey: ['notifications'] });
     this.sendNext();
   }
 

@@ -14,11 +14,13 @@ export function watchThread(threadId) {
   };
 }
 
+// In the background nobody is reading, and a new message should become a notification.
+const threadBeingRead = () => focusManager.isFocused() && shown.getState().threadId;
+
 function wantedThreadIds() {
   if (!isOnline()) return new Set();
-  // In the background nobody is reading, and a new message should become a notification.
-  const shownId = focusManager.isFocused() && shown.getState().threadId;
-  return new Set([shownId, ...waitingMessages().map(({ threadId }) => threadId)].filter(Boolean));
+  const withUnsent = waitingMessages().map(({ threadId }) => threadId);
+  return new Set([threadBeingRead(), ...withUnsent].filter(Boolean));
 }
 
 /** Holds a socket for the thread on screen and for each with unsent messages, until stopped. */
@@ -26,13 +28,17 @@ export function runChatConnections() {
   const connections = new Map();
 
   function keepOnly(wanted) {
+    const isSendOnly = (threadId) => threadId !== threadBeingRead();
     for (const [threadId, connection] of connections) {
-      if (wanted.has(threadId)) continue;
+      if (wanted.has(threadId) && connection.sendOnly === isSendOnly(threadId)) continue;
       connections.delete(threadId);
       connection.close();
     }
     for (const threadId of wanted) {
-      if (!connections.has(threadId)) connections.set(threadId, new ThreadConnection(threadId));
+      if (!connections.has(threadId)) {
+        const sendOnly = isSendOnly(threadId);
+        connections.set(threadId, new ThreadConnection(threadId, { sendOnly }));
+      }
       connections.get(threadId).sendNext();
     }
   }
