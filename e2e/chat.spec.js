@@ -38,6 +38,13 @@ async function enterConversation(page) {
   return page;
 }
 
+async function goOfflineInConversation(page) {
+  await enterConversation(page);
+  await setOffline(page, true);
+  await expect(text(page, "You're offline")).toBeVisible();
+  return page;
+}
+
 async function write(page, words) {
   await field(page, 'Write a message').fill(words);
   await button(page, 'Send').click();
@@ -98,9 +105,7 @@ test('text, a photo and a video reach the other side', async ({ server, openApp 
 
 test('after a reconnect, queued messages go and missed ones come', async ({ server, openApp }) => {
   const { tenant, host, thread, history } = await startChat(server);
-  const page = await enterConversation(await openApp(tenant));
-  await setOffline(page, true);
-  await expect(text(page, "You're offline")).toBeVisible();
+  const page = await goOfflineInConversation(await openApp(tenant));
   await write(page, 'First');
   await write(page, 'Second');
   await expect(text(page, 'Sends when you reconnect')).toHaveCount(2);
@@ -117,9 +122,7 @@ test('after a reconnect, queued messages go and missed ones come', async ({ serv
 
 test('sending a queued message leaves an unseen reply unread', async ({ server, openApp }) => {
   const { tenant, host, thread, history } = await startChat(server);
-  const page = await enterConversation(await openApp(tenant));
-  await setOffline(page, true);
-  await expect(text(page, "You're offline")).toBeVisible();
+  const page = await goOfflineInConversation(await openApp(tenant));
   await write(page, 'I am at the door');
   await button(page, 'Back').click();
   await (await joinThread(host, thread.id)).say({ text: 'The gate code changed' });
@@ -142,9 +145,7 @@ test('a conversation read on another device loses its mark', async ({ server, op
 
 test('an unsent message and a draft survive a restart', async ({ server, openApp }) => {
   const { tenant, history } = await startChat(server);
-  const page = await enterConversation(await openApp(tenant));
-  await setOffline(page, true);
-  await expect(text(page, "You're offline")).toBeVisible();
+  const page = await goOfflineInConversation(await openApp(tenant));
   await write(page, 'From the cellar');
   await field(page, 'Write a message').fill('Half a thought');
 

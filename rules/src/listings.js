@@ -143,8 +143,8 @@ export function findListingProblems(changes, { takenAreaM2 = 0, ...listing } = {
   const problems = findProblems(Object.fromEntries(checks), changes, {
     totalAreaM2: (total) => (total < takenAreaM2 ? totalBelowTaken(takenAreaM2) : undefined),
     // A paused space still has its tenants, and its requests can still be accepted.
-    accessHours: (slots) =>
-      listing.state === 'paused' && slots.length === 0 ? TENANTS_LOCKED_OUT : undefined,
+    accessHours: () =>
+      listing.state === 'paused' && !hasAccessSlot(changes) ? TENANTS_LOCKED_OUT : undefined,
   });
   if (listing.state !== 'active') return problems;
 

@@ -21,7 +21,7 @@ function subjectOf({ type, claimId, threadId, bookingId }) {
 }
 
 export function openNotification(notification) {
-  markRead(notification.id);
+  if (!notification.readAt) markRead(notification.id);
   if (notification.type === 'listing_suspended') openMySpaces();
   else navigationRef.navigate(...subjectOf(notification));
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { fetchBooking } from '../../api/bookings';
 import { findListed } from '../../api/findListed';
 import { queryClient } from '../../api/queryClient';
@@ -15,7 +16,7 @@ export const findListedBooking = (id) =>
 export function keepOnDevice(listed) {
   const query = bookingQuery(listed.id);
   const saved = queryClient.getQueryData(query.queryKey);
-  const isCurrent = JSON.stringify({ ...saved, ...listed }) === JSON.stringify(saved);
+  const isCurrent = isEqual({ ...saved, ...listed }, saved);
   if (!isCurrent) queryClient.prefetchQuery(query);
 }
 

@@ -98,7 +98,7 @@ export function readDraft(draft, { listing, mediaUrls, host }) {
 }
 
 /**
- * The fields of the steps that differ from `listing`, so that a save undoes no edit made elsewhere.
+ * The fields of the steps that differ from `listing`, so that a save leaves the other steps alone.
  * A step goes whole, as a price means nothing without its currency.
  */
 export function editedFields(fields, listing) {
