@@ -1,5 +1,4 @@
 // Writes openapi/openapi.json from the controllers. With --check it only reports drift.
-process.env.SANDBOX = '1';
 require('./from-source');
 const { existsSync, mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
@@ -11,7 +10,8 @@ const FILE = path.join(__dirname, '../../openapi/openapi.json');
 
 async function main() {
   // A preview builds no service, so it opens no database and writes no secret.
-  const app = await NestFactory.create(AppModule, { preview: true, logger: ['error'] });
+  const root = await AppModule.forSettings({ SANDBOX: true });
+  const app = await NestFactory.create(root, { preview: true, logger: ['error'] });
   const text = `${JSON.stringify(describeApi(app), null, 2)}\n`;
   if (!process.argv.includes('--check')) {
     mkdirSync(path.dirname(FILE), { recursive: true });

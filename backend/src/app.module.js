@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
-import { ConditionalModule, ConfigModule } from '@nestjs/config';
+import { ConfigModule } from '@nestjs/config';
 import { ScheduleModule } from '@nestjs/schedule';
+import { AccountDeletionModule } from './account-deletion/account-deletion.module';
 import { AuthModule } from './auth/auth.module';
 import { ClockModule } from './clock/clock.module';
 import { DatabaseModule } from './database/database.module';
@@ -14,8 +15,7 @@ import { AuditModule } from './audit/audit.module';
 import { BookingsModule } from './bookings/bookings.module';
 import { ClaimsModule } from './claims/claims.module';
 import { JobsModule } from './jobs/jobs.module';
-import { SandboxModule } from './sandbox/sandbox.module';
-import { loadSettings, parseSettings } from './settings/settings';
+import { loadSettings } from './settings/settings';
 import { UsersModule } from './users/users.module';
 import { VerificationModule } from './verification/verification.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -40,13 +40,11 @@ import { RateLimitsModule } from './rate-limits/rate-limits.module';
     NotificationsModule,
     VerificationModule,
     UsersModule,
+    AccountDeletionModule,
     BookingsModule,
     ClaimsModule,
     JobsModule,
     AuditModule,
-    ConditionalModule.registerWhen(SandboxModule, (env) => parseSettings(env).SANDBOX, {
-      debug: false,
-    }),
     MediaModule,
     ListingsModule,
     ItemsModule,
@@ -54,4 +52,10 @@ import { RateLimitsModule } from './rate-limits/rate-limits.module';
   ],
   providers: [ConnectionDrain],
 })
-export class AppModule {}
+export class AppModule {
+  /** A server outside the sandbox never loads the sandbox's code. */
+  static async forSettings({ SANDBOX }) {
+    const imports = SANDBOX ? [(await import('./sandbox/sandbox.module')).SandboxModule] : [];
+    return { module: AppModule, imports };
+  }
+}

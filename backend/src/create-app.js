@@ -22,7 +22,7 @@ export async function createApp() {
   const settings = parseSettings(process.env);
   logger.level = settings.LOG_LEVEL;
 
-  const app = await NestFactory.create(AppModule, {
+  const app = await NestFactory.create(await AppModule.forSettings(settings), {
     logger: nestLogger,
     abortOnError: false,
     bodyParser: false,

@@ -14,7 +14,7 @@ axios.defaults.adapter = async (config) => {
 // Loaded after the adapter is set, because the client copies axios's defaults.
 const { http, postSignedOut } = require('../src/api/client');
 const { beginSession, restoreSession, signOut } = require('../src/services/session');
-const { currentTokens, loadTokens } = require('../src/services/tokens');
+const { currentTokens, loadTokens } = require('../src/device/tokens');
 const { queryClient } = require('../src/api/queryClient');
 const { createUserStore, listUnsentWork } = require('../src/stores/persistedStore');
 const { serverNow } = require('../src/stores/serverClock');

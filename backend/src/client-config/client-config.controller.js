@@ -1,25 +1,25 @@
-import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Controller, Dependencies, Get, Optional } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { ApiTags } from '@nestjs/swagger';
-import { DatabaseService } from '../database/database.service';
 import { Public } from '../http/access';
 import { Described } from '../http/replies';
 import { ClientConfig } from './dto/client-config.reply';
 
-const FIND_DEMO_EMAILS = 'SELECT email FROM "User" WHERE "isDemo"';
+/** The sandbox provides this function. */
+export const FIND_DEMO = Symbol('FIND_DEMO');
 
 /** What the app needs to know before anyone signs in. */
 @ApiTags('Config')
 @Public()
 @Controller('config')
-@Dependencies(ConfigService, DatabaseService)
+@Dependencies(ConfigService, FIND_DEMO)
 export class ClientConfigController {
-  constructor(config, database) {
+  constructor(config, findDemo) {
     this.sandbox = config.get('SANDBOX');
     this.hasTestGateway = this.sandbox && !config.get('PAYMENT_GATEWAY');
     this.socialProviders = config.get('OIDC_PROVIDERS');
     this.supportEmail = config.get('SUPPORT_EMAIL') ?? null;
-    this.database = database;
+    this.findDemo = findDemo;
   }
 
   @Get()
@@ -31,22 +31,9 @@ export class ClientConfigController {
       hasTestGateway,
       socialProviders,
       supportEmail,
-      demo: sandbox ? await this.findDemo() : null,
-    };
-  }
-
-  /** Leaves out a demo account that a visitor has deleted. */
-  async findDemo() {
-    const existing = await this.database.query(FIND_DEMO_EMAILS);
-    if (existing.length === 0) return null;
-    const { DEMO_ACCOUNTS, DEMO_CITIES } = await import('../demo/demo-facts');
-    const accounts = DEMO_ACCOUNTS.filter(({ email }) =>
-      existing.some((user) => user.email === email),
-    );
-    if (accounts.length === 0) return null;
-    return {
-      accounts: accounts.map(({ role, email, password }) => ({ role, email, password })),
-      cities: DEMO_CITIES.map(({ name, lat, lon }) => ({ name, lat, lon })),
+      demo: (await this.findDemo?.()) ?? null,
     };
   }
 }
+
+Optional()(ClientConfigController, undefined, 1);

@@ -2,9 +2,11 @@ import { existsSync } from 'node:fs';
 import { defer, firstValueFrom, timeout } from 'rxjs';
 import { unavailable } from '../http/refusals';
 import { logger } from '../logging/logger';
-import { SandboxGateway } from '../sandbox/sandbox-gateway';
 import { StartupError } from '../startup-error';
 import { keepToOneMoneyMode } from './money-mode';
+
+/** The sandbox provides this gateway. */
+export const TEST_GATEWAY = Symbol('TEST_GATEWAY');
 
 // Two calls in a row must still answer within the app's 15 s.
 const ANSWER_MS = 6000;
@@ -41,10 +43,10 @@ function clearAnswer(answer) {
 
 /** Wraps the payment gateway. An order's answer is { succeeded, ref }, or undefined if unknown. */
 export class GatewayService {
-  static async open(config, database) {
+  static async open(config, database, testGateway) {
     const [file, isSandbox] = [config.get('PAYMENT_GATEWAY'), config.get('SANDBOX')];
     if (!file && !isSandbox) return new GatewayService();
-    const gateway = file ? await loadOperatorGateway(file) : new SandboxGateway(database);
+    const gateway = file ? await loadOperatorGateway(file) : testGateway;
     await keepToOneMoneyMode(database.prisma, !isSandbox);
     return new GatewayService(gateway);
   }

@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { DatabaseService } from '../database/database.service';
-import { GatewayService } from './gateway.service';
+import { GatewayService, TEST_GATEWAY } from './gateway.service';
 import { PaymentMethodsService } from './payment-methods.service';
 import { PaymentsController } from './payments.controller';
 import { PayoutsService } from './payouts.service';
@@ -11,7 +11,7 @@ import { PayoutsService } from './payouts.service';
   providers: [
     {
       provide: GatewayService,
-      inject: [ConfigService, DatabaseService],
+      inject: [ConfigService, DatabaseService, { token: TEST_GATEWAY, optional: true }],
       useFactory: GatewayService.open,
     },
     PaymentMethodsService,

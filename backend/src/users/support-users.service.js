@@ -5,7 +5,7 @@ import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
 import { badFields, conflict, notFound } from '../http/refusals';
 import { supportAction } from '../support/support-log';
-import { recordIdStatus } from '../verification/id-decision';
+import { recordIdStatus } from './id-decision';
 import { announceBlocked } from './blocked-users';
 import { presentUserForSupport } from './user.presenter';
 

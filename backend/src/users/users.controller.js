@@ -1,21 +1,19 @@
-import { Bind, Controller, Delete, Dependencies, Get, Patch } from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get, Patch } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { CurrentUser } from '../http/access';
 import { IdParam, ValidBody, ValidQuery } from '../http/input';
 import { PageQuery } from '../http/paging';
-import { Described, Nothing, pageOf } from '../http/replies';
-import { AccountDeletionService } from './account-deletion.service';
+import { Described, pageOf } from '../http/replies';
 import { ProfileChangesDto } from './dto/user.dto';
 import { Rating, User } from './dto/user.reply';
 import { UsersService } from './users.service';
 
 @ApiTags('Users')
 @Controller()
-@Dependencies(UsersService, AccountDeletionService)
+@Dependencies(UsersService)
 export class UsersController {
-  constructor(users, deletion) {
+  constructor(users) {
     this.users = users;
-    this.deletion = deletion;
   }
 
   @Get('me')
@@ -30,14 +28,6 @@ export class UsersController {
   @Bind(CurrentUser(), ValidBody(ProfileChangesDto))
   changeProfile(user, changes) {
     return this.users.changeProfile(user.id, changes);
-  }
-
-  @Delete('me')
-  @Described('Delete your account, unless a booking is running', Nothing)
-  @Bind(CurrentUser())
-  async deleteAccount(user) {
-    await this.deletion.deleteAccount(user.id);
-    return {};
   }
 
   @Get('users/:id/ratings')

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { AccountDeletionService } from './account-deletion.service';
 import { SupportUsersController } from './support-users.controller';
 import { SupportUsersService } from './support-users.service';
 import { UsersController } from './users.controller';
@@ -7,6 +6,6 @@ import { UsersService } from './users.service';
 
 @Module({
   controllers: [UsersController, SupportUsersController],
-  providers: [UsersService, AccountDeletionService, SupportUsersService],
+  providers: [UsersService, SupportUsersService],
 })
 export class UsersModule {}

@@ -6,7 +6,7 @@ import { DatabaseService } from '../database/database.service';
 import { conflict, Refusal } from '../http/refusals';
 import { unusableFile } from '../media/file-refusal';
 import { convertPhoto, PHOTO_MIME_TYPES } from '../media/photo-converter';
-import { recordIdStatus } from './id-decision';
+import { recordIdStatus } from '../users/id-decision';
 
 const LINK_LIFETIME_MS = 30 * 60 * 1000;
 const EXPIRED = new Date(0);

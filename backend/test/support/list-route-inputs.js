@@ -21,7 +21,8 @@ function routesOf(Controller) {
     }));
 }
 
-NestFactory.create(AppModule, { preview: true, logger: false }).then((app) => {
+AppModule.forSettings({ SANDBOX: true }).then(async (root) => {
+  const app = await NestFactory.create(root, { preview: true, logger: false });
   const modules = [...app.container.getModules().values()];
   const controllers = modules.flatMap((module) => [...module.controllers.keys()]);
   console.log(JSON.stringify(controllers.flatMap(routesOf)));

@@ -1,4 +1,4 @@
-import { SERVER_URL } from '../services/serverUrl';
+import { SERVER_URL } from '../device/serverUrl';
 import { http } from './client';
 
 const PAGE_SIZE = 50;

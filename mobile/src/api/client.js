@@ -1,8 +1,8 @@
 import axios from 'axios';
-import { recheckConnection } from '../services/connectivity';
-import { SERVER_URL } from '../services/serverUrl';
-import { showError, showToast } from '../services/toast';
-import { currentTokens, dropTokens, loadTokens, saveTokens } from '../services/tokens';
+import { recheckConnection } from '../device/connectivity';
+import { SERVER_URL } from '../device/serverUrl';
+import { showError, showToast } from '../device/toast';
+import { currentTokens, dropTokens, loadTokens, saveTokens } from '../device/tokens';
 import { noteServerTime } from '../stores/serverClock';
 import { useSession } from '../stores/session';
 import { ApiError, toApiError } from './ApiError';

@@ -2,7 +2,7 @@ import { DAY_MS } from '@storage/rules';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
-import { cacheStorage } from '../services/cacheStorage';
+import { cacheStorage } from '../device/cacheStorage';
 
 const KEEP_MS = 21 * DAY_MS;
 

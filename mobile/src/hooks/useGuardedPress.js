@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showError } from '../services/toast';
+import { showError } from '../device/toast';
 
 /** While an async `onPress` runs, further presses are ignored. A rejection shows as a toast. */
 export function useGuardedPress(onPress) {

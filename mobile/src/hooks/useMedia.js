@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { draftFileUri } from '../services/media/draftFiles';
 import { isUploadedUrl } from '../services/media/uploads';
-import { SERVER_URL } from '../services/serverUrl';
+import { SERVER_URL } from '../device/serverUrl';
 import { useAttachments, useUploadProgress } from '../stores/attachments';
 
 /** What to show for a URL or an attachment id: `{ uri, isVideo }`. */

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { isOnline, onOnlineChange } from '../services/connectivity';
+import { isOnline, onOnlineChange } from '../device/connectivity';
 
 export const useOnline = () => useSyncExternalStore(onOnlineChange, isOnline);
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { isOnline } from '../services/connectivity';
+import { isOnline } from '../device/connectivity';
 import { useTheme } from '../theme';
 
 /** A list's `refreshControl`. It spins for the user's own pull, not for background reloads. */

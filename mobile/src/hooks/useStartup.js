@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { watchConnectivity } from '../services/connectivity';
+import { watchConnectivity } from '../device/connectivity';
 import { restoreSession } from '../services/session';
 import { fontAssets } from '../theme/fontAssets';
 

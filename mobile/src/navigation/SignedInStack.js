@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useUploadResumer } from '../hooks/useUploadResumer';
 import { useTheme } from '../theme';
-import { navigationRef } from './navigationRef';
+import { navigationRef } from '../services/navigationRef';
 import { RoleTabs } from './RoleTabs';
 import { backgroundEffects, stackScreens } from './routes';
 

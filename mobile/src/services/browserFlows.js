@@ -8,7 +8,7 @@ import {
 import * as WebBrowser from 'expo-web-browser';
 import { startVerification } from '../api/account';
 import { fetchSetupPage } from '../api/payments';
-import { SERVER_URL } from './serverUrl';
+import { SERVER_URL } from '../device/serverUrl';
 
 // In a browser, those pages return to a pop-up that runs this app. This hands the result back.
 WebBrowser.maybeCompleteAuthSession();

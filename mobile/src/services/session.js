@@ -3,8 +3,8 @@ import { persistOptions, queryClient } from '../api/queryClient';
 import { emptyUserStores, storesRestored } from '../stores/persistedStore';
 import { useSession } from '../stores/session';
 import { deleteAllDraftFiles } from './media/draftFiles';
-import { hideToast } from './toast';
-import { currentTokens, dropTokens, loadTokens, saveTokens } from './tokens';
+import { hideToast } from '../device/toast';
+import { currentTokens, dropTokens, loadTokens, saveTokens } from '../device/tokens';
 
 export async function restoreSession() {
   // A keychain that can't be read, as after a restore from backup, means signing in again.

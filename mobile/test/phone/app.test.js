@@ -37,7 +37,7 @@ beforeAll(async () => {
   app = {
     App: require('../../App').default,
     ...require('../../src/api/queryClient'),
-    ...require('../../src/navigation/navigationRef'),
+    ...require('../../src/services/navigationRef'),
     ...require('../../src/services/session'),
   };
   // The cache's clean-up timers would keep Jest from exiting.

@@ -14,7 +14,7 @@ import { Screen } from '../../src/components/layout';
 import { ToastHost } from '../../src/components/layout/ToastHost';
 import { Sheet, SwitchRow, Text } from '../../src/components/ui';
 import { askToNotify, showSystemNotification } from '../../src/services/push/systemNotifications';
-import { showToast } from '../../src/services/toast';
+import { showToast } from '../../src/device/toast';
 
 const announced = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);

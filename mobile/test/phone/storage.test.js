@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistOptions, queryClient } from '../../src/api/queryClient';
 import { beginSession, restoreSession } from '../../src/services/session';
-import { loadTokens } from '../../src/services/tokens';
+import { loadTokens } from '../../src/device/tokens';
 import { useSession } from '../../src/stores/session';
 
 const { persister } = persistOptions;

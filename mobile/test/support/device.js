@@ -6,7 +6,7 @@ import NodeWebSocket from 'ws';
 
 export const mockDevice = { serverUrl: '' };
 
-jest.mock('../../src/services/serverUrl', () => ({
+jest.mock('../../src/device/serverUrl', () => ({
   get SERVER_URL() {
     return mockDevice.serverUrl;
   },

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBookingAction } from '../../hooks/bookings';
 import { useOfflineReason } from '../../hooks/useOnline';
-import { showToast } from '../../services/toast';
+import { showToast } from '../../device/toast';
 import { showArea } from '../../utils/format';
 import { actionLook } from './actionLooks';
 import { showNextStep } from './bookingWords';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { coverageOf } from '@storage/rules';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import { useHasClaimDraft } from '../../stores/claimDrafts';
+import { useHasClaimDraft } from '../../services/drafts/claimDrafts';
 import { showMoney } from '../../utils/format';
 import { Button, Card, Column, Row, ValueRow } from '../ui';
 import { CoverageMeter } from './CoverageMeter';

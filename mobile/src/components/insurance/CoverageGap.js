@@ -2,7 +2,7 @@ import { coverageGap, coverageOf } from '@storage/rules';
 import { useCorrectDeclaredValue } from '../../hooks/bookings';
 import { useNow } from '../../hooks/useNow';
 import { useOfflineReason } from '../../hooks/useOnline';
-import { showToast } from '../../services/toast';
+import { showToast } from '../../device/toast';
 import { showMoney } from '../../utils/format';
 import { Notice } from '../ui';
 

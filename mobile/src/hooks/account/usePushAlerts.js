@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { queryClient } from '../../api/queryClient';
-import { isAlreadyOnScreen, openNotification } from '../../navigation/openNotification';
+import { isAlreadyOnScreen, openNotification } from '../../services/push/openNotification';
 import { PushService } from '../../services/push/PushService';
 import {
   clearSystemNotifications,
   onSystemNotificationOpened,
   showSystemNotification,
 } from '../../services/push/systemNotifications';
-import { showToast } from '../../services/toast';
+import { showToast } from '../../device/toast';
 import { useOnline } from '../useOnline';
 
 const STALE_BY_TOPIC = {

@@ -1,7 +1,7 @@
 import { CLOSED_STATES } from '@storage/rules';
 import { useEffect } from 'react';
 import { discardAttachments } from '../../services/media';
-import { checkDrafts, photosOfCheck, ratingDrafts } from '../../stores/bookingDrafts';
+import { checkDrafts, photosOfCheck, ratingDrafts } from '../../services/drafts/bookingDrafts';
 
 export function dropCheckDraft(bookingId, kind) {
   discardAttachments(photosOfCheck(checkDrafts[kind].drop(bookingId)));

@@ -2,7 +2,7 @@ import { CLOSED_STATES, MAX_PAGE_SIZE } from '@storage/rules';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { fetchBooking, fetchBookings, requestBooking } from '../../api/bookings';
-import { requestDrafts } from '../../stores/bookingDrafts';
+import { requestDrafts } from '../../services/drafts/bookingDrafts';
 import { useNow } from '../useNow';
 import { readRequestDraft } from './readRequestDraft';
 import { showBooking } from './bookingCache';

@@ -1,7 +1,7 @@
 import { confirmationChecks } from '@storage/rules';
 import { useMutation } from '@tanstack/react-query';
 import { ensureAllUploaded } from '../../services/media';
-import { checkDrafts } from '../../stores/bookingDrafts';
+import { checkDrafts } from '../../services/drafts/bookingDrafts';
 import { dropCheckDraft } from './checkDraft';
 import { useBookingAction } from './useBookingAction';
 

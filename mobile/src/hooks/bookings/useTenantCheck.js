@@ -2,7 +2,7 @@ import { itemsInStorage, itemsLackingEvidence, submissionChecks } from '@storage
 import { useMutation } from '@tanstack/react-query';
 import { flushInventory } from '../../services/inventory';
 import { ensureAllUploaded } from '../../services/media';
-import { checkDrafts } from '../../stores/bookingDrafts';
+import { checkDrafts } from '../../services/drafts/bookingDrafts';
 import { useInventory } from '../inventory/useInventory';
 import { dropCheckDraft, submittedItemsById } from './checkDraft';
 import { useBookingAction } from './useBookingAction';

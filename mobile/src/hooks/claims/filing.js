@@ -4,7 +4,7 @@ import { findSimilarClaim, MAX_PAGE_SIZE } from '@storage/rules';
 import { fetchClaims, postClaim } from '../../api/claims';
 import { ensureAllUploaded } from '../../services/media';
 import { findAttachment } from '../../stores/attachments';
-import { claimDrafts, evidenceDrafts } from '../../stores/claimDrafts';
+import { claimDrafts, evidenceDrafts } from '../../services/drafts/claimDrafts';
 import { refreshCoverage, showClaim } from './claimCache';
 
 export const fetchRecentClaims = async (bookingId) =>

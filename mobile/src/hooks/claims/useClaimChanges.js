@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { fetchClaim, postEvidence, postWithdrawal } from '../../api/claims';
 import { ensureAllUploaded } from '../../services/media';
-import { evidenceDrafts } from '../../stores/claimDrafts';
+import { evidenceDrafts } from '../../services/drafts/claimDrafts';
 import { showClaim } from './claimCache';
 
 /** Takes an evidence draft. The server ignores a repeat, so a lost reply is safe to retry. */

@@ -1,5 +1,5 @@
 import { coverageOf, totalValue, validateClaim } from '@storage/rules';
-import { BLANK_CLAIM_DRAFT, claimDrafts, useClaimDrafts } from '../../stores/claimDrafts';
+import { BLANK_CLAIM_DRAFT, claimDrafts, useClaimDrafts } from '../../services/drafts/claimDrafts';
 import { amountAsText, deviceLocale, readAmount } from '../../utils/format';
 import { useUploadedUrls } from '../useMedia';
 import { useNow } from '../useNow';

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { showToast } from '../../services/toast';
-import { claimDrafts } from '../../stores/claimDrafts';
+import { showToast } from '../../device/toast';
+import { claimDrafts } from '../../services/drafts/claimDrafts';
 import { fetchRecentClaims, fileDraft, findClaimMadeBy, retireDraft } from './filing';
 import { useOpenClaimForm } from './useUnansweredClaims';
 

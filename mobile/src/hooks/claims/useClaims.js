@@ -3,7 +3,7 @@ import { isUndecided } from '@storage/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchClaim, fetchClaims } from '../../api/claims';
-import { evidenceDrafts } from '../../stores/claimDrafts';
+import { evidenceDrafts } from '../../services/drafts/claimDrafts';
 import { usePagedQuery } from '../usePagedQuery';
 
 const POLL_MS = 5000;

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from '../../api/queryClient';
-import { showToast } from '../../services/toast';
-import { claimDrafts, useClaimDrafts } from '../../stores/claimDrafts';
+import { showToast } from '../../device/toast';
+import { claimDrafts, useClaimDrafts } from '../../services/drafts/claimDrafts';
 import { showMoney } from '../../utils/format';
 import { fetchRecentClaims, findClaimMadeBy, retireDraft } from './filing';
 

@@ -3,7 +3,7 @@ import { hashKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { searchListings } from '../../api/listings';
 import { queryClient } from '../../api/queryClient';
-import { showToast } from '../../services/toast';
+import { showToast } from '../../device/toast';
 import { changeSearch, useExploreSearch } from '../../stores/exploreSearch';
 import { useOnline } from '../useOnline';
 import { usePagedQuery } from '../usePagedQuery';

@@ -5,7 +5,7 @@ import {
   dropListingDraft,
   NEW_LISTING,
   useListingDrafts,
-} from '../../stores/listingDrafts';
+} from '../../services/drafts/listingDrafts';
 import { useMe } from '../account/useMe';
 import { useUploadedUrls } from '../useMedia';
 import { awaitsLookup, draftOf, readDraft, stepOf, WIZARD_STEPS } from './listingDraft';

@@ -7,7 +7,7 @@ import {
   dropListingDraft,
   NEW_LISTING,
   useListingDrafts,
-} from '../../stores/listingDrafts';
+} from '../../services/drafts/listingDrafts';
 import { usePagedQuery } from '../usePagedQuery';
 import { editedFields } from './listingDraft';
 

@@ -8,7 +8,7 @@ import { useMe, useMeQuery } from '../../hooks/account/useMe';
 import { useBookingRequest } from '../../hooks/bookings';
 import { useListing } from '../../hooks/listings/useListing';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { showToast } from '../../services/toast';
+import { showToast } from '../../device/toast';
 import { AreaStepper } from './components/AreaStepper';
 import { DateFields } from './components/DateFields';
 import { MissingSteps } from './components/MissingSteps';

@@ -3,7 +3,7 @@ import { TabScreen } from '../../components/layout';
 import { useActiveRole } from '../../hooks/account/useMe';
 import { useUnread } from '../../hooks/account/useNotifications';
 import { useThreads } from '../../hooks/chat/useThreads';
-import { openTab } from '../../navigation/navigationRef';
+import { openTab } from '../../services/navigationRef';
 import { useChatOutbox } from '../../stores/chatOutbox';
 import { ThreadRow } from './components/ThreadRow';
 

@@ -7,7 +7,7 @@ import { Screen } from '../../components/layout';
 import { Button, Card, Text } from '../../components/ui';
 import { useListedBooking } from '../../hooks/bookings';
 import { useNow } from '../../hooks/useNow';
-import { useHasClaimDraft } from '../../stores/claimDrafts';
+import { useHasClaimDraft } from '../../services/drafts/claimDrafts';
 import { BookingClaims } from './components/BookingClaims';
 import { CoverageDates } from './components/CoverageDates';
 import { CoverageLimit } from './components/CoverageLimit';

@@ -6,7 +6,7 @@ import { TabScreen } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { useBookings } from '../../hooks/bookings';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { openTab } from '../../navigation/navigationRef';
+import { openTab } from '../../services/navigationRef';
 import { showArea, showDate } from '../../utils/format';
 import { ItemList } from './components/ItemList';
 

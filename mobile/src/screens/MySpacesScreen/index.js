@@ -2,7 +2,7 @@ import { EmptyState, PagedList } from '../../components/data';
 import { TabScreen } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { useOwnListings } from '../../hooks/listings/useOwnListings';
-import { NEW_LISTING, useListingDrafts } from '../../stores/listingDrafts';
+import { NEW_LISTING, useListingDrafts } from '../../services/drafts/listingDrafts';
 import { SpaceCard } from './components/SpaceCard';
 import { UnfinishedCard } from './components/UnfinishedCard';
 

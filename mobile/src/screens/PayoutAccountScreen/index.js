@@ -5,7 +5,7 @@ import { Screen } from '../../components/layout';
 import { Button, Notice, TestModeBadge } from '../../components/ui';
 import { useMe } from '../../hooks/account/useMe';
 import { useSavePayoutAccount } from '../../hooks/account/usePayments';
-import { showToast } from '../../services/toast';
+import { showToast } from '../../device/toast';
 
 const READY = {
   tone: 'success',

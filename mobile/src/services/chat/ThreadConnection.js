@@ -5,7 +5,7 @@ import { queryClient } from '../../api/queryClient';
 import { waitingMessages } from '../../stores/chatOutbox';
 import { backoffMs } from '../../utils/backoff';
 import { ensureUploaded } from '../media';
-import { currentTokens } from '../tokens';
+import { currentTokens } from '../../device/tokens';
 import { addToHistory, catchUp } from './history';
 import { dropMessage, setMessageProblem } from './outbox';
 

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { useChatOutbox, waitingMessages } from '../../stores/chatOutbox';
-import { isOnline, onOnlineChange } from '../connectivity';
+import { isOnline, onOnlineChange } from '../../device/connectivity';
 import { ThreadConnection } from './ThreadConnection';
 
 const shown = create(() => ({ threadId: null }));

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { queryClient } from '../../api/queryClient';
-import { checkDrafts, photosOfCheck } from '../../stores/bookingDrafts';
+import { checkDrafts, photosOfCheck } from '../drafts/bookingDrafts';
 import { useInventoryQueue } from '../../stores/inventoryQueue';
 import { serverNow } from '../../stores/serverClock';
 import { discardAttachments } from '../media';

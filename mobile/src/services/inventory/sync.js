@@ -5,7 +5,7 @@ import { findAttachment } from '../../stores/attachments';
 import { useInventoryQueue } from '../../stores/inventoryQueue';
 import { useSession } from '../../stores/session';
 import { backoffMs } from '../../utils/backoff';
-import { isOnline } from '../connectivity';
+import { isOnline } from '../../device/connectivity';
 import { ensureAllUploaded, isUploadedUrl } from '../media';
 import { applyEdits, inventoryKey } from './applyEdits';
 

@@ -6,7 +6,7 @@ import {
   useAttachments,
   useUploadProgress,
 } from '../../stores/attachments';
-import { isOnline } from '../connectivity';
+import { isOnline } from '../../device/connectivity';
 import { draftFilePart } from './draftFiles';
 
 const running = new Map();

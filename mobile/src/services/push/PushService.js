@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { fetchNotifications, registerDevice } from '../../api/notifications';
 import { deviceToken, usePushState } from '../../stores/push';
-import { isOnline } from '../connectivity';
+import { isOnline } from '../../device/connectivity';
 import { askToNotify } from './systemNotifications';
 
 const POLL_MS = 4000;

@@ -1,6 +1,6 @@
 import { useBookingAction } from '../../../hooks/bookings';
 import { useOfflineReason } from '../../../hooks/useOnline';
-import { showError } from '../../../services/toast';
+import { showError } from '../../../device/toast';
 import { ConfirmSheet } from '../../ui';
 
 /** Confirms one action. `onDone` gets the new booking, and may throw to keep the sheet open. */

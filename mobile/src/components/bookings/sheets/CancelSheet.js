@@ -1,5 +1,5 @@
 import { refundOnCancel } from '@storage/rules';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { showArea, showDate, showMoney } from '../../../utils/format';
 import { Card, TestModeBadge, ValueRow } from '../../ui';
 import { nameOf, showNextStep } from '../bookingWords';

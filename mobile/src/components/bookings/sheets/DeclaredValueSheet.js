@@ -1,6 +1,6 @@
 import { declaredValueCheck } from '@storage/rules';
 import { useState } from 'react';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { amountAsText, readAmount } from '../../../utils/format';
 import { MoneyField } from '../../form';
 import { CoverageBar } from '../../insurance/CoverageBar';

@@ -1,4 +1,4 @@
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { nameOf } from '../bookingWords';
 import { ActionSheet } from './ActionSheet';
 

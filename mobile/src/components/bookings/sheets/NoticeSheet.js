@@ -8,7 +8,7 @@ import {
 } from '@storage/rules';
 import { useState } from 'react';
 import { useNow } from '../../../hooks/useNow';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { showCount, showDate, showMoney } from '../../../utils/format';
 import { DatePickerField } from '../../form';
 import { Card, Divider, TestModeBadge, Text, ValueRow } from '../../ui';

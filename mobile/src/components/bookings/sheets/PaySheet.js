@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { unpaidPayments } from '@storage/rules';
 import { useCards } from '../../../hooks/account/usePayments';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { showMoney } from '../../../utils/format';
 import { Button, Card, Divider, TestModeBadge, ValueRow } from '../../ui';
 import { showPeriod } from '../bookingWords';

@@ -1,6 +1,6 @@
 import { countCharacters, ratingChecks } from '@storage/rules';
-import { showToast } from '../../../services/toast';
-import { ratingDrafts } from '../../../stores/bookingDrafts';
+import { showToast } from '../../../device/toast';
+import { ratingDrafts } from '../../../services/drafts/bookingDrafts';
 import { TextField } from '../../form';
 import { StarsInput } from '../../ui';
 import { nameOf, otherRole } from '../bookingWords';

@@ -9,7 +9,7 @@ import { Screen } from '../../../components/layout';
 import { Button, Card, Column, Notice, Row, Section, Text } from '../../../components/ui';
 import { lastSubmission, submittedItemsById, useHostCheck } from '../../../hooks/bookings';
 import { useOfflineReason } from '../../../hooks/useOnline';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { byName } from '../../../utils/byName';
 import { showCount, showMoney } from '../../../utils/format';
 import { styles } from '../CheckScreen.styles';

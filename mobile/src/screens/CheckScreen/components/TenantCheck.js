@@ -9,7 +9,7 @@ import { Screen } from '../../../components/layout';
 import { Button, Column, Notice, ProgressBar, Text } from '../../../components/ui';
 import { submittedItemsById, useTenantCheck } from '../../../hooks/bookings';
 import { useOnline } from '../../../hooks/useOnline';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { showCount } from '../../../utils/format';
 import { styles } from '../CheckScreen.styles';
 import { ItemList } from './ItemList';

@@ -4,8 +4,12 @@ import { MediaField, TextField } from '../../../components/form';
 import { Button, ConfirmSheet } from '../../../components/ui';
 import { useAddEvidence } from '../../../hooks/claims';
 import { useOfflineReason } from '../../../hooks/useOnline';
-import { showToast } from '../../../services/toast';
-import { BLANK_EVIDENCE_DRAFT, evidenceDrafts, useClaimDrafts } from '../../../stores/claimDrafts';
+import { showToast } from '../../../device/toast';
+import {
+  BLANK_EVIDENCE_DRAFT,
+  evidenceDrafts,
+  useClaimDrafts,
+} from '../../../services/drafts/claimDrafts';
 
 export function AddEvidence({ claimId }) {
   const [isOpen, setIsOpen] = useState(false);

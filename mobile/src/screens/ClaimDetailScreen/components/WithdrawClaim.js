@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, ConfirmSheet } from '../../../components/ui';
 import { useWithdrawClaim } from '../../../hooks/claims';
 import { useOfflineReason } from '../../../hooks/useOnline';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { showMoney } from '../../../utils/format';
 
 export function WithdrawClaim({ claim }) {

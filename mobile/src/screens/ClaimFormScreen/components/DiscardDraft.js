@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmSheet, IconButton } from '../../../components/ui';
-import { claimDrafts } from '../../../stores/claimDrafts';
+import { claimDrafts } from '../../../services/drafts/claimDrafts';
 
 export function DiscardDraft({ form: { booking, draft } }) {
   const navigation = useNavigation();

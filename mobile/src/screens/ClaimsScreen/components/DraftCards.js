@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, Fill, Icon, IconTile, Row, Text } from '../../../components/ui';
-import { isDraftStarted, useClaimDrafts } from '../../../stores/claimDrafts';
+import { isDraftStarted, useClaimDrafts } from '../../../services/drafts/claimDrafts';
 
 function DraftCard({ bookingId, draft }) {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { STEP_NAMES } from '../../../hooks/listings/listingDraft';
 import { useListingWizard } from '../../../hooks/listings/useListingWizard';
 import { publishIfReady } from '../../../hooks/listings/useOwnListings';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { AccessStep } from './AccessStep';
 import { AddressStep } from './AddressStep';
 import { BasicsStep } from './BasicsStep';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, Card, ConfirmSheet, Row, StepProgress, Text, Badge } from '../../../components/ui';
 import { STEP_NAMES } from '../../../hooks/listings/listingDraft';
-import { dropListingDraft, NEW_LISTING } from '../../../stores/listingDrafts';
+import { dropListingDraft, NEW_LISTING } from '../../../services/drafts/listingDrafts';
 import { useStyles } from '../MySpacesScreen.styles';
 
 export function UnfinishedCard({ draft, onContinue }) {

@@ -1,6 +1,6 @@
 import { TOPIC_LOOKS } from '../../../components/account/topicLooks';
 import { Badge, Card, Fill, IconTile, Row, Text } from '../../../components/ui';
-import { openNotification } from '../../../navigation/openNotification';
+import { openNotification } from '../../../services/push/openNotification';
 import { showMoment } from '../../../utils/format';
 
 export function NotificationCard({ notification }) {

@@ -3,7 +3,7 @@ import { ConfirmSheet, MenuCard, MenuRow, Notice, Text } from '../../../componen
 import { useDeleteAccount } from '../../../hooks/account/useAccount';
 import { useOfflineReason } from '../../../hooks/useOnline';
 import { signOut } from '../../../services/session';
-import { showToast } from '../../../services/toast';
+import { showToast } from '../../../device/toast';
 import { listUnsentWork } from '../../../stores/persistedStore';
 
 export function LeaveCard() {

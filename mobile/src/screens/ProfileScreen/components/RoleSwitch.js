@@ -2,7 +2,7 @@ import { Field } from '../../../components/form';
 import { Segmented } from '../../../components/ui';
 import { useSwitchRole } from '../../../hooks/account/useAccount';
 import { useActiveRole } from '../../../hooks/account/useMe';
-import { showError } from '../../../services/toast';
+import { showError } from '../../../device/toast';
 
 const LABEL = 'Use the app as';
 const OPTIONS = [

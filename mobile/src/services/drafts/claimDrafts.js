@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { discardAttachments } from '../services/media';
-import { showCount } from '../utils/format';
-import { createUserStore } from './persistedStore';
+import { discardAttachments } from '../media';
+import { showCount } from '../../utils/format';
+import { createUserStore } from '../../stores/persistedStore';
 
 export const BLANK_CLAIM_DRAFT = {
   step: 0,

@@ -1,4 +1,4 @@
-import { discardAttachments } from '../services/media';
+import { discardAttachments } from '../media';
 import { createDrafts } from './createDrafts';
 
 export const NEW_LISTING = 'new';

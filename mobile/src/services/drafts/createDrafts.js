@@ -1,5 +1,5 @@
-import { showCount } from '../utils/format';
-import { createUserStore } from './persistedStore';
+import { showCount } from '../../utils/format';
+import { createUserStore } from '../../stores/persistedStore';
 
 const BLANK = {};
 

@@ -1,6 +1,6 @@
-import { markRead } from '../services/push/markRead';
-import { useSession } from '../stores/session';
-import { navigationRef, openTab } from './navigationRef';
+import { markRead } from './markRead';
+import { useSession } from '../../stores/session';
+import { navigationRef, openTab } from '../navigationRef';
 
 const ACCESS_CHANGES = ['address_changed', 'access_hours_changed'];
 

@@ -4,7 +4,7 @@ import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { deleteListingsOf } from '../listings/listing-erasure';
 import { MediaService } from '../media/media.service';
-import { announceBlocked } from './blocked-users';
+import { announceBlocked } from '../users/blocked-users';
 
 // The payout account stays: the host may still be owed rent that arrives late.
 const anonymous = (id) => ({
