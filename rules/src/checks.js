@@ -1,5 +1,6 @@
 // A check takes any value and returns undefined, or a problem: { code, message }.
-// Its `schema` describes the value for the OpenAPI document.
+// The problem of a list or object is its first, and has all of them by path in `inside`.
+// A check's `schema` describes the value for the OpenAPI document.
 import { isCalendarDate } from './calendar.js';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
@@ -93,6 +94,23 @@ export const instantCheck = (label) =>
     'a time in ISO 8601, such as 2027-01-31T09:00:00Z',
   );
 
+/** A field's problem under its name, and those inside it under paths such as `lines.2.quantity`. */
+export function problemsByPath(field, found) {
+  if (!found) return {};
+  const { inside = {}, ...own } = found;
+  const paths = Object.entries(inside).map(([path, each]) => [`${field}.${path}`, each]);
+  return { [field]: own, ...Object.fromEntries(paths) };
+}
+
+/** The one problem of a list or object, from [key, problem or nothing] for each of its parts. */
+export function problemOfParts(parts) {
+  const inside = parts.flatMap(([key, found]) => {
+    const paths = Object.entries(problemsByPath(key, found));
+    return found?.inside ? paths.slice(1) : paths;
+  });
+  if (inside.length > 0) return { ...inside[0][1], inside: Object.fromEntries(inside) };
+}
+
 export const listCheck = (label, entryCheck, { min = 0, max }) =>
   required(
     label,
@@ -101,11 +119,11 @@ export const listCheck = (label, entryCheck, { min = 0, max }) =>
       if (!Array.isArray(value)) return problem('invalid', `${label} must be a list`);
       if (value.length < min) return problem('too_few', `${label}: add at least ${min}`);
       if (value.length > max) return problem('too_many', `${label}: at most ${max} are allowed`);
-      return value.map(entryCheck).find(Boolean);
+      return problemOfParts(value.map((entry, index) => [index, entryCheck(entry)]));
     },
   );
 
-/** An object with just these keys. Reports the first problem inside it. */
+/** An object with just these keys. */
 export function objectCheck(label, checks) {
   const properties = Object.fromEntries(
     Object.entries(checks).map(([name, check]) => [name, check.schema]),
@@ -117,7 +135,9 @@ export function objectCheck(label, checks) {
     if (Object.keys(value).some((name) => !Object.hasOwn(checks, name))) {
       return problem('invalid', `${label} can only have: ${Object.keys(checks).join(', ')}`);
     }
-    return Object.values(findProblems(checks, value))[0];
+    return problemOfParts(
+      Object.entries(checks).map(([name, check]) => [name, check(value[name])]),
+    );
   });
 }
 
@@ -130,7 +150,7 @@ export function findProblems(checks, input, further = {}) {
   for (const [field, check] of Object.entries(checks)) {
     const value = input[field];
     const found = check(value) ?? (isAbsent(value) ? undefined : further[field]?.(value));
-    if (found) problems[field] = found;
+    if (found) Object.assign(problems, problemsByPath(field, found));
   }
   return problems;
 }

@@ -1,8 +1,9 @@
-import { problem } from '@storage/rules';
+import { problem, problemsByPath } from '@storage/rules';
 import { ValidateBy, validateSync } from 'class-validator';
 import { badFields } from './refusals';
 
 const UNKNOWN_FIELD = problem('unknown_field', "This field can't be set here");
+const FOUND = Symbol('problems by field');
 const MAX_UNKNOWN_FIELDS_NAMED = 50;
 
 /**
@@ -14,7 +15,10 @@ const MAX_UNKNOWN_FIELDS_NAMED = 50;
 export function defineDto(name, checks, { partial = false, checkedByService = false } = {}) {
   const Dto = Object.defineProperty(class {}, 'name', { value: name });
   for (const [field, check] of Object.entries(checks)) {
-    const validate = (value) => (partial && value === undefined) || !check(value);
+    function validate(value, { object }) {
+      if (!partial || value !== undefined) object[FOUND][field] = check(value);
+      return !object[FOUND][field];
+    }
     ValidateBy({ name: field, validator: { validate } })(Dto.prototype, field);
   }
   const requiredFields = Object.keys(checks).filter((key) => !partial && !checks[key].isOptional);
@@ -42,9 +46,12 @@ export function readDto(Dto, input) {
   }
   if (Dto.checkedByService && unknown.length === 0) return fields;
 
-  const errors = validateSync(Object.assign(new Dto(), fields), { forbidUnknownValues: false });
+  const dto = Object.assign(new Dto(), fields, { [FOUND]: {} });
+  const errors = validateSync(dto, { forbidUnknownValues: false });
   const problems = [
-    ...errors.map(({ property, value }) => [property, checks[property](value)]),
+    ...errors.flatMap(({ property }) =>
+      Object.entries(problemsByPath(property, dto[FOUND][property])),
+    ),
     ...unknown.slice(0, MAX_UNKNOWN_FIELDS_NAMED).map((field) => [field, UNKNOWN_FIELD]),
   ];
   if (problems.length > 0) throw badFields(Object.fromEntries(problems));

@@ -1,17 +1,17 @@
 import { HttpException } from '@nestjs/common';
 import { hasProblems } from '@storage/rules';
 
-/** An answer of `{ code, message, fields? }`, whose message is fit to show a user. */
+/** An answer of `{ code, message, ...more }`, whose message is fit to show a user. */
 export class Refusal extends HttpException {
-  constructor(status, code, message, fields) {
-    super({ code, message, fields }, status);
+  constructor(status, code, message, more) {
+    super({ code, message, ...more }, status);
   }
 }
 
 export function badFields(fields) {
-  const [first, ...others] = Object.values(fields);
-  const message = others.length > 0 ? 'Some fields need correcting' : first.message;
-  return new Refusal(400, 'invalid_input', message, fields);
+  const [first, ...others] = new Set(Object.values(fields).map(({ message }) => message));
+  const message = others.length > 0 ? 'Some fields need correcting' : first;
+  return new Refusal(400, 'invalid_input', message, { fields });
 }
 
 export const unauthorized = (code, message) => new Refusal(401, code, message);
