@@ -18,8 +18,6 @@ export default defineConfig({
   reporter: 'list',
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // Two steps must show within 5 s, which a stalled CI machine can miss. A retry is reported.
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 10_000 },
   use: {

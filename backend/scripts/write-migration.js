@@ -1,11 +1,10 @@
 // Writes the next migration: what the Prisma schema has gained since the last commit.
-require('./from-source');
 const { execFile } = require('node:child_process');
 const { mkdtemp, readdir, rm, writeFile } = require('node:fs/promises');
 const { tmpdir } = require('node:os');
 const path = require('node:path');
 const { promisify } = require('node:util');
-const { startEmbeddedDatabase } = require('../src/database/embedded-database');
+const { startEmbeddedDatabase } = require('../dist/database/embedded-database');
 
 const run = async (...command) => (await promisify(execFile)(...command)).stdout;
 

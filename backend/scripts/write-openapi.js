@@ -1,10 +1,9 @@
 // Writes openapi/openapi.json from the controllers. With --check it only reports drift.
-require('./from-source');
 const { existsSync, mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { NestFactory } = require('@nestjs/core');
-const { AppModule } = require('../src/app.module');
-const { describeApi } = require('../src/http/openapi');
+const { AppModule } = require('../dist/app.module');
+const { describeApi } = require('../dist/http/openapi');
 
 const FILE = path.join(__dirname, '../../openapi/openapi.json');
 

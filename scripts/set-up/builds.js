@@ -23,6 +23,13 @@ const BUILDS = {
     inputs: ['src', 'babel.config.js'],
     output: 'dist',
   },
+  'test-database': {
+    title: "Making the tests' database",
+    workspace: 'backend',
+    script: 'test-database',
+    inputs: ['prisma/migrations'],
+    output: '.test-template',
+  },
   web: {
     title: 'Building the web app',
     workspace: 'mobile',

@@ -1,4 +1,4 @@
-// Brings the checkout up to date: `node scripts/set-up [packages] [client] [server] [web]`.
+// Brings the checkout up to date: `node scripts/set-up [packages] [a name from builds.js]…`.
 // This folder runs before anything is installed, so it uses only Node's own modules.
 require('./node-version');
 const { buildIfStale } = require('./builds');

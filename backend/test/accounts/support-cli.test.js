@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { makeHost, makePhoto, publishListing, signUp } from '../support/actors';
-import { runFromSource, runSupport } from '../support/cli';
+import { runBackend, runSupport } from '../support/cli';
 import { bodyOf } from '../support/client';
 import { startServer } from '../support/server';
 
@@ -65,6 +65,6 @@ test.each([
 
 test('a missing token is explained', async () => {
   const env = { DATA_DIR: path.join(server.dataDir, 'elsewhere'), PUBLIC_URL: server.url };
-  const result = await runFromSource('src/support/cli/index.js', ['users', 'list'], env);
+  const result = await runBackend('dist/support/cli/index.js', ['users', 'list'], env);
   expect(result).toEqual({ code: 1, output: expect.stringContaining('No support token in') });
 });

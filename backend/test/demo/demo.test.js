@@ -6,7 +6,7 @@ import { brokenInvariants, serverNow } from '../support/bookings';
 import { bodyOf, clientFor } from '../support/client';
 import { startServer } from '../support/server';
 
-const DEMO_ENTRY = 'src/demo/main.js';
+const DEMO_ENTRY = 'dist/demo/main.js';
 // The spaces' pictures and thumbnails come to 144 files, so by now the bookings are under way.
 const FILES_MID_HISTORY = 164;
 
@@ -47,7 +47,7 @@ async function expectWholeDemo(server) {
 describe('the demo', () => {
   let server;
   beforeAll(async () => {
-    server = await startServer({ entry: DEMO_ENTRY, durable: true, env: { SANDBOX: '' } });
+    server = await startServer({ entry: DEMO_ENTRY, env: { SANDBOX: '' } });
   });
   afterAll(() => server?.stop());
 
@@ -86,7 +86,7 @@ describe('the demo', () => {
 });
 
 test('the plain server has no demo, and a seed that was killed is completed', async () => {
-  const server = await startServer({ durable: true });
+  const server = await startServer();
   const storedFiles = () =>
     readdirSync(path.join(server.dataDir, 'media'), { recursive: true }).filter((name) =>
       name.endsWith('.jpg'),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { signUp, supportClient } from '../support/actors';
-import { runFromSource } from '../support/cli';
+import { runBackend } from '../support/cli';
 import { bodyOf, clientFor } from '../support/client';
 import { startServer } from '../support/server';
 
@@ -25,7 +25,7 @@ const namesWith = (access) =>
   operations.filter((each) => each.access === access).map(({ name }) => name);
 
 test('no handler takes a body, query or path parameter unvalidated', async () => {
-  const { output } = await runFromSource('test/support/list-route-inputs.js', [], { SANDBOX: '1' });
+  const { output } = await runBackend('test/support/list-route-inputs.js', [], { SANDBOX: '1' });
   const routes = JSON.parse(output);
   expect(routes).toHaveLength(operations.length);
 

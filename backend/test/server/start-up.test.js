@@ -2,7 +2,7 @@ import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { signUp } from '../support/actors';
-import { runFromSource } from '../support/cli';
+import { runBackend } from '../support/cli';
 import { bodyOf } from '../support/client';
 import { startServer } from '../support/server';
 
@@ -64,7 +64,7 @@ describe("with an operator's gateway", () => {
     ['off', 'on', 'holds real payments'],
     ['on', 'off', "holds the sandbox's test payments"],
   ])('a database first used with SANDBOX %s is refused with it %s', async (first, then, reason) => {
-    const server = await startServer({ env: { PAYMENT_GATEWAY, SANDBOX: first }, durable: true });
+    const server = await startServer({ env: { PAYMENT_GATEWAY, SANDBOX: first } });
     const restart = server.restart({ env: { SANDBOX: then } }).finally(() => server.stop());
     await expect(restart).rejects.toThrow(reason);
   });
@@ -89,7 +89,7 @@ describe('the embedded database', () => {
     // Longer than a socket's path may be.
     const DATA_DIR = path.join(parent, 'a deep folder '.repeat(10), 'data');
     const env = { DATA_DIR, DATABASE_URL: undefined, SUPPORT_TOKEN: undefined };
-    server = await startServer({ env, durable: true });
+    server = await startServer({ env, asShipped: true });
     client = await signUp(server);
   });
   afterAll(async () => {
@@ -108,13 +108,20 @@ describe('the embedded database', () => {
 
   test('each commit is synced to disk', async () => {
     const env = { DATA_DIR: path.join(parent, 'synced') };
-    const { output } = await runFromSource('test/support/count-fsyncs.js', [], env);
+    const { output } = await runBackend('test/support/count-fsyncs.js', [], env);
     expect(Number(output)).toBeGreaterThanOrEqual(3);
   });
 
   test('a second server on the folder is refused, and the first carries on', async () => {
     expect(await refusalOf(server.env)).toMatch(/Another server is already using .* DATA_DIR/);
     await client.get('/me').expect(200);
+  });
+
+  test('a server that is only paused keeps its folder', async () => {
+    server.child.kill('SIGSTOP');
+    const refusal = await refusalOf(server.env).finally(() => server.child.kill('SIGCONT'));
+    expect(refusal).toContain('Another server is already using');
+    await client.patch('/me', { displayName: 'Awake' }).expect(200);
   });
 
   test('a port that is taken is explained', async () => {

@@ -1,8 +1,8 @@
-import { forkFromSource } from './server';
+import { forkBackend } from './server';
 
 /** Runs a file of the backend to its end. Resolves to its exit code and all that it printed. */
-export function runFromSource(file, args, env) {
-  const child = forkFromSource(file, args, env);
+export function runBackend(file, args, env) {
+  const child = forkBackend(file, args, env);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
   return new Promise((resolve) => child.once('close', (code) => resolve({ code, output })));
@@ -10,7 +10,7 @@ export function runFromSource(file, args, env) {
 
 /** Runs the support command line with the server's own settings. */
 export const runSupport = (server, ...args) =>
-  runFromSource('src/support/cli/index.js', args, {
+  runBackend('dist/support/cli/index.js', args, {
     ...server.env,
     PORT: new URL(server.url).port,
   });

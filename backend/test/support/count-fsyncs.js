@@ -1,7 +1,7 @@
 // Prints how often the embedded database in DATA_DIR syncs to disk during three commits.
 const fs = require('node:fs');
-const { startEmbeddedDatabase } = require('../../src/database/embedded-database');
-const { createPool } = require('../../src/database/pool');
+const { startEmbeddedDatabase } = require('../../dist/database/embedded-database');
+const { createPool } = require('../../dist/database/pool');
 
 async function count() {
   const { connection, stop } = await startEmbeddedDatabase(process.env.DATA_DIR);

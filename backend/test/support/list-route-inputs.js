@@ -2,7 +2,7 @@
 const { PATH_METADATA, ROUTE_ARGS_METADATA } = require('@nestjs/common/constants');
 const { RouteParamtypes } = require('@nestjs/common/enums/route-paramtypes.enum');
 const { NestFactory } = require('@nestjs/core');
-const { AppModule } = require('../../src/app.module');
+const { AppModule } = require('../../dist/app.module');
 
 function routesOf(Controller) {
   const pathOf = (target) => Reflect.getMetadata(PATH_METADATA, target);

@@ -1,18 +1,24 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { cpSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDatabase, TEST_DATABASE_URL } from './database';
 
 const BACKEND = path.join(__dirname, '../..');
+const TEMPLATE = path.join(BACKEND, '.test-template');
 
-/** Runs a file of the backend, from source unless it is in dist/. It sees none of the developer's own settings. */
-export const forkFromSource = (file, args, env) =>
+const QUICK_START = [
+  ...['--require', path.join(__dirname, 'skip-waits.js')],
+  // Optimising the database's WebAssembly costs more than a short-lived server gains from it.
+  '--wasm-tiering-budget=200000000',
+];
+
+/** Runs a file of the backend. It sees none of the developer's own settings. */
+export const forkBackend = (file, args, env, execArgv = []) =>
   fork(path.join(BACKEND, file), args, {
-    execArgv: file.startsWith('dist/')
-      ? []
-      : ['--require', path.join(BACKEND, 'scripts/from-source.js')],
+    execArgv,
     env: { PATH: process.env.PATH, ...env },
     silent: true,
   });
@@ -20,7 +26,8 @@ export const forkFromSource = (file, args, env) =>
 class TestServer {
   output = '';
 
-  constructor(entry, env, cleanUp) {
+  constructor({ entry, env, execArgv, cleanUp }) {
+    this.execArgv = execArgv;
     this.entry = entry;
     this.env = env;
     this.cleanUp = cleanUp;
@@ -39,7 +46,7 @@ class TestServer {
 
   /** Rejects with the server's output if it refuses to start. */
   async start() {
-    this.child = forkFromSource(this.entry, [], this.env);
+    this.child = forkBackend(this.entry, [], this.env, this.execArgv);
     for (const stream of [this.child.stdout, this.child.stderr]) {
       stream.on('data', (text) => (this.output += text));
     }
@@ -71,10 +78,10 @@ class TestServer {
 
 /**
  * Starts the real server in the sandbox, on an empty database.
- * `durable` keeps the embedded database on disk, so that it outlives a restart.
+ * `asShipped` takes no shortcut: the server makes its own database, and syncs and hashes in full.
  * `env: other.env` starts a second process on another server's data.
  */
-export async function startServer({ env = {}, durable = false, entry = 'src/main.js' } = {}) {
+export async function startServer({ env = {}, asShipped = false, entry = 'dist/main.js' } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'storage-test-'));
   const database = TEST_DATABASE_URL && !('DATABASE_URL' in env) ? await createDatabase() : null;
   const defaults = {
@@ -84,12 +91,19 @@ export async function startServer({ env = {}, durable = false, entry = 'src/main
     SUPPORT_TOKEN: randomUUID(),
     DATA_DIR: path.join(folder, 'data'),
     DATABASE_URL: database?.url,
-    DATABASE_IN_MEMORY: durable ? 'off' : 'on',
   };
-  const server = new TestServer(entry, { ...defaults, ...env, TMPDIR: folder }, async () => {
-    await database?.drop();
-    await rm(folder, { recursive: true, force: true });
+  const server = new TestServer({
+    entry,
+    env: { ...defaults, ...env, TMPDIR: folder },
+    execArgv: asShipped ? [] : QUICK_START,
+    async cleanUp() {
+      await database?.drop();
+      await rm(folder, { recursive: true, force: true });
+    },
   });
+  if (!asShipped && !server.env.DATABASE_URL && !env.DATA_DIR) {
+    cpSync(TEMPLATE, server.dataDir, { recursive: true });
+  }
   try {
     await server.start();
   } catch (error) {

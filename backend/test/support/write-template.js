@@ -1,0 +1,16 @@
+// Writes the empty, migrated database that each test server starts from a copy of.
+const { rm } = require('node:fs/promises');
+const { startEmbeddedDatabase } = require('../../dist/database/embedded-database');
+const { migrate } = require('../../dist/database/migrate');
+const { createPool } = require('../../dist/database/pool');
+
+async function writeTemplate() {
+  await rm('.test-template', { recursive: true, force: true });
+  const { connection, stop } = await startEmbeddedDatabase('.test-template/database');
+  const pool = createPool(connection);
+  await migrate(pool);
+  await pool.end();
+  await stop();
+}
+
+writeTemplate();
