@@ -34,8 +34,8 @@ model Booking {
   dueAt          DateTime? @db.Timestamptz(3)
   /// Every change to the booking, its payments or its claims raises this by one.
   version        Int
-  idempotencyKey String?
-  requestHash    String?
+  /// Visits of the sweep that have failed in a row.
+  failedVisits   Int       @default(0)
 
   listing     Listing        @relation(fields: [listingId], references: [id])
   tenant      User           @relation("tenant", fields: [tenantId], references: [id])
@@ -48,7 +48,6 @@ model Booking {
   items       Item[]
   claims      Claim[]
 
-  @@unique([tenantId, idempotencyKey])
   @@index([tenantId, id])
   @@index([hostId, id])
   @@index([listingId])

@@ -18,13 +18,10 @@ model Claim {
   reason          String?
   withdrawnAt     DateTime? @db.Timestamptz(3)
   createdAt       DateTime  @db.Timestamptz(3)
-  idempotencyKey  String?
-  requestHash     String?
 
   booking  Booking      @relation(fields: [bookingId], references: [id])
   timeline ClaimEvent[]
 
-  @@unique([tenantId, idempotencyKey])
   @@index([bookingId, id])
   @@index([tenantId, id])
   @@index([hostId, id])

@@ -22,8 +22,6 @@ model Listing {
   ratingSum       Int       @default(0)
   ratingCount     Int       @default(0)
   createdAt       DateTime  @db.Timestamptz(3)
-  idempotencyKey  String?
-  requestHash     String?
 
   /// The snapped point: all that strangers and the search ever see.
   publicLat     Float?
@@ -40,6 +38,5 @@ model Listing {
   bookings Booking[]
   threads  Thread[]
 
-  @@unique([hostId, idempotencyKey])
   @@index([hostId, id])
 }

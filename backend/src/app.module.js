@@ -10,6 +10,7 @@ import { HealthModule } from './health/health.module';
 import { ChatModule } from './chat/chat.module';
 import { ItemsModule } from './items/items.module';
 import { ListingsModule } from './listings/listings.module';
+import { LiveGateway } from './live/live.gateway';
 import { MediaModule } from './media/media.module';
 import { AuditModule } from './audit/audit.module';
 import { BookingsModule } from './bookings/bookings.module';
@@ -21,6 +22,7 @@ import { VerificationModule } from './verification/verification.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { ClientConfigModule } from './client-config/client-config.module';
 import { RateLimitsModule } from './rate-limits/rate-limits.module';
+import { ReceiptsModule } from './receipts/receipts.module';
 
 @Module({
   imports: [
@@ -36,6 +38,7 @@ import { RateLimitsModule } from './rate-limits/rate-limits.module';
     HealthModule,
     AuthModule,
     RateLimitsModule,
+    ReceiptsModule,
     ClientConfigModule,
     NotificationsModule,
     VerificationModule,
@@ -50,7 +53,7 @@ import { RateLimitsModule } from './rate-limits/rate-limits.module';
     ItemsModule,
     ChatModule,
   ],
-  providers: [ConnectionDrain],
+  providers: [ConnectionDrain, LiveGateway],
 })
 export class AppModule {
   /** A server outside the sandbox never loads the sandbox's code. */

@@ -6,7 +6,7 @@ import {
   ratingClosesAt,
   requestExpiresAt,
 } from './booking-deadlines.js';
-import { findMove } from './booking-process.js';
+import { findMove } from './booking-moves.js';
 import {
   addDaysTo,
   dateInZone,

@@ -1,8 +1,7 @@
 import * as at from './booking-deadlines.js';
 import * as is from './booking-guards.js';
 import { toMs } from './calendar.js';
-import { problem } from './checks.js';
-import { NEVER_STORED_STATES } from './enums.js';
+import { BOOKING_STATES } from './enums.js';
 
 const TENANT = ['tenant'];
 const HOST = ['host'];
@@ -10,115 +9,111 @@ const BOTH = ['tenant', 'host'];
 const SUPPORT = ['support'];
 const SYSTEM = ['system'];
 const CHECKED_IN = ['active', 'ending', 'ended'];
+const NOT_CHECKED_IN = BOOKING_STATES.filter((state) => !CHECKED_IN.includes(state));
 
 const onceTrue = (condition) => (booking, now) => (condition(booking) ? toMs(now) : undefined);
 const listingGone = onceTrue(({ listing, holdsArea }) => listing.state === 'deleted' && !holdsArea);
 const tenantGone = onceTrue(({ tenant }) => tenant.status === 'deleted');
 const claimantGone = onceTrue((row) => row.tenant.status === 'deleted' && row.claimsReserved > 0);
 
+const tellAbout =
+  (topic) =>
+  (roles, type, title, tone = 'neutral') => ({ roles, type, title, topic, tone });
+const tell = tellAbout('bookings');
+const tellMoney = tellAbout('payments');
+const tellCover = tellAbout('insurance');
+
+// What several rows have in common.
+const PAID = ['payment_paid', 'Payment made'];
+const FAILED = ['payment_failed', 'Payment failed'];
+const COVERAGE_ENDED = tellCover(TENANT, 'coverage_ended', 'Your coverage has ended');
+// prettier-ignore
+const AS = {
+  declined: { to: 'declined', event: ['declined', 'Declined'], tells: [tell(TENANT, 'booking_declined', 'Request declined', 'bad')] },
+  cancelled: { to: 'cancelled', event: ['cancelled', 'Cancelled'], tells: [tell(BOTH, 'booking_cancelled', 'Booking cancelled', 'bad')],
+    otherwise: { active: 'After check-in, give notice instead', ending: 'Notice has been given' } },
+  expired: { to: 'expired', event: ['expired', 'Expired'], tells: [tell(BOTH, 'booking_expired', 'Request expired', 'bad')] },
+  checkedIn: { to: 'active', event: ['checked_in', 'Check-in confirmed'],
+    tells: [tell(BOTH, 'check_in_confirmed', 'Check-in confirmed', 'good'), tellCover(TENANT, 'coverage_started', 'Your things are now insured', 'good')],
+    otherwise: { requested: 'Check-in opens once the booking is accepted and paid' } },
+  checkedOut: { to: 'ended', event: ['checked_out', 'Check-out confirmed'],
+    tells: [tell(BOTH, 'check_out_confirmed', 'Check-out confirmed', 'good'), COVERAGE_ENDED],
+    otherwise: { active: 'Check-out opens once notice is given, or the end date is near' } },
+};
+
 /**
- * Everything that can happen to a booking. A move without `to` keeps the state.
- * The system makes a move when its `deadline` passes or, without one, when the gateway answers.
+ * Everything that can happen to a booking.
+ * - `to`: the next state. Without it the state stays.
+ * - `deadline`: when the system makes the move. Without one, it follows from another change.
+ * - `event`: [type, label] on the timeline.
+ * - `tells`: who is notified, apart from the one who makes the move.
+ * - `otherwise`: by state, why the move is not possible there.
  */
 // prettier-ignore
 export const BOOKING_PROCESS = [
-  { action: 'accept', who: HOST, from: ['requested'], guards: [is.hostNotSuspended, is.notYetAccepted, is.tenantNotSuspended, is.listingNotSuspended, is.hasRoom] },
+  { action: 'request', who: TENANT, from: [], to: 'requested',
+    event: ['requested', 'Requested'], tells: [tell(HOST, 'booking_requested', 'New storage request', 'todo')] },
+  { action: 'accept', who: HOST, from: ['requested'], guards: [is.hostNotSuspended, is.notYetAccepted, is.tenantNotSuspended, is.listingNotSuspended, is.hasRoom],
+    event: ['host_accepted', 'The host said yes'] },
   { action: 'pay', who: TENANT, from: ['requested'], guards: [is.somethingDue, is.listingNotSuspended, is.hasRoom] },
   { action: 'pay', who: TENANT, from: CHECKED_IN, guards: [is.somethingDue] },
-  { action: 'decline', who: HOST, from: ['requested'], to: 'declined', guards: [is.noChargeUnderWay] },
-  { action: 'cancel', who: TENANT, from: ['requested', 'accepted'], to: 'cancelled' },
-  { action: 'cancel', who: HOST, from: ['accepted'], to: 'cancelled', guards: [is.notSubmitted, is.tenantNeverCame] },
-  { action: 'correct-value', who: TENANT, from: ['requested', 'accepted'] },
-  { action: 'check-in', who: TENANT, from: ['accepted'], guards: [is.notSubmitted] },
-  { action: 'check-in', who: HOST, from: ['accepted'], to: 'active', guards: [is.submitted] },
-  { action: 'send-back', who: HOST, from: ['accepted', 'ending'], guards: [is.submitted] },
-  { action: 'notice', who: BOTH, from: ['active', 'ending'], to: 'ending', guards: [is.earlierEndPossible] },
-  { action: 'check-out', who: TENANT, from: ['ending'], guards: [is.notSubmitted] },
-  { action: 'check-out', who: HOST, from: ['ending'], to: 'ended', guards: [is.submitted] },
-  { action: 'rate', who: BOTH, from: ['ended'], guards: [is.notYetRated, is.ratingOpen] },
+  { action: 'decline', who: HOST, from: ['requested'], guards: [is.noChargeUnderWay], ...AS.declined },
+  { action: 'cancel', who: TENANT, from: ['requested', 'accepted'], ...AS.cancelled },
+  { action: 'cancel', who: HOST, from: ['accepted'], guards: [is.notSubmitted, is.tenantNeverCame], ...AS.cancelled },
+  { action: 'correct-value', who: TENANT, from: ['requested', 'accepted'], otherwise: { active: 'The declared value is fixed at check-in' },
+    event: ['declared_value_changed', 'Declared value corrected'], tells: [tell(HOST, 'declared_value_changed', 'Declared value corrected')] },
+  { action: 'check-in', who: TENANT, from: ['accepted'], guards: [is.notSubmitted], otherwise: AS.checkedIn.otherwise,
+    event: ['check_in_submitted', 'Check-in photos sent'], tells: [tell(HOST, 'check_in_submitted', 'Check-in to confirm', 'todo')] },
+  { action: 'check-in', who: HOST, from: ['accepted'], guards: [is.submitted], ...AS.checkedIn },
+  { action: 'send-back', who: HOST, from: ['accepted', 'ending'], guards: [is.submitted],
+    event: ['sent_back', 'Photos sent back'], tells: [tell(TENANT, 'check_sent_back', 'The host sent your photos back', 'bad')] },
+  { action: 'notice', who: BOTH, from: ['active', 'ending'], to: 'ending', guards: [is.earlierEndPossible], otherwise: { accepted: 'Notice can be given after check-in' },
+    event: ['notice_given', 'Notice given'], tells: [tell(BOTH, 'notice_given', 'Notice given')] },
+  { action: 'check-out', who: TENANT, from: ['ending'], guards: [is.notSubmitted], otherwise: AS.checkedOut.otherwise,
+    event: ['check_out_submitted', 'Check-out photos sent'], tells: [tell(HOST, 'check_out_submitted', 'Check-out to confirm', 'todo')] },
+  { action: 'check-out', who: HOST, from: ['ending'], guards: [is.submitted], ...AS.checkedOut },
+  { action: 'rate', who: BOTH, from: ['ended'], guards: [is.notYetRated, is.ratingOpen],
+    otherwise: { active: 'You can rate once the booking has ended', ending: 'You can rate after check-out' },
+    event: ['rated', 'Rated'], tells: [tell(BOTH, 'rating_received', 'You have a new rating')] },
 
-  { action: 'confirm', who: SUPPORT, from: ['accepted'], to: 'active', guards: [is.submitted, is.hostSilent] },
-  { action: 'confirm', who: SUPPORT, from: ['ending'], to: 'ended', guards: [is.submitted, is.hostSilent] },
-  { action: 'close', who: SUPPORT, from: ['ending'], to: 'ended', guards: [is.longPastEndDate] },
+  { action: 'confirm', who: SUPPORT, from: ['accepted'], guards: [is.submitted, is.hostSilent], ...AS.checkedIn },
+  { action: 'confirm', who: SUPPORT, from: ['ending'], guards: [is.submitted, is.hostSilent], ...AS.checkedOut },
+  { action: 'close', who: SUPPORT, from: ['ending'], to: 'ended', guards: [is.longPastEndDate],
+    event: ['closed', 'Closed'], tells: [tell(BOTH, 'booking_closed', 'Support closed the booking'), COVERAGE_ENDED] },
 
-  { action: 'first-payment-made', who: SYSTEM, from: ['requested'], to: 'accepted' },
-  { action: 'first-payment-given-up', who: SYSTEM, from: ['requested'], to: 'expired' },
-  { action: 'listing-deleted', who: SYSTEM, from: ['requested'], to: 'declined', deadline: listingGone },
-  { action: 'tenant-deleted', who: SYSTEM, from: ['requested'], to: 'cancelled', deadline: tenantGone },
-  { action: 'remind-host', who: SYSTEM, from: ['requested'], deadline: at.hostReminderAt },
-  { action: 'expire', who: SYSTEM, from: ['requested'], to: 'expired', deadline: at.requestExpiresAt },
+  { action: 'listing-deleted', who: SYSTEM, from: ['requested'], deadline: listingGone, ...AS.declined },
+  { action: 'tenant-deleted', who: SYSTEM, from: ['requested'], deadline: tenantGone, ...AS.cancelled },
+  { action: 'remind-host', who: SYSTEM, from: ['requested'], deadline: at.hostReminderAt,
+    tells: [tell(HOST, 'booking_reminder', `A request expires in ${at.REQUEST_HOURS - at.REMINDER_HOURS} hours`, 'todo')] },
+  { action: 'expire', who: SYSTEM, from: ['requested'], deadline: at.requestExpiresAt, ...AS.expired },
+  { action: 'end-date-near', who: SYSTEM, from: ['active'], to: 'ending', deadline: at.endingBeginsAt,
+    event: ['ending', 'End date near: check-out is open'], tells: [tell(BOTH, 'booking_ending', 'The end date is near')] },
+
   { action: 'retry-first-payment', who: SYSTEM, from: ['requested'], deadline: at.paymentRetryAt },
-  { action: 'end-date-near', who: SYSTEM, from: ['active'], to: 'ending', deadline: at.endingBeginsAt },
   { action: 'renew', who: SYSTEM, from: ['active', 'ending'], deadline: at.renewalAt },
   { action: 'retry-renewal', who: SYSTEM, from: CHECKED_IN, deadline: at.paymentRetryAt },
   { action: 'pay-out', who: SYSTEM, from: CHECKED_IN, deadline: at.transferAt('payout') },
   { action: 'refund', who: SYSTEM, from: ['cancelled'], deadline: at.transferAt('refund') },
-  { action: 'remind-claims', who: SYSTEM, from: ['ended'], deadline: at.claimsReminderAt },
+  { action: 'charge-paid', who: SYSTEM, from: NOT_CHECKED_IN, event: PAID },
+  { action: 'charge-paid', who: SYSTEM, from: CHECKED_IN, event: PAID, tells: [tellMoney(BOTH, ...PAID, 'good')] },
+  { action: 'charge-failed', who: SYSTEM, from: BOOKING_STATES, event: FAILED },
+  { action: 'await-retry', who: SYSTEM, from: ['requested'], tells: [tellMoney(BOTH, ...FAILED, 'bad')] },
+  { action: 'await-retry', who: SYSTEM, from: CHECKED_IN, tells: [tellMoney(TENANT, ...FAILED, 'bad')] },
+  { action: 'first-payment-made', who: SYSTEM, from: ['requested'], to: 'accepted',
+    event: ['accepted', 'Booking confirmed'], tells: [tell(BOTH, 'booking_accepted', 'Booking confirmed', 'good')] },
+  { action: 'first-payment-given-up', who: SYSTEM, from: ['requested'], ...AS.expired },
+  { action: 'flag', who: SYSTEM, from: CHECKED_IN,
+    event: ['flagged', 'Flagged for overdue rent'], tells: [tellMoney(BOTH, 'booking_flagged', 'Rent is overdue', 'bad')] },
+  { action: 'refund-made', who: SYSTEM, from: ['cancelled'],
+    event: ['payment_refunded', 'Payment refunded'], tells: [tellMoney(TENANT, 'payment_refunded', 'Payment refunded', 'good')] },
+  { action: 'refund-failed', who: SYSTEM, from: ['cancelled'],
+    tells: [tellMoney(TENANT, 'refund_delayed', 'Your refund is delayed: we will try again', 'bad')] },
+  { action: 'payout-made', who: SYSTEM, from: CHECKED_IN,
+    event: ['payout_sent', 'Paid out to the host'], tells: [tellMoney(HOST, 'payout_sent', 'Payout sent', 'good')] },
+  { action: 'payout-failed', who: SYSTEM, from: CHECKED_IN,
+    tells: [tellMoney(HOST, 'payout_failed', 'Payout failed: check your payout account', 'bad')] },
+
+  { action: 'remind-claims', who: SYSTEM, from: ['ended'], deadline: at.claimsReminderAt,
+    tells: [tellCover(TENANT, 'claims_closing', `${at.CLAIMS_REMINDER_DAYS} days left to file a claim`, 'todo')] },
   { action: 'withdraw-claims', who: SYSTEM, from: ['ended'], deadline: claimantGone },
 ];
-
-const TIMED_MOVES = BOOKING_PROCESS.filter(({ deadline }) => deadline);
-
-const WHEN_POSSIBLE = {
-  cancel: { active: 'After check-in, give notice instead', ending: 'Notice has been given' },
-  'correct-value': { active: 'The declared value is fixed at check-in' },
-  'check-in': { requested: 'Check-in opens once the booking is accepted and paid' },
-  'check-out': { active: 'Check-out opens once notice is given, or the end date is near' },
-  notice: { accepted: 'Notice can be given after check-in' },
-  rate: {
-    active: 'You can rate once the booking has ended',
-    ending: 'You can rate after check-out',
-  },
-};
-
-function explainMissingMove({ state }, action, who) {
-  if (!actionsOf(who).includes(action)) return problem('wrong_role', `The ${who} can't do that`);
-  const stateInWords = NEVER_STORED_STATES.includes(state) ? 'was closed as' : 'is';
-  return problem(
-    'wrong_state',
-    WHEN_POSSIBLE[action]?.[state] ?? `Not possible now: this booking ${stateInWords} ${state}`,
-  );
-}
-
-const actionsByWho = new Map();
-for (const { action, who } of BOOKING_PROCESS) {
-  for (const actor of who) {
-    actionsByWho.set(actor, [...new Set([...(actionsByWho.get(actor) ?? []), action])]);
-  }
-}
-
-export const actionsOf = (who) => actionsByWho.get(who);
-
-/** → { move } if `who` may do this now, or else { blocker } with the reason. */
-export function findMove(booking, action, who, now) {
-  const move = BOOKING_PROCESS.find(
-    (row) => row.action === action && row.who.includes(who) && row.from.includes(booking.state),
-  );
-  if (!move) return { blocker: explainMissingMove(booking, action, who) };
-  for (const guard of move.guards ?? []) {
-    const blocker = guard(booking, now, who);
-    if (blocker) return { blocker };
-  }
-  return { move };
-}
-
-export function listActions(booking, who, now) {
-  const actions = [];
-  const blockedActions = {};
-  for (const action of actionsOf(who)) {
-    const { blocker } = findMove(booking, action, who, now);
-    if (blocker) blockedActions[action] = blocker;
-    else actions.push(action);
-  }
-  return { actions, blockedActions };
-}
-
-/** The system's earliest move, past or future, as { move, dueAt }; undefined if none is left. */
-export function nextDeadline(booking, now) {
-  let next;
-  for (const move of TIMED_MOVES) {
-    const dueAt = move.from.includes(booking.state) ? move.deadline(booking, now) : undefined;
-    if (dueAt < (next?.dueAt ?? Infinity)) next = { move, dueAt };
-  }
-  return next;
-}

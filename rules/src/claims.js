@@ -150,3 +150,13 @@ export const CLAIM_EVENT_LABELS = {
   rejected: 'Rejected',
   withdrawn: 'Withdrawn',
 };
+
+export const CLAIM_NEWS = [
+  ['claim_filed', 'Claim filed', 'neutral'],
+  ['claim_evidence_added', 'Evidence added to your claim', 'neutral'],
+  ['claim_reviewing', 'Claim under review', 'neutral'],
+  ['claim_approved', 'Claim approved', 'good'],
+  ['claim_partly_approved', 'Claim partly approved', 'neutral'],
+  ['claim_rejected', 'Claim rejected', 'bad'],
+  ['claim_withdrawn', 'Claim withdrawn', 'neutral'],
+].map(([type, title, tone]) => ({ topic: 'insurance', type, title, tone }));

@@ -1,5 +1,6 @@
 import { chargesUntil, monthsOfStay, nextCharge, nextRenewal } from '../src/billing.js';
-import { BOOKING_PROCESS, findMove, nextDeadline } from '../src/booking-process.js';
+import { findMove, nextDeadline } from '../src/booking-moves.js';
+import { BOOKING_PROCESS } from '../src/booking-process.js';
 import { nextStepOf } from '../src/booking-next-step.js';
 import { toIso, toMs } from '../src/calendar.js';
 import { BOOKING_STATES, OPEN_STATES } from '../src/enums.js';

@@ -94,7 +94,7 @@ test.each([
   ],
   ['cause', 'moths', 'invalid', 'Cause must be one of: theft, water, fire, damage, other'],
   ['itemIds', [ITEM, OTHER_ITEM], 'unknown_item', "Pick only items from this booking's inventory"],
-  ['itemIds', ['bike'], 'invalid', 'An item must be a UUID'],
+  ['itemIds', ['bike'], 'invalid', 'An item must be a UUID', 'itemIds.0'],
   ['itemIds', Array(2001).fill(ITEM), 'too_many', 'Items: at most 2000 are allowed'],
   [
     'policeReference',
@@ -102,8 +102,9 @@ test.each([
     'too_long',
     'Police reference can have 80 characters. Remove 1',
   ],
-])('refuses case %#, on %s', (field, value, code, message) => {
-  expect(problemsOf({ [field]: value })).toEqual({ [field]: { code, message } });
+])('refuses case %#, on %s', (field, value, code, message, path = field) => {
+  const found = { code, message };
+  expect(problemsOf({ [field]: value })).toEqual({ [field]: found, [path]: found });
 });
 
 test('after check-out, the last covered day is the check-out date', () => {

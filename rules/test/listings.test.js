@@ -32,16 +32,15 @@ test.each([
   ['totalAreaM2', 2.555, 'too_precise'],
   ['pricePerM2Month', 0, 'too_small'],
   ['pricePerM2Month', 1_000_000_001, 'too_large'],
-  ['facilities', ['pool'], 'invalid'],
-  ['accessHours', slot('9:00', '17:00'), 'invalid'],
-  ['accessHours', slot('17:00', '17:00'), 'invalid'],
-  ['accessHours', slot('09:00', '17:00', 7), 'too_large'],
+  ['facilities', ['pool'], 'invalid', 'facilities.0'],
+  ['accessHours', slot('9:00', '17:00'), 'invalid', 'accessHours.0.from'],
+  ['accessHours', slot('17:00', '17:00'), 'invalid', 'accessHours.0'],
+  ['accessHours', slot('09:00', '17:00', 7), 'too_large', 'accessHours.0.weekday'],
   ['mediaUrls', media(21, 'jpg'), 'too_many'],
   ['mediaUrls', media(6, 'mp4'), 'too_many'],
-])('%s: refuses case %#', (field, value, code) => {
-  expect(findListingProblems({ [field]: value })).toEqual({
-    [field]: { code, message: expect.any(String) },
-  });
+])('%s: refuses case %#', (field, value, code, path = field) => {
+  const found = { code, message: expect.any(String) };
+  expect(findListingProblems({ [field]: value })).toEqual({ [field]: found, [path]: found });
 });
 
 test('half a point is refused', () => {

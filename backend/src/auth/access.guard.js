@@ -3,7 +3,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { Reflector } from '@nestjs/core';
 import { AuthGuard } from '@nestjs/passport';
-import { ACCESS } from '../http/access';
+import { ACCESS, SUPPORT } from '../http/access';
 import { notSignedIn, unauthorized } from '../http/refusals';
 import { bearerTokenOf } from './bearer.strategy';
 import { hashToken } from './secret-token';
@@ -33,8 +33,11 @@ export class AccessGuard extends AuthGuard('jwt') {
   }
 
   admitSupport(request) {
-    if (timingSafeEqual(digest(bearerTokenOf(request) ?? ''), this.supportDigest)) return true;
-    throw unauthorized('support_only', 'This route needs the support token');
+    if (!timingSafeEqual(digest(bearerTokenOf(request) ?? ''), this.supportDigest)) {
+      throw unauthorized('support_only', 'This route needs the support token');
+    }
+    request.user = SUPPORT;
+    return true;
   }
 
   handleRequest(error, user) {

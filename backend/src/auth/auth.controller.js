@@ -1,6 +1,6 @@
 import { Bind, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
 import { Public } from '../http/access';
-import { IdempotencyKey, ValidBody } from '../http/input';
+import { Sender, ValidBody } from '../http/input';
 import { Described, Nothing } from '../http/replies';
 import { Session } from '../users/dto/user.reply';
 import { RefreshTokenDto, RegistrationDto, SignInDto, SocialSignInDto } from './dto/auth.dto';
@@ -47,9 +47,9 @@ export class AuthController {
   @Post('refresh')
   @Described('Exchange a refresh token, once, for a new pair', Session)
   @HttpCode(200)
-  @Bind(ValidBody(RefreshTokenDto), IdempotencyKey())
-  refresh({ refreshToken }, key) {
-    return this.sessions.refresh(refreshToken, key);
+  @Bind(ValidBody(RefreshTokenDto), Sender())
+  refresh({ refreshToken }, { commandKey }) {
+    return this.sessions.refresh(refreshToken, commandKey);
   }
 
   @Post('logout')

@@ -1,97 +1,93 @@
-import { Bind, Controller, Dependencies, HttpCode, Patch, Post } from '@nestjs/common';
+import {
+  applyDecorators,
+  Bind,
+  Controller,
+  Dependencies,
+  HttpCode,
+  Patch,
+  Post,
+} from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
-import { CurrentUser } from '../http/access';
-import { IdParam, ValidBody } from '../http/input';
+import { IdParam, Sender, ValidBody } from '../http/input';
 import { Described } from '../http/replies';
 import { BookingActionsService } from './booking-actions.service';
-import { BookingChecksService } from './booking-checks.service';
 import { CheckDto, DeclaredValueDto, NoticeDto, RatingDto, SendBackDto } from './dto/booking.dto';
 import { Booking } from './dto/booking.reply';
 
+/** A route that is called with (sender, id, body), and answers with the booking. */
+export const BookingAction = (summary, Dto) =>
+  applyDecorators(
+    Described(summary, Booking),
+    HttpCode(200),
+    Bind(Sender(), IdParam(), ...(Dto ? [ValidBody(Dto)] : [])),
+  );
+
 @ApiTags('Bookings')
 @Controller('bookings/:id')
-@Dependencies(BookingActionsService, BookingChecksService)
+@Dependencies(BookingActionsService)
 export class BookingActionsController {
-  constructor(actions, checks) {
+  constructor(actions) {
     this.actions = actions;
-    this.checks = checks;
   }
 
   @Patch()
-  @Described('Tenant: correct the declared value before check-in', Booking)
-  @Bind(CurrentUser(), IdParam(), ValidBody(DeclaredValueDto))
-  correctValue(user, id, body) {
-    return this.actions.correctValue(user, id, body);
+  @BookingAction('Tenant: correct the declared value before check-in', DeclaredValueDto)
+  correctValue(...call) {
+    return this.actions.perform('correct-value', ...call);
   }
 
   @Post('accept')
-  @Described('Host: accept, and charge the first month', Booking)
-  @HttpCode(200)
-  @Bind(CurrentUser(), IdParam())
-  accept(user, id) {
-    return this.actions.accept(user, id);
+  @BookingAction('Host: accept, and charge the first month')
+  accept(...call) {
+    return this.actions.perform('accept', ...call);
   }
 
   @Post('decline')
-  @Described('Host: decline a request', Booking)
-  @HttpCode(200)
-  @Bind(CurrentUser(), IdParam())
-  decline(user, id) {
-    return this.actions.decline(user, id);
+  @BookingAction('Host: decline a request')
+  decline(...call) {
+    return this.actions.perform('decline', ...call);
   }
 
   @Post('cancel')
-  @Described('Cancel before check-in, with a full refund', Booking)
-  @HttpCode(200)
-  @Bind(CurrentUser(), IdParam())
-  cancel(user, id) {
-    return this.actions.cancel(user, id);
+  @BookingAction('Cancel before check-in, with a full refund')
+  cancel(...call) {
+    return this.actions.perform('cancel', ...call);
   }
 
   @Post('pay')
-  @Described('Tenant: pay what is due with the newest card', Booking)
-  @HttpCode(200)
-  @Bind(CurrentUser(), IdParam())
-  pay(user, id) {
-    return this.actions.pay(user, id);
+  @BookingAction('Tenant: pay what is due with the newest card')
+  pay(...call) {
+    return this.actions.perform('pay', ...call);
   }
 
   @Post('notice')
-  @Described('Set the end date, or bring it forward', Booking)
-  @HttpCode(200)
-  @Bind(CurrentUser(), IdParam(), ValidBody(NoticeDto))
-  giveNotice(user, id, body) {
-    return this.actions.giveNotice(user, id, body);
+  @BookingAction('Set the end date, or bring it forward', NoticeDto)
+  giveNotice(...call) {
+    return this.actions.perform('notice', ...call);
   }
 
   @Post('check-in')
-  @Described('Tenant: send the check-in photos. Host: confirm them', Booking)
-  @HttpCode(200)
-  @Bind(CurrentUser(), IdParam(), ValidBody(CheckDto))
-  checkIn(user, id, body) {
-    return this.checks.check(user, id, 'in', body);
+  @BookingAction('Tenant: send the check-in photos. Host: confirm them', CheckDto)
+  checkIn(...call) {
+    return this.actions.perform('check-in', ...call);
   }
 
   @Post('check-out')
-  @Described('Tenant: send the check-out photos. Host: confirm them', Booking)
-  @HttpCode(200)
-  @Bind(CurrentUser(), IdParam(), ValidBody(CheckDto))
-  checkOut(user, id, body) {
-    return this.checks.check(user, id, 'out', body);
+  @BookingAction('Tenant: send the check-out photos. Host: confirm them', CheckDto)
+  checkOut(...call) {
+    return this.actions.perform('check-out', ...call);
   }
 
   @Post('send-back')
-  @Described("Host: send the tenant's photos back", Booking)
-  @HttpCode(200)
-  @Bind(CurrentUser(), IdParam(), ValidBody(SendBackDto))
-  sendBack(user, id, body) {
-    return this.checks.sendBack(user, id, body);
+  @BookingAction("Host: send the tenant's photos back", SendBackDto)
+  sendBack(...call) {
+    return this.actions.perform('send-back', ...call);
   }
 
+  @HttpCode(201)
   @Post('ratings')
-  @Described('Rate the other side', Booking)
-  @Bind(CurrentUser(), IdParam(), ValidBody(RatingDto))
-  rate(user, id, body) {
-    return this.actions.rate(user, id, body);
+  @BookingAction('Rate the other side', RatingDto)
+  rate(...call) {
+    return this.actions.perform('rate', ...call);
   }
 }

@@ -1,90 +1,60 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import {
-  coverageOf,
-  noticeDateRange,
-  otherSide,
-  unpaidPayments,
-  validateNotice,
-} from '@storage/rules';
-import { assertNoProblems } from '../http/refusals';
+import { ClockService } from '../clock/clock.service';
+import { MediaService } from '../media/media.service';
+import { ReceiptsService } from '../receipts/receipts.service';
+import { roleIn } from '../users/sides';
+import { CHECK_ACTIONS } from './actions/check-actions';
+import { STAY_ACTIONS } from './actions/stay-actions';
+import { presentBooking } from './booking.presenter';
 import { BookingsService } from './bookings.service';
-import { billPeriod, orderCharge } from './engine/money-moves';
+import { BookingEngine } from './engine/booking.engine';
+import { BookingReader } from './engine/booking.reader';
 
+/**
+ * action → (change, { sender, role, body, before, reader, media }) => the event's detail.
+ * An action that does no more than its row says needs no handler.
+ */
+const HANDLERS = { ...STAY_ACTIONS, ...CHECK_ACTIONS };
+
+/** Carries out any action of the process table, for either side or for support. */
 @Injectable()
-@Dependencies(BookingsService)
+@Dependencies(
+  BookingEngine,
+  BookingReader,
+  BookingsService,
+  ReceiptsService,
+  MediaService,
+  ClockService,
+)
 export class BookingActionsService {
-  constructor(bookings) {
+  constructor(engine, reader, bookings, receipts, media, clock) {
+    this.engine = engine;
     this.bookings = bookings;
+    this.receipts = receipts;
+    this.clock = clock;
+    this.services = { reader, media };
   }
 
-  accept(user, id) {
-    return this.bookings.act(user, id, 'accept', (change) => {
-      change.booking.hostAcceptedAt = change.at;
-      change.record('host_accepted', 'host');
-      billPeriod(change, null);
+  perform(action, sender, id, body = {}) {
+    return this.receipts.once(sender, {
+      kind: 'booking',
+      request: { action, id, body },
+      run: (receipt) => this.change(id, action, { ...this.services, sender, body }, receipt),
+      replay: () => this.bookings.get(sender, id),
     });
   }
 
-  pay(user, id) {
-    return this.bookings.act(user, id, 'pay', (change) => {
-      for (const payment of unpaidPayments(change.booking)) {
-        orderCharge(change, payment, { scheduled: false });
-      }
+  async change(id, action, context, receipt) {
+    const { agent, note } = context.body;
+    const { booking, result } = await this.engine.change(id, async (change) => {
+      const role = roleIn(change.booking, context.sender, 'Booking');
+      const before = { ...change.booking };
+      const handle = () => HANDLERS[action]?.(change, { ...context, role, before });
+      await change.moveWith(action, role, handle);
+      if (role === 'support') change.logSupport(agent, `booking.${action}`, id, { note });
+      change.keepReceipt(receipt);
+      return role;
     });
-  }
-
-  decline(user, id) {
-    return this.bookings.act(user, id, 'decline', (change) => {
-      change.record('declined', 'host');
-      change.notify(['tenant'], 'booking_declined');
-    });
-  }
-
-  /** The refund follows from the process table, also for a charge that succeeds later. */
-  cancel(user, id) {
-    return this.bookings.act(user, id, 'cancel', (change, role) => {
-      change.booking.submittedAt = null;
-      change.record('cancelled', role);
-      change.notify([otherSide(role)], 'booking_cancelled');
-    });
-  }
-
-  correctValue(user, id, { declaredValue }) {
-    return this.bookings.act(user, id, 'correct-value', (change) => {
-      const { booking } = change;
-      if (booking.declaredValue === declaredValue) return;
-      booking.declaredValue = declaredValue;
-      booking.coverageLimit = coverageOf(booking, change.now).limit;
-      change.record('declared_value_changed', 'tenant', { amount: declaredValue });
-      change.notify(['host'], 'declared_value_changed');
-    });
-  }
-
-  giveNotice(user, id, notice) {
-    return this.bookings.act(user, id, 'notice', (change, role, before) => {
-      assertNoProblems(validateNotice(notice, { booking: before, now: change.now }));
-      const endDate = notice.endDate ?? noticeDateRange(before, change.now).first;
-      change.booking.endDate = endDate;
-      change.record('notice_given', role, { endDate });
-      change.notify([otherSide(role)], 'notice_given');
-    });
-  }
-
-  rate(user, id, { stars, comment }) {
-    return this.bookings.act(user, id, 'rate', (change, role) => {
-      const rated = change.booking[otherSide(role)];
-      // A trigger counts the stored user. Our copy follows, for the reply.
-      rated.ratingSum += stars;
-      rated.ratingCount += 1;
-      change.add('Rating', change.booking.ratings, {
-        fromUserId: user.id,
-        toUserId: rated.id,
-        stars,
-        comment: comment?.trim() ?? '',
-        createdAt: change.at,
-      });
-      change.record('rated', role, { stars });
-      change.notify([otherSide(role)], 'rating_received');
-    });
+    return presentBooking(booking, result, this.clock.now());
   }
 }

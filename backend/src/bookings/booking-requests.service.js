@@ -3,6 +3,7 @@ import {
   coverageOf,
   findProblems,
   findRequestBlockers,
+  FIRST_MOVE,
   formatMoney,
   freeArea,
   isAbsent,
@@ -13,9 +14,8 @@ import {
 } from '@storage/rules';
 import { v7 as newId } from 'uuid';
 import { ClockService } from '../clock/clock.service';
-import { DatabaseService } from '../database/database.service';
-import { createOnce } from '../http/idempotency';
 import { assertNoProblems, assertNotSuspended, conflict, forbidden } from '../http/refusals';
+import { ReceiptsService } from '../receipts/receipts.service';
 import { presentBooking } from './booking.presenter';
 import { BookingsService } from './bookings.service';
 import { expectedPriceChecks } from './dto/booking.dto';
@@ -39,7 +39,6 @@ function assertPriceAsExpected({ expectedMonthlyPrice, expectedCurrency }, quote
 }
 
 const newBooking = ({ request, parties, quote, now }) => ({
-  ...parties,
   id: newId(),
   listingId: parties.listing.id,
   tenantId: parties.tenant.id,
@@ -66,6 +65,9 @@ const newBooking = ({ request, parties, quote, now }) => ({
   checkOutAt: null,
   createdAt: toIso(now),
   version: 0,
+});
+
+const noHistory = () => ({
   payments: [],
   transfers: [],
   ratings: [],
@@ -74,34 +76,30 @@ const newBooking = ({ request, parties, quote, now }) => ({
 });
 
 @Injectable()
-@Dependencies(BookingEngine, BookingReader, BookingsService, ClockService, DatabaseService)
+@Dependencies(BookingEngine, BookingReader, BookingsService, ClockService, ReceiptsService)
 export class BookingRequestsService {
-  constructor(engine, reader, bookings, clock, database) {
+  constructor(engine, reader, bookings, clock, receipts) {
     this.engine = engine;
     this.reader = reader;
     this.bookings = bookings;
     this.clock = clock;
-    this.database = database;
+    this.receipts = receipts;
   }
 
   async quote(user, request) {
     return (await this.prepare(user, request)).quote;
   }
 
-  request(user, request, key) {
-    return createOnce({
-      key,
+  request(sender, request) {
+    return this.receipts.once(sender, {
+      kind: 'booking',
       request,
-      create: (idempotency) => this.create(user, request, idempotency),
-      findEarlier: () =>
-        this.database.prisma.booking.findFirst({
-          where: { tenantId: user.id, idempotencyKey: key },
-        }),
-      replay: ({ id }) => this.bookings.get(user, id),
+      run: (receipt) => this.create(sender, request, receipt),
+      replay: (id) => this.bookings.get(sender, id),
     });
   }
 
-  async create(user, request, idempotency) {
+  async create(user, request, receipt) {
     assertNotSuspended(user);
     const prepared = await this.prepare(user, request);
     const { tenant, listing } = prepared.parties;
@@ -109,10 +107,10 @@ export class BookingRequestsService {
     if (blocker) throw forbidden(blocker.code, blocker.message);
     assertPriceAsExpected(request, prepared.quote);
 
-    const booking = Object.assign(newBooking(prepared), idempotency);
-    await this.engine.create(booking, (change) => {
-      change.record('requested', 'tenant', {}, booking.createdAt);
-      change.notify(['host'], 'booking_requested');
+    const related = { ...prepared.parties, ...noHistory() };
+    const booking = await this.engine.create(newBooking(prepared), related, (change) => {
+      change.announce(FIRST_MOVE, 'tenant', {}, change.booking.createdAt);
+      change.keepReceipt(receipt);
     });
     return presentBooking(booking, 'tenant', prepared.now);
   }

@@ -1,7 +1,7 @@
 import { Bind, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { CurrentUser } from '../http/access';
-import { IdempotencyKey, IdParam, ValidBody, ValidQuery } from '../http/input';
+import { IdParam, Sender, ValidBody, ValidQuery } from '../http/input';
 import { Described, pageOf } from '../http/replies';
 import { BookingRequestsService } from './booking-requests.service';
 import { BookingsService } from './bookings.service';
@@ -19,9 +19,9 @@ export class BookingsController {
 
   @Post()
   @Described('Request storage', Booking)
-  @Bind(CurrentUser(), ValidBody(BookingRequestDto), IdempotencyKey())
-  request(user, body, key) {
-    return this.requests.request(user, body, key);
+  @Bind(Sender(), ValidBody(BookingRequestDto))
+  request(sender, body) {
+    return this.requests.request(sender, body);
   }
 
   @Post('quote')

@@ -2,7 +2,6 @@ import { Module } from '@nestjs/common';
 import { PaymentsModule } from '../payments/payments.module';
 import { BookingActionsController } from './booking-actions.controller';
 import { BookingActionsService } from './booking-actions.service';
-import { BookingChecksService } from './booking-checks.service';
 import { BookingRequestsService } from './booking-requests.service';
 import { BookingsController } from './bookings.controller';
 import { BookingsService } from './bookings.service';
@@ -21,7 +20,6 @@ import { SupportBookingsController } from './support-bookings.controller';
     BookingsService,
     BookingRequestsService,
     BookingActionsService,
-    BookingChecksService,
   ],
   exports: [BookingEngine, BookingReader],
 })

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { statesLeadingTo } from '@storage/rules';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
@@ -23,42 +24,26 @@ export class BookingsService {
     return presentBooking(await this.engine.upToDate(stored), role, this.clock.now());
   }
 
+  /** Applies the passed deadlines of this page only, so a filtered page may come out short. */
   async list(user, query) {
-    const { booking } = this.database.prisma;
-    const side = whereSide(user.id, query.role);
-    // Passed deadlines first, or the state filter would go by yesterday's states.
-    const due = await booking.findMany({
-      where: { ...side, dueAt: { lte: this.clock.now() } },
+    const states = query.state?.length ? query.state : undefined;
+    const mayMatch = states && {
+      OR: [
+        { state: { in: states } },
+        { state: { in: statesLeadingTo(states) }, dueAt: { lte: this.clock.now() } },
+      ],
+    };
+    const rows = await this.database.prisma.booking.findMany({
+      ...newestFirst(query, { ...whereSide(user.id, query.role), AND: mayMatch }),
       select: { id: true },
     });
-    if (due.length > 0) await this.readUpToDate(due);
-
-    const state = query.state?.length ? { in: query.state } : undefined;
-    const ids = await booking.findMany({
-      ...newestFirst(query, { ...side, state }),
-      select: { id: true },
-    });
-    const rows = await this.readUpToDate(ids);
+    const { items: ids, nextCursor } = toPage(rows, query, ({ id }) => id);
+    const stored = await this.reader.findMany(ids);
+    const bookings = await Promise.all(stored.map((booking) => this.engine.upToDate(booking)));
     const now = this.clock.now();
-    return toPage(rows, query, (row) =>
-      presentBookingSummary(row, roleIn(row, user, 'Booking'), now),
-    );
-  }
-
-  async readUpToDate(rows) {
-    const stored = await this.reader.findMany(rows.map(({ id }) => id));
-    return Promise.all(stored.map((booking) => this.engine.upToDate(booking)));
-  }
-
-  /** Makes a move for the caller's side, then runs `effect(change, role)` in the same change. */
-  async act(user, id, action, effect) {
-    const { booking, result: role } = await this.engine.change(id, async (change) => {
-      const side = roleIn(change.booking, user, 'Booking');
-      const before = { ...change.booking };
-      change.move(action, side);
-      await effect(change, side, before);
-      return side;
-    });
-    return presentBooking(booking, role, this.clock.now());
+    const items = bookings
+      .filter(({ state }) => states?.includes(state) ?? true)
+      .map((booking) => presentBookingSummary(booking, roleIn(booking, user, 'Booking'), now));
+    return { items, nextCursor };
   }
 }

@@ -1,34 +1,28 @@
-import { Bind, Controller, Dependencies, HttpCode, Post } from '@nestjs/common';
+import { Controller, Dependencies, Post } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { SupportOnly } from '../http/access';
-import { IdParam, ValidBody } from '../http/input';
-import { Described } from '../http/replies';
-import { BookingChecksService } from './booking-checks.service';
+import { BookingAction } from './booking-actions.controller';
+import { BookingActionsService } from './booking-actions.service';
 import { SupportNoteDto } from './dto/booking.dto';
-import { Booking } from './dto/booking.reply';
 
 @ApiTags('Support')
 @SupportOnly()
 @Controller('support/bookings/:id')
-@Dependencies(BookingChecksService)
+@Dependencies(BookingActionsService)
 export class SupportBookingsController {
-  constructor(checks) {
-    this.checks = checks;
+  constructor(actions) {
+    this.actions = actions;
   }
 
   @Post('confirm')
-  @Described('Confirm a check-in or check-out for a silent host', Booking)
-  @HttpCode(200)
-  @Bind(IdParam(), ValidBody(SupportNoteDto))
-  confirm(id, body) {
-    return this.checks.completeAsSupport(id, 'confirm', body);
+  @BookingAction('Confirm a check-in or check-out for a silent host', SupportNoteDto)
+  confirm(...call) {
+    return this.actions.perform('confirm', ...call);
   }
 
   @Post('close')
-  @Described('End a booking that is long past its end date', Booking)
-  @HttpCode(200)
-  @Bind(IdParam(), ValidBody(SupportNoteDto))
-  close(id, body) {
-    return this.checks.completeAsSupport(id, 'close', body);
+  @BookingAction('End a booking that is long past its end date', SupportNoteDto)
+  close(...call) {
+    return this.actions.perform('close', ...call);
   }
 }

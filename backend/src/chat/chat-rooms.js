@@ -2,24 +2,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { CHAT_LIMITS } from '@storage/rules';
 import AsyncLock from 'async-lock';
 import { DatabaseService } from '../database/database.service';
+import { SocketGroups } from '../http/frame-socket';
 import { assertNotSuspended, notSignedIn, Refusal } from '../http/refusals';
 import { BLOCKED_CHANNEL } from '../users/blocked-users';
 import { MESSAGE_CHANNEL, MessagesService } from './messages.service';
-
-class SocketGroups extends Map {
-  members(key) {
-    return [...(this.get(key) ?? [])];
-  }
-
-  add(key, socket) {
-    this.set(key, (this.get(key) ?? new Set()).add(socket));
-  }
-
-  remove(key, socket) {
-    this.get(key)?.delete(socket);
-    if (this.get(key)?.size === 0) this.delete(key);
-  }
-}
 
 /** This process's signed-in sockets, fed by database notifications from every process. */
 @Injectable()

@@ -7,12 +7,12 @@ import { AccessTokenService } from '../auth/access-token.service';
 import { readDto } from '../http/dto';
 import { assertNotSuspended, notSignedIn, Refusal } from '../http/refusals';
 import { ChatRooms } from './chat-rooms';
-import { ChatSocket } from './chat-socket';
+import { FrameSocket } from '../http/frame-socket';
 import { NewMessageDto } from './dto/chat.dto';
 import { MessagesService } from './messages.service';
 import { ThreadsService } from './threads.service';
 
-const { authSeconds, frameBytes, framesPerWindow, windowSeconds } = CHAT_LIMITS;
+const { frameBytes, framesPerWindow, windowSeconds } = CHAT_LIMITS;
 /** Refusals of one message. Any other ends the socket. */
 const MESSAGE_REFUSALS = [400, 409];
 
@@ -41,16 +41,12 @@ export class ChatGateway {
   }
 
   async handleConnection(webSocket, request) {
-    const socket = new ChatSocket(webSocket);
+    const socket = new FrameSocket(webSocket);
     const threadId = new URLSearchParams(request.url.split('?')[1]).get('thread');
-    const deadline = setTimeout(() => socket.user ?? socket.end(notSignedIn()), authSeconds * 1000);
-    for await (const frame of socket.frames()) {
-      const handled = socket.user
-        ? this.receive(socket, frame)
-        : this.admit(socket, threadId, frame);
-      await handled.catch((error) => socket.end(error));
-    }
-    clearTimeout(deadline);
+    await socket.serve({
+      admit: (frame) => this.admit(socket, threadId, frame),
+      receive: (frame) => this.receive(socket, frame),
+    });
     this.rooms.leave(socket);
   }
 

@@ -6,6 +6,7 @@ import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
 import { assertNoProblems, assertNotSuspended, conflict, notFound } from '../http/refusals';
 import { MediaService } from '../media/media.service';
+import { notify } from '../notifications/notify';
 import { ThreadsService } from './threads.service';
 
 /** Its payload is `<thread id> <message id>`: a long text would not fit in one. */
@@ -75,14 +76,12 @@ export class MessagesService {
     });
     // The new one takes the place of one that is still unread, so that it alerts again.
     await tx.notification.deleteMany({ where: { userId: recipient.id, threadId, readAt: null } });
-    await tx.notification.create({
-      data: {
-        userId: recipient.id,
-        type: 'message_received',
-        subject: listing.title,
-        threadId,
-        createdAt,
-      },
+    await notify(tx, {
+      userId: recipient.id,
+      type: 'message_received',
+      subject: listing.title,
+      threadId,
+      createdAt,
     });
     await tx.$executeRaw`SELECT pg_notify(${MESSAGE_CHANNEL}, ${`${threadId} ${id}`})`;
     return message;

@@ -21,7 +21,7 @@ export function recordClaimEvent(change, claim, { type, actor, note = null, phot
     photoUrls,
     at: change.at,
   };
-  claim.timeline.push(change.write('ClaimEvent', event));
+  claim.timeline.push(change.insert('ClaimEvent', event));
   const told = type === 'filed' ? ['tenant', 'host'] : ['tenant'];
   change.notify(told, `claim_${claimEventName(type, claim)}`, { claimId: claim.id });
 }
@@ -29,21 +29,23 @@ export function recordClaimEvent(change, claim, { type, actor, note = null, phot
 export function fileClaim(change, fields) {
   const { booking } = change;
   const id = newId();
-  const claim = change.write('Claim', {
+  const claim = change.insert('Claim', {
     ...fields,
     id,
     reference: `CL-${id.slice(-8).toUpperCase()}`,
     bookingId: booking.id,
     tenantId: booking.tenantId,
     hostId: booking.hostId,
-    listingTitle: booking.listing.title,
-    timeZone: booking.timeZone,
     currency: booking.currency,
     status: 'open',
     approvedAmount: null,
     reason: null,
     withdrawnAt: null,
     createdAt: change.at,
+  });
+  Object.assign(claim, {
+    listingTitle: booking.listing.title,
+    timeZone: booking.timeZone,
     timeline: [],
   });
   countClaim(booking, claim, 1);
@@ -53,7 +55,7 @@ export function fileClaim(change, fields) {
 
 export function moveClaim(change, claim, fields, event) {
   countClaim(change.booking, claim, -1);
-  change.write('Claim', Object.assign(claim, fields));
+  change.update('Claim', claim, fields);
   countClaim(change.booking, claim, 1);
   recordClaimEvent(change, claim, event);
 }

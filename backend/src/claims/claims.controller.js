@@ -1,7 +1,7 @@
 import { Bind, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { CurrentUser } from '../http/access';
-import { IdempotencyKey, IdParam, ValidBody, ValidQuery } from '../http/input';
+import { IdParam, Sender, ValidBody, ValidQuery } from '../http/input';
 import { Described, pageOf } from '../http/replies';
 import { ClaimsService } from './claims.service';
 import { ClaimDto, ClaimListDto, EvidenceDto } from './dto/claim.dto';
@@ -19,9 +19,9 @@ export class ClaimsController {
 
   @Post('bookings/:id/claims')
   @Described('Tenant: file a claim', Claim)
-  @Bind(CurrentUser(), IdParam(), ValidBody(ClaimDto), IdempotencyKey())
-  file(user, bookingId, body, key) {
-    return this.tenantClaims.file(user, bookingId, body, key);
+  @Bind(Sender(), IdParam(), ValidBody(ClaimDto))
+  file(user, bookingId, body) {
+    return this.tenantClaims.file(user, bookingId, body);
   }
 
   @Get('claims')
@@ -41,7 +41,7 @@ export class ClaimsController {
   @Post('claims/:id/evidence')
   @Described('Tenant: add evidence to an undecided claim', Claim)
   @HttpCode(200)
-  @Bind(CurrentUser(), IdParam(), ValidBody(EvidenceDto))
+  @Bind(Sender(), IdParam(), ValidBody(EvidenceDto))
   addEvidence(user, id, body) {
     return this.tenantClaims.addEvidence(user, id, body);
   }
@@ -49,7 +49,7 @@ export class ClaimsController {
   @Post('claims/:id/withdraw')
   @Described('Tenant: withdraw an undecided claim', Claim)
   @HttpCode(200)
-  @Bind(CurrentUser(), IdParam())
+  @Bind(Sender(), IdParam())
   withdraw(user, id) {
     return this.tenantClaims.withdraw(user, id);
   }

@@ -1,7 +1,7 @@
 import { Bind, Controller, Dependencies, Get, Patch } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { SupportOnly } from '../http/access';
-import { IdParam, ValidBody, ValidQuery } from '../http/input';
+import { IdParam, Sender, ValidBody, ValidQuery } from '../http/input';
 import { Described, pageOf } from '../http/replies';
 import { DecisionDto, SupportClaimListDto } from './dto/claim.dto';
 import { ClaimForSupport, ClaimSummary } from './dto/claim.reply';
@@ -32,8 +32,8 @@ export class SupportClaimsController {
 
   @Patch(':id')
   @Described('Review, approve or reject a claim', ClaimForSupport)
-  @Bind(IdParam(), ValidBody(DecisionDto))
-  decide(id, body) {
-    return this.claims.decide(id, body);
+  @Bind(Sender(), IdParam(), ValidBody(DecisionDto))
+  decide(sender, id, body) {
+    return this.claims.decide(sender, id, body);
   }
 }

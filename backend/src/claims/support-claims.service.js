@@ -37,8 +37,10 @@ export class SupportClaimsService {
     return this.present(await this.claims.find(id));
   }
 
-  async decide(id, { agent, ...decision }) {
-    const decided = await this.claims.change(id, (change, claim) => {
+  async decide(sender, id, body) {
+    const { agent, ...decision } = body;
+    const request = { action: 'decide', id, body };
+    const decided = await this.claims.change(sender, request, (change, claim) => {
       const { status } = decision;
       if (!canMoveClaim(claim, status)) {
         const order = 'It goes from open to reviewing, then to approved or rejected';

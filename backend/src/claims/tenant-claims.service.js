@@ -9,10 +9,9 @@ import {
   validateEvidence,
 } from '@storage/rules';
 import { BookingEngine } from '../bookings/engine/booking.engine';
-import { DatabaseService } from '../database/database.service';
-import { createOnce } from '../http/idempotency';
 import { assertNoProblems, conflict, forbidden } from '../http/refusals';
 import { MediaService } from '../media/media.service';
+import { ReceiptsService } from '../receipts/receipts.service';
 import { roleIn } from '../users/sides';
 import { fileClaim, recordClaimEvent, withdrawClaim } from './claim-changes';
 import { ClaimEvidenceService } from './claim-evidence.service';
@@ -24,31 +23,29 @@ function assertTenant(role) {
 }
 
 @Injectable()
-@Dependencies(ClaimsService, ClaimEvidenceService, BookingEngine, MediaService, DatabaseService)
+@Dependencies(ClaimsService, ClaimEvidenceService, BookingEngine, MediaService, ReceiptsService)
 export class TenantClaimsService {
-  constructor(claims, evidence, engine, media, database) {
+  constructor(claims, evidence, engine, media, receipts) {
     this.claims = claims;
     this.evidence = evidence;
     this.engine = engine;
     this.media = media;
-    this.database = database;
+    this.receipts = receipts;
   }
 
-  file(user, bookingId, body, key) {
-    return createOnce({
-      key,
+  file(user, bookingId, body) {
+    return this.receipts.once(user, {
+      kind: 'claim',
       request: { ...body, bookingId },
-      create: async (idempotency) => {
-        const command = (change) => this.fileWithin(change, user, body, idempotency);
+      run: async (receipt) => {
+        const command = (change) => this.fileWithin(change, user, body, receipt);
         return (await this.engine.change(bookingId, command, { withHistory: false })).result;
       },
-      findEarlier: () =>
-        this.database.prisma.claim.findFirst({ where: { tenantId: user.id, idempotencyKey: key } }),
-      replay: ({ id }) => this.claims.get(user, id),
+      replay: (id) => this.claims.get(user, id),
     });
   }
 
-  async fileWithin(change, user, body, idempotency) {
+  async fileWithin(change, user, body, receipt) {
     const { booking, now } = change;
     assertTenant(roleIn(booking, user, 'Booking'));
     const blocker = findClaimBlocker(booking, now);
@@ -58,7 +55,6 @@ export class TenantClaimsService {
     const knownItemIds = items.map(({ id }) => id);
     await this.assertValid(user, body, validateClaim(body, { booking, now, knownItemIds }));
     const claim = fileClaim(change, {
-      ...idempotency,
       amount: body.amount,
       description: body.description.trim(),
       photoUrls: body.photoUrls,
@@ -67,11 +63,12 @@ export class TenantClaimsService {
       items,
       policeReference: trimmedOrNull(body.policeReference),
     });
+    change.keepReceipt(receipt, claim.id);
     return presentClaim(claim, 'tenant');
   }
 
   addEvidence(user, id, body) {
-    return this.changeUndecided(user, id, async (change, claim) => {
+    return this.changeUndecided(user, { action: 'evidence', id, body }, async (change, claim) => {
       await this.assertValid(user, body, validateEvidence(body));
       const evidence = { note: trimmedOrNull(body.note), photoUrls: body.photoUrls ?? [] };
       const earlier = claim.timeline.filter(({ type }) => type === 'evidence_added');
@@ -89,11 +86,11 @@ export class TenantClaimsService {
   }
 
   withdraw(user, id) {
-    return this.changeUndecided(user, id, withdrawClaim);
+    return this.changeUndecided(user, { action: 'withdraw', id }, withdrawClaim);
   }
 
-  async changeUndecided(user, id, command) {
-    const changed = await this.claims.change(id, (change, claim) => {
+  async changeUndecided(user, request, command) {
+    const changed = await this.claims.change(user, request, (change, claim) => {
       assertTenant(roleIn(claim, user, 'Claim'));
       if (!isUndecided(claim)) {
         throw conflict('claim_decided', `This claim is already ${describeOutcome(claim)}`);

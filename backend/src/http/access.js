@@ -4,6 +4,9 @@ import { ApiSecurity } from '@nestjs/swagger';
 
 export const ACCESS = 'access';
 
+/** The caller of a support route. */
+export const SUPPORT = { id: 'support', isSupport: true };
+
 export const Public = () => applyDecorators(SetMetadata(ACCESS, 'public'), ApiSecurity({}));
 
 export const SupportOnly = () =>

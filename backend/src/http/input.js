@@ -2,14 +2,15 @@
 // so each of these parameter decorators both validates and documents its input.
 import { Body, createParamDecorator, Param, Query, UseGuards } from '@nestjs/common';
 import { ApiBody, ApiHeader, ApiParam, ApiQuery } from '@nestjs/swagger';
-import { isUuid, optional, textCheck } from '@storage/rules';
+import { isUuid, textCheck } from '@storage/rules';
 import { readDto } from './dto';
 import { badFields, notFound, Refusal } from './refusals';
 
 export { defineDto } from './dto';
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
-const idempotencyKeyCheck = optional(textCheck('Idempotency-Key', { max: 200 }));
+
+export const commandKeyCheck = textCheck('Idempotency-Key', { max: 200 });
 
 const documented =
   (parameter, ...descriptions) =>
@@ -103,15 +104,17 @@ export function PatternParam(name, pattern, what) {
   );
 }
 
-const IdempotencyKeyHeader = createParamDecorator((_data, context) => {
-  const key = context.switchToHttp().getRequest().headers['idempotency-key'];
-  const found = idempotencyKeyCheck(key);
+const SenderWithKey = createParamDecorator((_data, context) => {
+  const { user, headers } = context.switchToHttp().getRequest();
+  const commandKey = headers['idempotency-key'];
+  const found = commandKey !== undefined && commandKeyCheck(commandKey);
   if (found) throw badFields({ 'Idempotency-Key': found });
-  return key;
+  return { ...user, commandKey };
 });
 
-export const IdempotencyKey = () =>
+/** The user or support, with the `commandKey` that names this call if they gave one. */
+export const Sender = () =>
   documented(
-    IdempotencyKeyHeader(),
-    ApiHeader({ name: 'Idempotency-Key', required: false, schema: idempotencyKeyCheck.schema }),
+    SenderWithKey(),
+    ApiHeader({ name: 'Idempotency-Key', required: false, schema: commandKeyCheck.schema }),
   );

@@ -1,7 +1,11 @@
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { defineReply, mapOf, namedReplies, Problem, REPLY, text } from './replies';
+import { defineReply, id, mapOf, namedReplies, Problem, REPLY, text } from './replies';
 
-const Refusal = defineReply('Refusal', { code: text, message: text }, { fields: mapOf(Problem) });
+const Refusal = defineReply(
+  'Refusal',
+  { code: text, message: text },
+  { fields: mapOf(Problem), id },
+);
 
 const asJson = (schema) => ({ 'application/json': { schema } });
 

@@ -1,27 +1,43 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { toMs } from '@storage/rules';
 import AsyncLock from 'async-lock';
+import pLimit from 'p-limit';
 import { BookingEngine } from '../bookings/engine/booking.engine';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { logger } from '../logging/logger';
 
-const BATCH_SIZE = 16;
+const SWEEP_MS = 1000;
+const LEASE_SIZE = 32;
+/** Bookings in hand at once. Nearly all of them wait for the gateway. */
+const MAX_VISITS = 1024;
+/** Saves under way at once, which leaves most of the database's connections to requests. */
+const MAX_SAVES = 2;
 
 // Moving `dueAt` on is a lease: other processes skip the booking, and a crash only delays it.
 const LEASE_DUE_BOOKINGS = `
   UPDATE "Booking" SET "dueAt" = $1::timestamptz + interval '15 seconds'
   WHERE id = ANY (ARRAY(
-    SELECT id FROM "Booking" WHERE "dueAt" <= $1
-    ORDER BY "dueAt" LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED))
-  RETURNING id`;
+    SELECT id FROM "Booking" WHERE "dueAt" <= $1 AND id <> ALL ($2)
+    ORDER BY "dueAt" LIMIT $3 FOR UPDATE SKIP LOCKED))
+  RETURNING id, "failedVisits"`;
+
+// 15 s, doubling to about an hour.
+const BACK_OFF = `
+  UPDATE "Booking" SET "failedVisits" = "failedVisits" + 1,
+    "dueAt" = $2::timestamptz + interval '15 seconds' * 2 ^ least("failedVisits", 8)
+  WHERE id = $1`;
+
+const FORGET_FAILURES = 'UPDATE "Booking" SET "failedVisits" = 0 WHERE id = $1';
 
 /** Visits each booking whose `dueAt` has passed. All that is due lives in the database. */
 @Injectable()
 @Dependencies(BookingEngine, DatabaseService, ClockService)
 export class DueWorkService {
   lock = new AsyncLock();
+  inTurn = pLimit(MAX_SAVES);
   isClosing = false;
 
   constructor(engine, database, clock) {
@@ -30,7 +46,7 @@ export class DueWorkService {
     this.clock = clock;
   }
 
-  @Interval(1000)
+  @Interval(SWEEP_MS)
   sweep() {
     if (this.lock.isBusy()) return;
     this.exclusively(() => this.runDue()).catch((err) => logger.error({ err }, 'The sweep failed'));
@@ -40,11 +56,26 @@ export class DueWorkService {
     return this.lock.acquire('sweep', work);
   }
 
+  /** Takes on more bookings while others wait, and ends when none is due or in hand. */
   async runDue() {
-    while (!this.isClosing) {
-      const leased = await this.database.query(LEASE_DUE_BOOKINGS, [this.clock.now()]);
-      if (leased.length === 0) return;
-      await Promise.all(leased.map(({ id }) => this.visit(id)));
+    const visits = new Map();
+    const lease = () => {
+      const room = Math.min(LEASE_SIZE, MAX_VISITS - visits.size);
+      return this.database.query(LEASE_DUE_BOOKINGS, [this.clock.now(), [...visits.keys()], room]);
+    };
+    try {
+      while (!this.isClosing) {
+        const leased = await this.inTurn(lease);
+        for (const booking of leased) {
+          const visit = this.visit(booking).finally(() => visits.delete(booking.id));
+          visits.set(booking.id, visit);
+        }
+        if (visits.size === 0) return;
+        if (leased.length > 0) continue;
+        await Promise.race([...visits.values(), sleep(SWEEP_MS, null, { ref: false })]);
+      }
+    } finally {
+      await Promise.all(visits.values());
     }
   }
 
@@ -58,10 +89,16 @@ export class DueWorkService {
     await stopClockAt(instant);
   }
 
-  visit(bookingId) {
-    return this.engine
-      .advance(bookingId)
-      .catch((err) => logger.error({ err, bookingId }, 'Due work failed, and will be tried again'));
+  async visit({ id: bookingId, failedVisits }) {
+    try {
+      await this.engine.advance(bookingId, this.inTurn);
+      if (failedVisits > 0) await this.database.query(FORGET_FAILURES, [bookingId]);
+    } catch (err) {
+      logger.error({ err, bookingId }, 'Due work failed, and will be tried again');
+      const backOff = () => this.database.query(BACK_OFF, [bookingId, this.clock.now()]);
+      // If this fails too, the lease runs out by itself.
+      await this.inTurn(backOff).catch(() => {});
+    }
   }
 
   async nextDueAt() {
@@ -69,7 +106,7 @@ export class DueWorkService {
     return this.isClosing ? null : dueAt;
   }
 
-  /** Lets the batch in hand finish before the database closes. */
+  /** Lets the bookings in hand finish before the database closes. */
   beforeApplicationShutdown() {
     this.isClosing = true;
     return this.exclusively(() => {});

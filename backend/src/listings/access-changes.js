@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { OPEN_STATES } from '@storage/rules';
+import { notify } from '../notifications/notify';
 
 // What a tenant relies on to reach their things, by the notification that tells of a change.
 const ACCESS_FACTS = {
@@ -22,9 +23,10 @@ export async function notifyOfAccessChanges(tx, before, after, createdAt) {
     },
     select: { id: true, tenantId: true },
   });
-  await tx.notification.createMany({
-    data: bookings.flatMap(({ id: bookingId, tenantId: userId }) =>
+  await notify(
+    tx,
+    ...bookings.flatMap(({ id: bookingId, tenantId: userId }) =>
       types.map((type) => ({ userId, type, subject: after.title, bookingId, createdAt })),
     ),
-  });
+  );
 }

@@ -1,7 +1,7 @@
 import { Bind, Controller, Delete, Dependencies, Get, HttpCode, Patch, Post } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { CurrentUser } from '../http/access';
-import { IdempotencyKey, IdParam, ValidBody, ValidQuery } from '../http/input';
+import { IdParam, Sender, ValidBody, ValidQuery } from '../http/input';
 import { PageQuery } from '../http/paging';
 import { Described, pageOf } from '../http/replies';
 import { ListingChangesDto, ListingSearchDto } from './dto/listing.dto';
@@ -34,9 +34,9 @@ export class ListingsController {
 
   @Post()
   @Described('Create a draft', Listing)
-  @Bind(CurrentUser(), ValidBody(ListingChangesDto), IdempotencyKey())
-  create(user, fields, key) {
-    return this.listings.create(user, fields, key);
+  @Bind(Sender(), ValidBody(ListingChangesDto))
+  create(sender, fields) {
+    return this.listings.create(sender, fields);
   }
 
   @Get(':id')

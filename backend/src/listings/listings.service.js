@@ -3,7 +3,6 @@ import { findListingProblems, hostBlockers, publishBlockers } from '@storage/rul
 import { wakeOpenRequests } from '../bookings/booking-closure';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
-import { createOnce } from '../http/idempotency';
 import { newestFirst, toPage } from '../http/paging';
 import {
   assertNoProblems,
@@ -14,6 +13,7 @@ import {
 } from '../http/refusals';
 import { MediaService } from '../media/media.service';
 import { Gazetteer } from '../places/gazetteer';
+import { ReceiptsService } from '../receipts/receipts.service';
 import { notifyOfAccessChanges } from './access-changes';
 import { columnsFor } from './listing-columns';
 import { lockListing, saveListing } from './listing-rows';
@@ -39,13 +39,14 @@ function assertPublishable(listing) {
 }
 
 @Injectable()
-@Dependencies(DatabaseService, ClockService, MediaService, Gazetteer)
+@Dependencies(DatabaseService, ClockService, MediaService, Gazetteer, ReceiptsService)
 export class ListingsService {
-  constructor(database, clock, media, gazetteer) {
+  constructor(database, clock, media, gazetteer, receipts) {
     this.database = database;
     this.clock = clock;
     this.media = media;
     this.gazetteer = gazetteer;
+    this.receipts = receipts;
   }
 
   async get(user, id) {
@@ -71,25 +72,25 @@ export class ListingsService {
     return toPage(rows, query, presentOwnListing);
   }
 
-  async create(user, fields, key) {
+  async create(sender, fields) {
     assertNoProblems({
       ...findListingProblems(fields),
-      ...(await this.findMediaProblems(user, fields)),
+      ...(await this.findMediaProblems(sender, fields)),
     });
-    const { listing } = this.database.prisma;
     const columns = columnsFor(fields, {}, this.gazetteer);
-    const data = { ...columns, hostId: user.id, createdAt: this.clock.now() };
-    const include = { host: true };
-    const created = await createOnce({
-      key,
-      // Only plain values count towards "the same request".
-      request: { ...fields, accessHours: JSON.stringify(fields.accessHours) },
-      create: (idempotency) => listing.create({ data: { ...data, ...idempotency }, include }),
-      findEarlier: () =>
-        listing.findFirst({ where: { hostId: user.id, idempotencyKey: key }, include }),
-      replay: (earlier) => earlier,
+    const data = { ...columns, hostId: sender.id, createdAt: this.clock.now() };
+    const insert = (receipt) => async (tx) => {
+      const listing = await tx.listing.create({ data, include: { host: true } });
+      if (receipt) await tx.receipt.create({ data: { ...receipt, subjectId: listing.id } });
+      return presentOwnListing(listing);
+    };
+    return this.receipts.once(sender, {
+      kind: 'listing',
+      request: fields,
+      storedAs: { ...fields, accessHours: JSON.stringify(fields.accessHours) },
+      run: (receipt) => this.database.prisma.$transaction(insert(receipt)),
+      replay: (id) => this.get(sender, id),
     });
-    return presentOwnListing(created);
   }
 
   async edit(user, id, changes) {
@@ -122,7 +123,8 @@ export class ListingsService {
       const listing = await lockListing(tx, id);
       assertIsHost(user, listing);
       // Its key is freed, so that a form which still holds it makes a new listing.
-      return saveListing(tx, listing, { state: 'deleted', idempotencyKey: null });
+      await tx.receipt.deleteMany({ where: { senderId: user.id, kind: 'listing', subjectId: id } });
+      return saveListing(tx, listing, { state: 'deleted' });
     });
   }
 

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
+import { notify } from '../notifications/notify';
 import { supportAction } from '../support/support-log';
 import { lockListing, saveListing } from './listing-rows';
 import { presentOwnListing } from './listing.presenter';
@@ -28,13 +29,11 @@ export class SupportListingsService {
       await tx.supportAction.create({
         data: supportAction({ agent, action: 'suspend_listing', subjectId: id, at }),
       });
-      await tx.notification.create({
-        data: {
-          userId: listing.hostId,
-          type: 'listing_suspended',
-          subject: listing.title,
-          createdAt: at,
-        },
+      await notify(tx, {
+        userId: listing.hostId,
+        type: 'listing_suspended',
+        subject: listing.title,
+        createdAt: at,
       });
       const state = listing.state === 'active' ? 'paused' : listing.state;
       return saveListing(tx, listing, { state, suspendedAt: at });

@@ -1,3 +1,5 @@
+import { notify } from '../notifications/notify';
+
 const NOTIFICATION_BY_STATUS = { verified: 'id_verified', failed: 'id_failed' };
 
 /** Sets a user's ID status. Anything but `pending` ends the check and deletes the document. */
@@ -9,5 +11,5 @@ export async function recordIdStatus(tx, userId, idStatus, now) {
   if (idStatus !== 'pending') await tx.idCheck.deleteMany({ where: { userId } });
 
   const type = NOTIFICATION_BY_STATUS[idStatus];
-  if (type && count > 0) await tx.notification.create({ data: { userId, type, createdAt: now } });
+  if (type && count > 0) await notify(tx, { userId, type, createdAt: now });
 }

@@ -5,9 +5,10 @@ import { notFound } from '../http/refusals';
 export const whereSide = (userId, role) =>
   role ? { [`${role}Id`]: userId } : { OR: [{ tenantId: userId }, { hostId: userId }] };
 
-/** A row is hidden from everyone but its two sides. `what` names it in the 404. */
+/** A row is hidden from everyone but its two sides and support. `what` names it in the 404. */
 export function roleIn(row, user, what) {
   if (row?.tenantId === user.id) return 'tenant';
   if (row?.hostId === user.id) return 'host';
+  if (row && user.isSupport) return 'support';
   throw notFound(what);
 }

@@ -42,7 +42,7 @@ const EXPECTED = Object.fromEntries([
     'GET /notifications', 'GET /notifications/unread', 'POST /notifications/read', 'POST /devices', 'POST /media',
     'GET /payment-setup', 'GET /payment-methods', 'POST /payment-methods', 'POST /payout-account', 'GET /payouts',
     'GET /geocode', 'GET /geocode/network', 'GET /listings', 'GET /listings/mine', 'GET /listings/{id}', 'POST /listings',
-    'GET /bookings', 'POST /bookings/quote', 'GET /claims', 'GET /items', 'GET /threads'),
+    'GET /bookings', 'POST /bookings/quote', 'GET /claims', 'GET /items', 'GET /threads', 'GET /receipts'),
   ...each(BOTH_SIDES,
     'GET /bookings/{id}', 'POST /bookings/{id}/notice', 'POST /bookings/{id}/ratings',
     'GET /claims/{id}', 'GET /threads/{id}', 'GET /threads/{id}/messages'),

@@ -10,7 +10,7 @@ import {
 import { bodyOf } from '../support/client';
 import { auditedServer } from '../support/suite';
 
-const server = auditedServer({ durable: true });
+const server = auditedServer();
 const useCard = (deal, token) => bodyOf(deal.tenant.post('/payment-methods', { token }));
 const periodsOf = async (deal) => (await deal.get()).payments.map(({ periodStart }) => periodStart);
 const totalOf = async (deal, kind) =>

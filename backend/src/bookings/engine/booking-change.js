@@ -1,74 +1,104 @@
 import { CLOSED_STATES, findMove, toIso } from '@storage/rules';
 import { v7 as newId } from 'uuid';
 import { conflict, forbidden } from '../../http/refusals';
+import { notificationRow } from '../../notifications/notify';
 import { supportAction } from '../../support/support-log';
+
+/** A handler returns this when there was nothing to do, and so nothing to record or tell. */
+export const UNCHANGED = Symbol('unchanged');
+
+const heldArea = ({ holdsArea, areaM2 }) => (holdsArea ? areaM2 : 0);
 
 /** One atomic change to a booking: it edits the booking in memory and collects rows to write. */
 export class BookingChange {
-  rowsByTable = new Map();
+  /** row in memory → { table, isNew, fields }. */
+  writes = new Map();
 
-  constructor(booking, now) {
+  /** `stored` is what the database already has of the booking. */
+  constructor(booking, now, stored = { ...booking }) {
     this.booking = booking;
+    this.stored = stored;
     this.now = now;
     this.at = toIso(now);
     booking.version += 1;
   }
 
   /** Makes a move of the process table, or refuses with the table's reason. */
-  move(action, who) {
+  move(action, who, detail) {
+    this.announce(this.enter(action, who), who, detail);
+  }
+
+  /** The same, around a handler that sees the new state and returns the event's detail. */
+  async moveWith(action, who, handle, at) {
+    const move = this.enter(action, who);
+    const detail = await handle();
+    if (detail !== UNCHANGED) this.announce(move, who, detail, at);
+  }
+
+  enter(action, who) {
     const { move, blocker } = findMove(this.booking, action, who, this.now);
     if (blocker)
       throw (blocker.code === 'suspended' ? forbidden : conflict)(blocker.code, blocker.message);
     this.booking.state = move.to ?? this.booking.state;
-    if (CLOSED_STATES.includes(this.booking.state)) this.holdArea(false);
+    if (CLOSED_STATES.includes(this.booking.state)) this.setArea({ holdsArea: false });
+    return move;
   }
 
-  /** A trigger counts the stored listing. Our copy follows, for later guards and the reply. */
-  holdArea(holds) {
+  announce({ event, tells = [] }, actor, detail = {}, at = this.at) {
+    const { timeline, version } = this.booking;
+    if (event) this.add('BookingEvent', timeline, { version, type: event[0], actor, detail, at });
+    for (const { roles, type } of tells)
+      this.notify(
+        roles.filter((role) => role !== actor),
+        type,
+      );
+  }
+
+  /** Sets `holdsArea` or `areaM2`. A trigger counts the stored listing, and our copy follows. */
+  setArea(fields) {
     const { booking } = this;
-    if (booking.holdsArea === holds) return;
-    booking.holdsArea = holds;
-    booking.listing.takenAreaM2 += holds ? booking.areaM2 : -booking.areaM2;
+    const before = heldArea(booking);
+    booking.listing.takenAreaM2 += heldArea(Object.assign(booking, fields)) - before;
   }
 
-  write(table, row) {
-    if (!this.rowsByTable.has(table)) this.rowsByTable.set(table, new Set());
-    this.rowsByTable.get(table).add(row);
+  /** → the row, which may be given more than its columns afterwards. */
+  insert(table, fields) {
+    const row = { ...fields };
+    this.writes.set(row, { table, isNew: true, fields: { ...fields } });
     return row;
   }
 
-  written(table) {
-    return [...(this.rowsByTable.get(table) ?? [])];
+  update(table, row, fields) {
+    if (!this.writes.has(row)) this.writes.set(row, { table, fields: { id: row.id } });
+    Object.assign(this.writes.get(row).fields, fields);
+    return Object.assign(row, fields);
   }
 
-  /** Writes a new row of this booking, and adds it to `list` so that later steps see it. */
+  written(table) {
+    return [...this.writes.keys()].filter((row) => this.writes.get(row).table === table);
+  }
+
+  /** Inserts a new row of this booking, and adds it to `list` so that later steps see it. */
   add(table, list, fields) {
-    const row = this.write(table, { id: newId(), bookingId: this.booking.id, ...fields });
+    const row = this.insert(table, { id: newId(), bookingId: this.booking.id, ...fields });
     list?.push(row);
     return row;
   }
 
-  record(type, actor, detail = {}, at = this.at) {
-    const { timeline, version } = this.booking;
-    this.add('BookingEvent', timeline, { version, type, actor, detail, at });
-  }
-
   notify(roles, type, { claimId } = {}) {
-    for (const role of roles) {
-      const user = this.booking[role];
-      if (user.status === 'deleted') continue;
-      const subject = this.booking.listing.title;
-      this.add('Notification', null, {
-        userId: user.id,
-        type,
-        subject,
-        claimId,
-        createdAt: this.at,
-      });
+    const { id: bookingId, listing } = this.booking;
+    const news = { type, subject: listing.title, bookingId, claimId, createdAt: this.at };
+    for (const { id: userId, status } of roles.map((role) => this.booking[role])) {
+      if (status !== 'deleted') this.insert('Notification', notificationRow({ ...news, userId }));
     }
   }
 
   logSupport(agent, action, subjectId, detail) {
-    this.write('SupportAction', supportAction({ agent, action, subjectId, detail, at: this.at }));
+    this.insert('SupportAction', supportAction({ agent, action, subjectId, detail, at: this.at }));
+  }
+
+  /** A command without a key has no receipt. */
+  keepReceipt(receipt, subjectId = this.booking.id) {
+    if (receipt) this.insert('Receipt', { ...receipt, subjectId });
   }
 }

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { HOUR_MS, nextDeadline, toIso, toMs } from '@storage/rules';
 import AsyncLock from 'async-lock';
 import { ClockService } from '../../clock/clock.service';
-import { DatabaseService } from '../../database/database.service';
+import { ChangeFeed } from '../../database/change-feed';
 import { conflict, notFound } from '../../http/refusals';
 import { GatewayService } from '../../payments/gateway.service';
 import { BookingChange } from './booking-change';
@@ -31,31 +31,41 @@ function nextLookAt(booking, now) {
  * the command, and save if nothing else changed it meanwhile. The gateway is called afterwards.
  */
 @Injectable()
-@Dependencies(BookingReader, BookingWriter, GatewayService, ClockService, DatabaseService)
+@Dependencies(BookingReader, BookingWriter, GatewayService, ClockService, ChangeFeed)
 export class BookingEngine {
   // The version check makes changes safe. Queueing them only spares retries.
   queues = new AsyncLock({ maxPending: Infinity });
+  deadlineMoves = { ...DEADLINE_MOVES };
 
-  constructor(reader, writer, gateway, clock, database) {
+  constructor(reader, writer, gateway, clock, feed) {
     this.reader = reader;
     this.writer = writer;
     this.gateway = gateway;
     this.clock = clock;
-    this.database = database;
+    this.feed = feed;
   }
 
-  /** Runs `command(change)`, maybe more than once. → { booking, result } once money has moved. */
+  /** Lets a feature that builds on bookings handle its own row of the process table. */
+  onDeadline(action, handle) {
+    this.deadlineMoves[action] = handle;
+  }
+
+  /**
+   * Runs `command(change)`, maybe more than once. → { booking, result } once money has moved.
+   * `options` go to the reader. `options.inTurn` can make each save wait for its turn.
+   */
   async change(id, command, options) {
     const { change, result } = await this.commit(id, command, options);
-    const booking = await this.askGateway('send', change.written('Transfer'));
+    const booking = await this.askGateway('send', change.written('Transfer'), options);
     return { booking: booking ?? change.booking, result };
   }
 
-  async create(booking, command) {
-    const change = new BookingChange(booking, this.clock.now());
+  /** `related` is what the reader would bring along with the new row's `columns`. */
+  async create(columns, related, command) {
+    const change = new BookingChange({ ...columns, ...related }, this.clock.now(), related);
     command(change);
     await this.save(change);
-    return booking;
+    return change.booking;
   }
 
   /** The booking with passed deadlines applied, even if the sweep has not come yet. */
@@ -66,56 +76,62 @@ export class BookingEngine {
   }
 
   /** The sweep's visit: applies deadlines, and settles orders that a crash or lost reply left open. */
-  async advance(id) {
-    const { result: leftOpen } = await this.change(
-      id,
-      (change) => {
-        const fresh = change.written('Transfer');
-        return unansweredTransfers(change.booking).filter((transfer) => !fresh.includes(transfer));
-      },
-      { withHistory: false },
-    );
-    await this.askGateway('settle', leftOpen);
+  async advance(id, inTurn) {
+    const options = { withHistory: false, inTurn };
+    const findLeftOpen = (change) => {
+      const fresh = change.written('Transfer');
+      return unansweredTransfers(change.booking).filter((transfer) => !fresh.includes(transfer));
+    };
+    const { result: leftOpen } = await this.change(id, findLeftOpen, options);
+    await this.askGateway('settle', leftOpen, options);
   }
 
   /** Asks about all orders at once, so that a silent gateway costs one wait and not one each. */
-  async askGateway(method, transfers) {
+  async askGateway(method, transfers, options) {
     const answers = await Promise.all(transfers.map((transfer) => this.gateway[method](transfer)));
     let booking;
     for (const [index, { id, bookingId }] of transfers.entries()) {
       if (!answers[index]) continue;
-      ({ booking } = await this.change(bookingId, (change) =>
-        recordAnswer(change, id, answers[index]),
-      ));
+      const record = (change) => recordAnswer(change, id, answers[index]);
+      ({ booking } = await this.change(bookingId, record, options));
     }
     return booking;
   }
 
-  commit(id, command, options) {
-    return this.queues.acquire(id, async () => {
-      for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
-        const booking = await this.reader.find(id, options);
-        if (!booking) throw notFound('Booking');
-        const change = new BookingChange(booking, this.clock.now());
-        await this.applyDeadlines(change);
-        const result = await command(change);
-        await this.applyDeadlines(change);
-        if (await this.save(change)) return { change, result };
-      }
-      throw conflict('busy', 'This booking is being changed right now. Try again');
-    });
+  commit(id, command, { inTurn = (work) => work(), ...reading } = {}) {
+    return inTurn(() => this.queues.acquire(id, () => this.tryUntilSaved(id, command, reading)));
+  }
+
+  async tryUntilSaved(id, command, reading) {
+    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
+      const booking = await this.reader.find(id, reading);
+      if (!booking) throw notFound('Booking');
+      const change = new BookingChange(booking, this.clock.now());
+      await this.applyDeadlines(change);
+      const result = await command(change);
+      await this.applyDeadlines(change);
+      if (await this.save(change)) return { change, result };
+    }
+    throw conflict('busy', 'This booking is being changed right now. Try again');
   }
 
   async applyDeadlines(change) {
+    const met = new Set();
     let due;
     while ((due = nextDeadline(change.booking, change.now))?.dueAt <= change.now) {
-      change.move(due.move.action, 'system');
-      await DEADLINE_MOVES[due.move.action](change, { dueAt: due.dueAt, database: this.database });
+      const [{ action }, at] = [due.move, toIso(due.dueAt)];
+      if (met.has(action + at)) throw new Error(`${action} is still due after its handler ran`);
+      met.add(action + at);
+      await change.moveWith(action, 'system', () => this.deadlineMoves[action](change), at);
     }
   }
 
-  save(change) {
-    change.booking.dueAt = nextLookAt(change.booking, change.now);
-    return this.writer.save(change);
+  async save(change) {
+    const { booking, now } = change;
+    booking.dueAt = nextLookAt(booking, now);
+    const isSaved = await this.writer.save(change);
+    if (isSaved && change.writes.size > 0)
+      this.feed.bookingsChanged([booking.tenantId, booking.hostId]);
+    return isSaved;
   }
 }

@@ -4,7 +4,6 @@ import {
   MAX_SCHEDULED_FAILURES,
   owedTransfers,
   retryTimeAfter,
-  ROLES,
   toIso,
   transfersOf,
 } from '@storage/rules';
@@ -42,11 +41,10 @@ function orderTransfer(change, kind, payment, scheduled) {
   });
 }
 
-export const updatePayment = (change, payment, fields) =>
-  change.write('Payment', Object.assign(payment, fields));
+export const updatePayment = (change, payment, fields) => change.update('Payment', payment, fields);
 
 export function orderCharge(change, payment, { scheduled }) {
-  if (payment.period === 0) change.holdArea(true);
+  if (payment.period === 0) change.setArea({ holdsArea: true });
   updatePayment(change, payment, { status: 'pending' });
   orderTransfer(change, 'charge', payment, scheduled);
 }
@@ -73,39 +71,37 @@ export function orderOwed(change, kind) {
   }
 }
 
-export function giveUpFirstPayment(change, note) {
-  change.move('first-payment-given-up', 'system');
-  change.record('expired', 'system', { note });
-  change.notify(ROLES, 'booking_expired');
-}
+export const giveUpFirstPayment = (change, note) =>
+  change.move('first-payment-given-up', 'system', { note });
 
 function chargeSucceeded(change, { payment, amount, providerRef }) {
   updatePayment(change, payment, { status: 'paid', providerRef, retryAt: null });
-  change.record('payment_paid', 'system', { amount });
-  if (change.booking.state !== 'requested') return change.notify(ROLES, 'payment_paid');
+  change.move('charge-paid', 'system', { amount });
+  if (change.booking.state !== 'requested') return;
   change.move('first-payment-made', 'system');
   change.booking.acceptedAt = change.at;
-  change.record('accepted', 'system');
-  change.notify(ROLES, 'booking_accepted');
 }
 
 function chargeFailed(change, { payment, amount, scheduled }) {
-  const { booking } = change;
   const isFirstPayment = payment.period === 0;
   updatePayment(change, payment, { status: 'failed' });
-  change.record('payment_failed', 'system', { amount });
-  if (isFirstPayment) change.holdArea(false);
-  if (!scheduled || (isFirstPayment && CLOSED_STATES.includes(booking.state))) return;
+  change.move('charge-failed', 'system', { amount });
+  if (isFirstPayment) change.setArea({ holdsArea: false });
+  if (!scheduled || (isFirstPayment && CLOSED_STATES.includes(change.booking.state))) return;
 
   const failures = payment.failures + 1;
   const willRetry = failures < MAX_SCHEDULED_FAILURES;
   const retryAt = willRetry ? toIso(retryTimeAfter(change.now)) : null;
   updatePayment(change, payment, { failures, retryAt });
-  if (willRetry) return change.notify(isFirstPayment ? ROLES : ['tenant'], 'payment_failed');
-  if (isFirstPayment) return giveUpFirstPayment(change, 'The first payment failed twice');
-  change.record('flagged', 'system', { amount });
-  change.notify(ROLES, 'booking_flagged');
+  if (willRetry) change.move('await-retry', 'system', { amount });
+  else if (isFirstPayment) giveUpFirstPayment(change, 'The first payment failed twice');
+  else change.move('flag', 'system', { amount });
 }
+
+const moveBy =
+  (action) =>
+  (change, { amount }) =>
+    change.move(action, 'system', { amount });
 
 // A failed refund or payout stays owed, so the process table orders it again.
 const OUTCOMES = {
@@ -113,18 +109,11 @@ const OUTCOMES = {
   refund: {
     succeeded(change, { payment, amount }) {
       updatePayment(change, payment, { status: 'refunded' });
-      change.record('payment_refunded', 'system', { amount });
-      change.notify(['tenant'], 'payment_refunded');
+      change.move('refund-made', 'system', { amount });
     },
-    failed: (change) => change.notify(['tenant'], 'refund_delayed'),
+    failed: moveBy('refund-failed'),
   },
-  payout: {
-    succeeded(change, { amount }) {
-      change.record('payout_sent', 'system', { amount });
-      change.notify(['host'], 'payout_sent');
-    },
-    failed: (change) => change.notify(['host'], 'payout_failed'),
-  },
+  payout: { succeeded: moveBy('payout-made'), failed: moveBy('payout-failed') },
 };
 
 /** Records the gateway's answer. A second answer to the same order changes nothing. */
@@ -132,8 +121,12 @@ export function recordAnswer(change, transferId, { succeeded, ref: providerRef =
   const { transfers, payments } = change.booking;
   const transfer = transfers.find(({ id }) => id === transferId);
   if (transfer.result) return;
-  transfer.result = { id: transferId, succeeded, providerRef, at: change.at };
-  change.write('TransferResult', transfer.result);
+  transfer.result = change.insert('TransferResult', {
+    id: transferId,
+    succeeded,
+    providerRef,
+    at: change.at,
+  });
   const payment = payments.find(({ id }) => id === transfer.paymentId);
   const apply = OUTCOMES[transfer.kind][succeeded ? 'succeeded' : 'failed'];
   apply(change, { ...transfer, payment, providerRef });

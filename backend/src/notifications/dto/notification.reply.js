@@ -1,4 +1,4 @@
-import { NOTIFICATION_TOPICS, NOTIFICATION_TYPES } from '@storage/rules';
+import { NOTIFICATION_TONES, NOTIFICATION_TOPICS, NOTIFICATION_TYPES } from '@storage/rules';
 import * as is from '../../http/replies';
 
 export const Notification = is.defineReply('Notification', {
@@ -6,6 +6,7 @@ export const Notification = is.defineReply('Notification', {
   type: is.oneOf(Object.keys(NOTIFICATION_TYPES)),
   topic: is.oneOf(NOTIFICATION_TOPICS),
   title: is.text,
+  tone: is.oneOf(NOTIFICATION_TONES),
   subject: is.orNull(is.text),
   bookingId: is.orNull(is.id),
   claimId: is.orNull(is.id),

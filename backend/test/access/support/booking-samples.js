@@ -34,6 +34,7 @@ export const SUPPORT_BOOKING_SAMPLES = {
 };
 
 export const BOOKING_SAMPLES = {
+  'GET /receipts': ({ tenant }) => ({ as: tenant, query: { kind: 'claim', key: 'unknown' } }),
   'POST /bookings/quote': newRequest,
   'POST /bookings': newRequest,
   'PATCH /bookings/{id}': onBooking('tenant', 'accepted', () => ({ declaredValue: 1000 })),

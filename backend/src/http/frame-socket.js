@@ -1,6 +1,6 @@
 import { on } from 'node:events';
-import { CHAT_CLOSE_CODE_BASE } from '@storage/rules';
-import { Refusal } from '../http/refusals';
+import { CHAT_CLOSE_CODE_BASE, CHAT_LIMITS } from '@storage/rules';
+import { notSignedIn, Refusal } from './refusals';
 import { logger } from '../logging/logger';
 
 const PING_MS = 30_000;
@@ -17,11 +17,21 @@ function parseFrame(bytes) {
   }
 }
 
-/** One WebSocket, spoken in `{ event, data }` frames. `user` and `threadId` follow sign-in. */
-export class ChatSocket {
+/** One WebSocket, spoken in `{ event, data }` frames. `user` follows sign-in. */
+export class FrameSocket {
   constructor(socket) {
     this.socket = socket;
     this.dropWhenSilent();
+  }
+
+  /** Hands frames to `admit` until it has set `user`, and then to `receive`. Ends with the socket. */
+  async serve({ admit, receive }) {
+    const endStranger = () => this.user ?? this.end(notSignedIn());
+    const deadline = setTimeout(endStranger, CHAT_LIMITS.authSeconds * 1000);
+    for await (const frame of this.frames()) {
+      await (this.user ? receive : admit)(frame).catch((error) => this.end(error));
+    }
+    clearTimeout(deadline);
   }
 
   /** Frames in order. Reading pauses while too many wait. Unreadable ones have no `event`. */
@@ -54,7 +64,7 @@ export class ChatSocket {
       this.refuse(error);
       this.socket.close(CHAT_CLOSE_CODE_BASE + error.getStatus());
     } else {
-      logger.error({ err: error }, 'Chat failed');
+      logger.error({ err: error }, 'A socket failed');
       this.socket.close(SERVER_ERROR);
     }
   }
@@ -68,5 +78,20 @@ export class ChatSocket {
     }, PING_MS);
     this.socket.on('pong', () => (hasAnswered = true));
     this.socket.on('close', () => clearInterval(timer));
+  }
+}
+
+export class SocketGroups extends Map {
+  members(key) {
+    return [...(this.get(key) ?? [])];
+  }
+
+  add(key, socket) {
+    this.set(key, (this.get(key) ?? new Set()).add(socket));
+  }
+
+  remove(key, socket) {
+    this.get(key)?.delete(socket);
+    if (this.get(key)?.size === 0) this.delete(key);
   }
 }

@@ -1,0 +1,57 @@
+import {
+  coverageOf,
+  noticeDateRange,
+  otherSide,
+  unpaidPayments,
+  validateNotice,
+} from '@storage/rules';
+import { assertNoProblems } from '../../http/refusals';
+import { UNCHANGED } from '../engine/booking-change';
+import { billPeriod, orderCharge } from '../engine/money-moves';
+
+export const STAY_ACTIONS = {
+  accept(change) {
+    change.booking.hostAcceptedAt = change.at;
+    billPeriod(change, null);
+  },
+
+  pay(change) {
+    for (const payment of unpaidPayments(change.booking)) {
+      orderCharge(change, payment, { scheduled: false });
+    }
+  },
+
+  // The refund follows from the process table, also for a charge that succeeds later.
+  cancel({ booking }) {
+    booking.submittedAt = null;
+  },
+
+  'correct-value'({ booking, now }, { body: { declaredValue } }) {
+    if (booking.declaredValue === declaredValue) return UNCHANGED;
+    booking.declaredValue = declaredValue;
+    booking.coverageLimit = coverageOf(booking, now).limit;
+    return { amount: declaredValue };
+  },
+
+  notice({ booking, now }, { body, before }) {
+    assertNoProblems(validateNotice(body, { booking: before, now }));
+    booking.endDate = body.endDate ?? noticeDateRange(before, now).first;
+    return { endDate: booking.endDate };
+  },
+
+  rate(change, { role, body: { stars, comment } }) {
+    const { booking } = change;
+    const rated = booking[otherSide(role)];
+    // A trigger counts the stored user. Our copy follows, for the reply.
+    rated.ratingSum += stars;
+    rated.ratingCount += 1;
+    change.add('Rating', booking.ratings, {
+      fromUserId: booking[role].id,
+      toUserId: rated.id,
+      stars,
+      comment: comment?.trim() ?? '',
+      createdAt: change.at,
+    });
+    return { stars };
+  },
+};
