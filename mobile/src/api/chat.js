@@ -1,5 +1,4 @@
-import { SERVER_URL } from '../device/serverUrl';
-import { http } from './client';
+import { http, openSocket } from './client';
 
 const PAGE_SIZE = 50;
 
@@ -11,5 +10,4 @@ export const openThread = ({ listingId, tenantId }) =>
 export const fetchMessages = (threadId, cursor) =>
   http.get(`/threads/${threadId}/messages`, { limit: PAGE_SIZE, cursor });
 
-export const openChatSocket = (threadId) =>
-  new WebSocket(`${SERVER_URL.replace(/^http/, 'ws')}/ws?thread=${threadId}`);
+export const openChatSocket = (threadId) => openSocket(`/ws?thread=${threadId}`);

@@ -90,3 +90,5 @@ export const http = {
 
 /** For the sign-in routes, where a 401 means wrong details and not a stale token. */
 export const postSignedOut = (url, data) => send({ method: 'post', url, data });
+
+export const openSocket = (path) => new WebSocket(SERVER_URL.replace(/^http/, 'ws') + path);

@@ -17,7 +17,8 @@ export function watchConnectivity() {
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     reachabilityShortTimeout: 2000,
-    reachabilityLongTimeout: 30_000,
+    // A lost connection shows sooner, on the live socket or the next request.
+    reachabilityLongTimeout: 120_000,
     useNativeReachability: false,
   });
   onlineManager.setEventListener((setOnline) =>

@@ -4,7 +4,7 @@ import { NEEDS_YOU, useBookingGroups } from '../hooks/bookings';
 
 /** How much waits for the user, by tab. This also puts the bookings on the device at start. */
 export function useTabCounts() {
-  const { groups } = useBookingGroups(useActiveRole(), { live: false });
+  const { groups } = useBookingGroups(useActiveRole());
   const tasks = groups.find(({ key }) => key === NEEDS_YOU)?.bookings.length;
   return { Bookings: tasks, Requests: tasks, Chat: useUnread().threadIds.length };
 }

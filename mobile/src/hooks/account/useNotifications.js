@@ -7,8 +7,6 @@ import { usePagedQuery } from '../usePagedQuery';
 import { useRefetchOnFocus } from '../useRefetchOnFocus';
 
 const NOTHING_UNREAD = { count: 0, threadIds: [] };
-// Nothing announces what was read on another device.
-const UNREAD_POLL_MS = 30_000;
 
 export const useNotifications = () =>
   usePagedQuery({ queryKey: ['notifications'], fetchPage: fetchNotifications });
@@ -17,7 +15,6 @@ export function useUnread() {
   const query = useQuery({
     queryKey: ['notifications', 'unread'],
     queryFn: fetchUnread,
-    refetchInterval: UNREAD_POLL_MS,
   });
   useRefetchOnFocus(query);
   return query.data ?? NOTHING_UNREAD;

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { queryClient } from '../../api/queryClient';
 import { isAlreadyOnScreen, openNotification } from '../../services/push/openNotification';
+import { followServerChanges } from '../../services/live';
 import { PushService } from '../../services/push/PushService';
 import {
   clearSystemNotifications,
@@ -10,18 +11,7 @@ import {
 import { showToast } from '../../device/toast';
 import { useOnline } from '../useOnline';
 
-const STALE_BY_TOPIC = {
-  bookings: ['booking', 'bookings', 'me', 'listing', 'listings'],
-  payments: ['booking', 'bookings', 'payouts'],
-  insurance: ['booking', 'bookings', 'claim', 'claims'],
-  messages: ['threads'],
-  account: ['me', 'listing', 'listings'],
-};
-
 function receive(notification) {
-  const stale = ['notifications', ...(STALE_BY_TOPIC[notification.topic] ?? [])];
-  queryClient.invalidateQueries({ predicate: ({ queryKey }) => stale.includes(queryKey[0]) });
-
   const isWanted = queryClient.getQueryData(['me'])?.notificationSettings[notification.topic];
   if (!isWanted || isAlreadyOnScreen(notification)) return;
   showSystemNotification(notification);
@@ -34,6 +24,8 @@ function receive(notification) {
 
 export function usePushAlerts() {
   const isOnline = useOnline();
+
+  useEffect(followServerChanges, []);
 
   useEffect(() => {
     // Alerts work unregistered too, and the next connection tries again.

@@ -32,7 +32,7 @@ const replaceIn = (list, booking) =>
 /** Shows a booking that the server has just returned on every screen that has it. */
 export async function showBooking(booking) {
   const { queryKey } = bookingQuery(booking.id);
-  // A poll that left before the change would bring the old booking back.
+  // A read that left before the change would bring the old booking back.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, booking);
   queryClient.setQueriesData({ queryKey: ['bookings'] }, (list) =>

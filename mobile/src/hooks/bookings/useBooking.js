@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { RUNNING_STATES } from '@storage/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -6,17 +5,10 @@ import { fetchBookings } from '../../api/bookings';
 import { usePagedQuery } from '../usePagedQuery';
 import { bookingQuery, findListedBooking, keepOnDevice } from './bookingCache';
 
-// Short enough that the other side's step shows within five seconds.
-const POLL_MS = 3000;
-
-/** Screens stay mounted out of sight, where polling would only drain the battery. */
-const usePollInterval = (isWanted) => useIsFocused() && isWanted && POLL_MS;
-
 export function useBooking(id) {
   return useQuery({
     ...bookingQuery(id),
     enabled: Boolean(id),
-    refetchInterval: usePollInterval(true),
   });
 }
 
@@ -26,12 +18,11 @@ export function useListedBooking(id) {
   return query.data ? query : { ...query, data: findListedBooking(id) };
 }
 
-/** Newest first, as `items`. With `live`, the list polls while its screen is in front. */
-export function useBookings({ role, states, limit = 50, live = false }) {
+/** Newest first, as `items`. */
+export function useBookings({ role, states, limit = 50 }) {
   const query = usePagedQuery({
     queryKey: ['bookings', { role, states, limit }],
     fetchPage: (cursor) => fetchBookings({ role, states, limit, cursor }),
-    refetchInterval: usePollInterval(live),
   });
 
   // A tenant needs the address, the check screens and the coverage where there is no signal.

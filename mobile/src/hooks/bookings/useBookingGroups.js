@@ -7,8 +7,8 @@ import { useBookings } from './useBooking';
  * One side's bookings as `groups`, with a `query` for PagedList. Open bookings are loaded in full,
  * and ended ones apart, so that one which needs the user doesn't hide behind newer dead requests.
  */
-export function useBookingGroups(role, { live = true } = {}) {
-  const open = useBookings({ role, states: OPEN_STATES, limit: MAX_PAGE_SIZE, live });
+export function useBookingGroups(role) {
+  const open = useBookings({ role, states: OPEN_STATES, limit: MAX_PAGE_SIZE });
   const ended = useBookings({ role, states: ['ended'] });
   const neverStored = useBookings({ role, states: NEVER_STORED_STATES, limit: 20 });
   const { refetch: refetchOpen, fetchNextPage: fetchMoreOpen } = open;
@@ -19,20 +19,11 @@ export function useBookingGroups(role, { live = true } = {}) {
     if (hasMoreOpen) fetchMoreOpen({ cancelRefetch: false });
   }, [hasMoreOpen, fetchMoreOpen]);
 
-  const refetchHistory = useCallback(
-    (options) => Promise.all([refetchEnded(options), refetchNeverStored(options)]),
-    [refetchEnded, refetchNeverStored],
-  );
   const refetch = useCallback(
-    (options) => Promise.all([refetchOpen(options), refetchHistory(options)]),
-    [refetchOpen, refetchHistory],
+    (options) =>
+      Promise.all([refetchOpen, refetchEnded, refetchNeverStored].map((each) => each(options))),
+    [refetchOpen, refetchEnded, refetchNeverStored],
   );
-
-  // History changes when a booking leaves the open ones, so it needs no polling of its own.
-  const openIds = open.items.map(({ id }) => id).join();
-  useEffect(() => {
-    refetchHistory({ cancelRefetch: false });
-  }, [openIds, refetchHistory]);
 
   // A booking in two lists has just closed, and closed ones never reopen.
   const lists = [open, ended, neverStored];

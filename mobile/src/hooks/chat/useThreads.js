@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { fetchThread, fetchThreads, openThread } from '../../api/chat';
 import { startFromList } from '../../api/findListed';
@@ -6,7 +5,6 @@ import { useMe } from '../account/useMe';
 import { usePagedQuery } from '../usePagedQuery';
 
 const THREADS_KEY = ['threads'];
-const POLL_MS = 5000;
 
 export const partnerIn = (thread, me) => (thread.tenantId === me.id ? thread.host : thread.tenant);
 
@@ -14,7 +12,6 @@ export function useThreads() {
   return usePagedQuery({
     queryKey: THREADS_KEY,
     fetchPage: fetchThreads,
-    refetchInterval: useIsFocused() && POLL_MS,
   });
 }
 

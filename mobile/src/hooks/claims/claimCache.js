@@ -9,7 +9,7 @@ export function refreshCoverage(bookingId) {
 
 export async function showClaim(claim) {
   const queryKey = ['claim', claim.id];
-  // A poll that left before the change would bring the old claim back.
+  // A read that left before the change would bring the old claim back.
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, claim);
   refreshCoverage(claim.bookingId);

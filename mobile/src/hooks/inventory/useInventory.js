@@ -6,22 +6,16 @@ import { applyEdits, inventoryKey } from '../../services/inventory/applyEdits';
 import { useInventoryQueue } from '../../stores/inventoryQueue';
 import { byName } from '../../utils/byName';
 
-const WATCH_MS = 3000;
-
 const useQueued = (list, bookingId) =>
   useInventoryQueue(useShallow((queue) => queue[list].filter((it) => it.bookingId === bookingId)));
 
-/**
- * A booking's items by name, with this device's queued edits (marked `isQueued`) on top.
- * `watch` keeps asking the server for edits from other devices.
- */
-export function useInventory(bookingId, { watch = false } = {}) {
+/** A booking's items by name, with this device's queued edits (marked `isQueued`) on top. */
+export function useInventory(bookingId) {
   const query = useQuery({
     queryKey: inventoryKey(bookingId),
     queryFn: ({ client, queryKey, signal }) =>
       fetchInventory(bookingId, client.getQueryData(queryKey), signal),
     enabled: Boolean(bookingId),
-    refetchInterval: watch && WATCH_MS,
   });
   const edits = useQueued('edits', bookingId);
   const refused = useQueued('refused', bookingId);

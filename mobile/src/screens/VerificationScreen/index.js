@@ -6,12 +6,10 @@ import { useMe, useMeQuery } from '../../hooks/account/useMe';
 import { useOfflineReason } from '../../hooks/useOnline';
 import { openIdCheck } from '../../services/browserFlows';
 
-const POLL_MS = 2000;
-
 export function VerificationScreen({ navigation }) {
   const { idStatus } = useMe();
   const isVerified = idStatus === 'verified';
-  const query = useMeQuery({ refetchInterval: !isVerified && POLL_MS });
+  const query = useMeQuery();
   const offlineReason = useOfflineReason();
   const { icon, tone, title, message, action } = ID_STATUS_LOOKS[idStatus];
 

@@ -1,5 +1,5 @@
 import { isPhotoUrl } from '@storage/rules';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { Avatar, Badge, Card, Fill, Row, Text } from '../../../components/ui';
 import { useMe } from '../../../hooks/account/useMe';
 import { partnerIn } from '../../../hooks/chat/useThreads';

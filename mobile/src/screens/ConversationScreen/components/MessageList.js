@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { FlatList, View } from 'react-native';
 import { EmptyState, Loading, QueryPlaceholder, StaleBanner } from '../../../components/data';
 import { Text } from '../../../components/ui';

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { EmptyState, PagedList } from '../../../components/data';
 import { TextField } from '../../../components/form';
@@ -20,7 +20,7 @@ function useNameSearch(items, search) {
 
 export function ItemList({ booking, bookingPicker, onAdd }) {
   const navigation = useNavigation();
-  const { items, query } = useInventory(booking.id, { watch: useIsFocused() });
+  const { items, query } = useInventory(booking.id);
   const [search, setSearch] = useState('');
   const matches = useNameSearch(items, search);
   const hasItems = items.length > 0;
