@@ -9,6 +9,10 @@ export const MEDIA_LIMITS = {
   photoPixels: 50_000_000,
   videoBytes: 100 * MB,
   videoSeconds: 60,
+  documentBytes: 10 * MB,
+  // For the files that no record holds.
+  unheldBytes: 500 * MB,
+  unheldDays: 7,
 };
 
 // Rounded up, so that a file just over the limit never reads as the limit itself.
@@ -17,7 +21,7 @@ const megabytes = (bytes) => Math.ceil((bytes / MB) * 10) / 10;
 /** For an upload that is cut off before its kind and size are known. */
 export const FILE_TOO_LARGE = problem(
   'file_too_large',
-  `A photo can be up to ${megabytes(MEDIA_LIMITS.photoBytes)} MB, and a video up to ${megabytes(MEDIA_LIMITS.videoBytes)} MB`,
+  `A photo can be up to ${megabytes(MEDIA_LIMITS.photoBytes)} MB, a PDF up to ${megabytes(MEDIA_LIMITS.documentBytes)} MB, and a video up to ${megabytes(MEDIA_LIMITS.videoBytes)} MB`,
 );
 
 /** For a photo that is cut off before its size is known. */
@@ -56,20 +60,44 @@ export function findVideoProblem({ bytes, seconds }) {
   return findSizeProblem('video', bytes, MEDIA_LIMITS.videoBytes);
 }
 
-const MEDIA_URL = /^\/media\/[\w-]{16,64}\.(jpg|mp4|mov|webm)$/;
+export const findDocumentProblem = ({ bytes }) =>
+  findSizeProblem('document', bytes, MEDIA_LIMITS.documentBytes);
+
+// Some shops' receipts have a byte order mark or a blank line before the header.
+const PDF_START = /^(\xef\xbb\xbf)?[ \t\r\n]*%PDF-/;
+export const PDF_START_BYTES = 1024;
+
+/** `bytes` is a file's content, or its first PDF_START_BYTES. */
+export const isPdf = (bytes) =>
+  PDF_START.test(String.fromCharCode(...bytes.subarray(0, PDF_START_BYTES)));
+
+const MEDIA_URL = /^\/media\/[\w-]{16,64}\.(jpg|mp4|mov|webm|pdf)$/;
 
 export const isPhotoUrl = (url) => url.endsWith('.jpg');
+export const isDocumentUrl = (url) => url.endsWith('.pdf');
+
+export function kindOfUrl(url) {
+  if (isPhotoUrl(url)) return 'photo';
+  return isDocumentUrl(url) ? 'document' : 'video';
+}
+
 export const thumbnailUrl = (photoUrl) => photoUrl.replace(/\.jpg$/, '.thumb.jpg');
 
-const uploadCheck = (label, accepts) =>
-  required(label, { type: 'string', example: '/media/4f9c1b7e2a6d8035c1e97b42.jpg' }, (url) =>
-    typeof url === 'string' && MEDIA_URL.test(url) && accepts(url)
-      ? undefined
-      : problem('not_uploaded', `${label} must be one that you uploaded`),
+const uploadCheck = (label, accepts, extension = 'jpg') =>
+  required(
+    label,
+    { type: 'string', example: `/media/4f9c1b7e2a6d8035c1e97b42.${extension}` },
+    (url) =>
+      typeof url === 'string' && MEDIA_URL.test(url) && accepts(url)
+        ? undefined
+        : problem('not_uploaded', `${label} must be one that you uploaded`),
   );
 
-export const mediaUrlCheck = uploadCheck('A photo or video', () => true);
+export const mediaUrlCheck = uploadCheck('A photo or video', (url) => !isDocumentUrl(url));
 export const photoUrlCheck = uploadCheck('A photo', isPhotoUrl);
+
+export const documentsCheck = ({ max }) =>
+  listCheck('Documents', uploadCheck('A PDF', isDocumentUrl, 'pdf'), { max });
 
 export function photosCheck({ min = 0, max }) {
   const list = listCheck('Photos', photoUrlCheck, { min, max });

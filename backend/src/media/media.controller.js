@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { Bind, Controller, Dependencies, Get, Post, Res, UploadedFile } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
-import { FILE_TOO_LARGE, MEDIA_LIMITS } from '@storage/rules';
+import { FILE_TOO_LARGE, isDocumentUrl, MEDIA_LIMITS } from '@storage/rules';
 import { CurrentUser, Public } from '../http/access';
 import { PatternParam } from '../http/input';
 import { Described, Link } from '../http/replies';
@@ -10,9 +10,11 @@ import { FileUpload } from './file-upload';
 import { MediaFolder } from './media-folder';
 import { MediaService } from './media.service';
 
-const FILE_NAME = /^[0-9a-f]{32}\.(thumb\.jpg|jpg|mp4|mov|webm)$/;
+const FILE_NAME = /^[0-9a-f]{32}\.(thumb\.jpg|jpg|mp4|mov|webm|pdf)$/;
 // A name never gets other content. Private, so that no shared cache outlives a deletion.
 const CACHE_FOREVER = { 'Cache-Control': 'private, max-age=31536000, immutable' };
+// A PDF is stored unchanged and can hold scripts, so it never opens on our origin.
+const DOWNLOAD_ONLY = { 'Content-Disposition': 'attachment' };
 
 @ApiTags('Media')
 @Controller('media')
@@ -24,7 +26,7 @@ export class MediaController {
   }
 
   @Post()
-  @Described('Upload a photo or a video', Link)
+  @Described('Upload a photo, a video or a PDF', Link)
   @FileUpload({
     maxBytes: MEDIA_LIMITS.videoBytes,
     sizeProblem: FILE_TOO_LARGE,
@@ -41,12 +43,13 @@ export class MediaController {
 
   /** Public, because image and video views send no token. The random name is the secret. */
   @Get(':name')
-  @Described('A stored photo, thumbnail or video')
+  @Described('A stored photo, thumbnail, video or PDF')
   @Public()
   @Bind(PatternParam('name', FILE_NAME, 'File'), Res())
   async download(name, response) {
     const sendFile = promisify(response.sendFile).bind(response);
-    await sendFile(name, { root: this.folder.root, headers: CACHE_FOREVER }).catch((error) => {
+    const headers = { ...CACHE_FOREVER, ...(isDocumentUrl(name) && DOWNLOAD_ONLY) };
+    await sendFile(name, { root: this.folder.root, headers }).catch((error) => {
       // A player that seeks hangs up in mid-file, which is no fault.
       if (response.headersSent || response.destroyed) return response.destroy();
       response.removeHeader('Cache-Control');

@@ -1,9 +1,19 @@
-import { stat, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { copyFile, stat, writeFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { isPhotoUrl, problem, thumbnailUrl } from '@storage/rules';
+import {
+  findDocumentProblem,
+  isPdf,
+  isPhotoUrl,
+  kindOfUrl,
+  PDF_START_BYTES,
+  problem,
+  thumbnailUrl,
+} from '@storage/rules';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
-import { unusableFile } from './file-refusal';
+import { assertWithinLimits, unusableFile } from './file-refusal';
 import { MediaFolder, randomName } from './media-folder';
 import { COUNT_OWNED, DELETE_UNREFERENCED } from './media-sql';
 import { convertPhoto, PHOTO_MIME_TYPES } from './photo-converter';
@@ -26,7 +36,7 @@ export class MediaService {
   /** Stores a cleaned copy of the file at `path`, judged by its content, and returns its URL. */
   async storeFile(userId, path) {
     const url = await this.convert(path);
-    const kind = isPhotoUrl(url) ? 'photo' : 'video';
+    const kind = kindOfUrl(url);
     await this.database.prisma.media.create({
       data: { url, kind, ownerId: userId, createdAt: this.clock.now() },
     });
@@ -39,7 +49,7 @@ export class MediaService {
     if (distinct.length === 0) return undefined;
     const [{ owned }] = await this.database.query(COUNT_OWNED, [userId, distinct]);
     if (owned < distinct.length) {
-      return problem('not_uploaded', 'Use only photos and videos that you uploaded');
+      return problem('not_uploaded', 'Use only files that you uploaded');
     }
   }
 
@@ -58,9 +68,11 @@ export class MediaService {
     const type = await fileTypeFromFile(path).catch(() => undefined);
     if (PHOTO_MIME_TYPES.includes(type?.mime)) return this.addPhoto(path, size);
     if (VIDEO_TYPES[type?.ext]) return this.addVideo(path, size, VIDEO_TYPES[type.ext]);
+    const start = await buffer(createReadStream(path, { end: PDF_START_BYTES }));
+    if (isPdf(start)) return this.addDocument(path, size);
     throw unusableFile(
       'unsupported_type',
-      'Choose a photo (JPEG, PNG or WebP) or a video (MP4, MOV or WebM)',
+      'Choose a photo (JPEG, PNG or WebP), a video (MP4, MOV or WebM) or a PDF',
     );
   }
 
@@ -77,6 +89,13 @@ export class MediaService {
   async addVideo(path, bytes, extension) {
     const url = newUrl(extension);
     await this.folder.add(url, (draft) => convertVideo(path, bytes, extension, draft));
+    return url;
+  }
+
+  async addDocument(path, bytes) {
+    assertWithinLimits(findDocumentProblem({ bytes }));
+    const url = newUrl('pdf');
+    await this.folder.add(url, (draft) => copyFile(path, draft));
     return url;
   }
 }
