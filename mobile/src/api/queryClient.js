@@ -6,6 +6,21 @@ import { cacheStorage } from '../device/cacheStorage';
 
 const KEEP_MS = 21 * DAY_MS;
 
+// Raise this when a screen starts to need a field that replies saved by the last release lack.
+const CACHE_VERSION = '1';
+// These outlive such a change, so that an app that is offline after an upgrade still opens.
+// A screen that reads them must do without any field that was added since the first release.
+const KEPT_ON_UPGRADE = ['me', 'config', 'listing', 'listings', 'threads', 'messages'];
+
+function readSavedCache(text) {
+  const saved = JSON.parse(text);
+  if (saved.buster === CACHE_VERSION) return saved;
+  const queries = saved.clientState.queries.filter(({ queryKey }) =>
+    KEPT_ON_UPGRADE.includes(queryKey[0]),
+  );
+  return { ...saved, buster: CACHE_VERSION, clientState: { queries, mutations: [] } };
+}
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -23,7 +38,9 @@ export const persistOptions = {
     key: 'storage.queries',
     throttleTime: 300,
     retry: removeOldestQuery,
+    deserialize: readSavedCache,
   }),
+  buster: CACHE_VERSION,
   maxAge: KEEP_MS,
   dehydrateOptions: {
     shouldDehydrateMutation: () => false,

@@ -5,14 +5,21 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 const restorations = [];
 const userStores = [];
 
-/** A zustand store that is kept on the device. `options` are those of zustand's `persist`. */
-export function createDeviceStore(name, initializer, options) {
+/**
+ * A zustand store that is kept on the device. `migrations[n]` turns the state that version n saved
+ * into that of version n + 1, so a change of shape adds one at the end, and a released one never
+ * changes. The other options are those of zustand's `persist`.
+ */
+export function createDeviceStore(name, initializer, { migrations = [], ...options } = {}) {
   const { promise, resolve } = deferred();
   restorations.push(promise);
   return create(
     persist(initializer, {
       name: `storage.${name}`,
       storage: createJSONStorage(() => AsyncStorage),
+      version: migrations.length,
+      migrate: (saved, version) =>
+        migrations.slice(version).reduce((state, migrate) => migrate(state), saved),
       onRehydrateStorage: () => resolve,
       ...options,
     }),

@@ -3,9 +3,21 @@ import { createUserStore } from '../../stores/persistedStore';
 
 const BLANK = {};
 
-/** Drafts by key, kept on the device. `noun` names one in the warning before signing out. */
-export function createDrafts(name, noun) {
+const forEachDraft =
+  (migrate) =>
+  ({ byKey }) => ({
+    byKey: Object.fromEntries(
+      Object.entries(byKey).map(([key, draft]) => [key, migrate(draft, key)]),
+    ),
+  });
+
+/**
+ * Drafts by key, kept on the device. `noun` names one in the warning before signing out.
+ * `migrations` are those of a device store, except that each takes one draft and its key.
+ */
+export function createDrafts(name, noun, { migrations = [] } = {}) {
   const useStore = createUserStore(name, () => ({ byKey: {} }), {
+    migrations: migrations.map(forEachDraft),
     describeUnsent({ byKey }) {
       const count = Object.keys(byKey).length;
       return count > 0 && showCount(count, noun);
