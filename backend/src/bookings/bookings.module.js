@@ -5,6 +5,7 @@ import { BookingActionsService } from './booking-actions.service';
 import { BookingRequestsService } from './booking-requests.service';
 import { BookingsController } from './bookings.controller';
 import { BookingsService } from './bookings.service';
+import { BookingSweep } from './engine/booking-sweep';
 import { BookingEngine } from './engine/booking.engine';
 import { BookingReader } from './engine/booking.reader';
 import { BookingWriter } from './engine/booking.writer';
@@ -17,6 +18,7 @@ import { SupportBookingsController } from './support-bookings.controller';
     BookingReader,
     BookingWriter,
     BookingEngine,
+    BookingSweep,
     BookingsService,
     BookingRequestsService,
     BookingActionsService,

@@ -1,114 +1,61 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { toMs } from '@storage/rules';
 import AsyncLock from 'async-lock';
-import pLimit from 'p-limit';
-import { BookingEngine } from '../bookings/engine/booking.engine';
-import { ClockService } from '../clock/clock.service';
-import { DatabaseService } from '../database/database.service';
 import { logger } from '../logging/logger';
 
-const SWEEP_MS = 1000;
-const LEASE_SIZE = 32;
-/** Bookings in hand at once. Nearly all of them wait for the gateway. */
-const MAX_VISITS = 1024;
-/** Saves under way at once, which leaves most of the database's connections to requests. */
-const MAX_SAVES = 2;
+export const SWEEP_MS = 1000;
 
-// Moving `dueAt` on is a lease: other processes skip the booking, and a crash only delays it.
-const LEASE_DUE_BOOKINGS = `
-  UPDATE "Booking" SET "dueAt" = $1::timestamptz + interval '15 seconds'
-  WHERE id = ANY (ARRAY(
-    SELECT id FROM "Booking" WHERE "dueAt" <= $1 AND id <> ALL ($2)
-    ORDER BY "dueAt" LIMIT $3 FOR UPDATE SKIP LOCKED))
-  RETURNING id, "failedVisits"`;
-
-// 15 s, doubling to about an hour.
-const BACK_OFF = `
-  UPDATE "Booking" SET "failedVisits" = "failedVisits" + 1,
-    "dueAt" = $2::timestamptz + interval '15 seconds' * 2 ^ least("failedVisits", 8)
-  WHERE id = $1`;
-
-const FORGET_FAILURES = 'UPDATE "Booking" SET "failedVisits" = 0 WHERE id = $1';
-
-/** Visits each booking whose `dueAt` has passed. All that is due lives in the database. */
+/** Runs what falls due in business time. Each job runs by itself, so a slow one delays no other. */
 @Injectable()
-@Dependencies(BookingEngine, DatabaseService, ClockService)
 export class DueWorkService {
+  jobs = [];
+  running = new Map();
   lock = new AsyncLock();
-  inTurn = pLimit(MAX_SAVES);
-  isClosing = false;
+  closing = new AbortController();
 
-  constructor(engine, database, clock) {
-    this.engine = engine;
-    this.database = database;
-    this.clock = clock;
+  /**
+   * `nextDueAt()` resolves to the job's earliest instant, or null. `run(closingSignal)` must do or
+   * put off all that is due. What is due lives in the database, where other processes see it too.
+   */
+  addJob(job) {
+    this.jobs.push(job);
   }
 
   @Interval(SWEEP_MS)
   sweep() {
-    if (this.lock.isBusy()) return;
-    this.exclusively(() => this.runDue()).catch((err) => logger.error({ err }, 'The sweep failed'));
-  }
-
-  exclusively(work) {
-    return this.lock.acquire('sweep', work);
-  }
-
-  /** Takes on more bookings while others wait, and ends when none is due or in hand. */
-  async runDue() {
-    const visits = new Map();
-    const lease = () => {
-      const room = Math.min(LEASE_SIZE, MAX_VISITS - visits.size);
-      return this.database.query(LEASE_DUE_BOOKINGS, [this.clock.now(), [...visits.keys()], room]);
-    };
-    try {
-      while (!this.isClosing) {
-        const leased = await this.inTurn(lease);
-        for (const booking of leased) {
-          const visit = this.visit(booking).finally(() => visits.delete(booking.id));
-          visits.set(booking.id, visit);
-        }
-        if (visits.size === 0) return;
-        if (leased.length > 0) continue;
-        await Promise.race([...visits.values(), sleep(SWEEP_MS, null, { ref: false })]);
-      }
-    } finally {
-      await Promise.all(visits.values());
+    if (this.lock.isBusy() || this.closing.signal.aborted) return;
+    for (const job of this.jobs.filter((each) => !this.running.has(each))) {
+      const run = job
+        .run(this.closing.signal)
+        .catch((err) => logger.error({ err }, 'The sweep failed'))
+        .finally(() => this.running.delete(job));
+      this.running.set(job, run);
     }
+  }
+
+  /** Runs `work` while the sweep stands still. */
+  exclusively(work) {
+    return this.lock.acquire('sweep', () => Promise.all(this.running.values()).then(work));
   }
 
   /** Has `stopClockAt` stop at each deadline up to `instant`, so that all runs at its own time. */
   async runUntil(instant, stopClockAt) {
-    let dueAt;
-    while ((dueAt = await this.nextDueAt()) && dueAt <= instant) {
-      await stopClockAt(toMs(dueAt));
-      await this.runDue();
+    const { signal } = this.closing;
+    while (!signal.aborted) {
+      const instants = await Promise.all(this.jobs.map((job) => job.nextDueAt()));
+      const times = instants.map((dueAt) => (dueAt ? toMs(dueAt) : Infinity));
+      const earliest = Math.min(...times);
+      if (earliest > instant) break;
+      await stopClockAt(earliest);
+      await this.jobs[times.indexOf(earliest)].run(signal);
     }
     await stopClockAt(instant);
   }
 
-  async visit({ id: bookingId, failedVisits }) {
-    try {
-      await this.engine.advance(bookingId, this.inTurn);
-      if (failedVisits > 0) await this.database.query(FORGET_FAILURES, [bookingId]);
-    } catch (err) {
-      logger.error({ err, bookingId }, 'Due work failed, and will be tried again');
-      const backOff = () => this.database.query(BACK_OFF, [bookingId, this.clock.now()]);
-      // If this fails too, the lease runs out by itself.
-      await this.inTurn(backOff).catch(() => {});
-    }
-  }
-
-  async nextDueAt() {
-    const [{ dueAt }] = await this.database.query('SELECT min("dueAt") AS "dueAt" FROM "Booking"');
-    return this.isClosing ? null : dueAt;
-  }
-
-  /** Lets the bookings in hand finish before the database closes. */
-  beforeApplicationShutdown() {
-    this.isClosing = true;
+  /** Lets the work in hand finish before the database closes. */
+  onModuleDestroy() {
+    this.closing.abort();
     return this.exclusively(() => {});
   }
 }

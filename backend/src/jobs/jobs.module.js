@@ -1,6 +1,6 @@
-import { Module } from '@nestjs/common';
-import { BookingsModule } from '../bookings/bookings.module';
+import { Global, Module } from '@nestjs/common';
 import { DueWorkService } from './due-work.service';
 
-@Module({ imports: [BookingsModule], providers: [DueWorkService], exports: [DueWorkService] })
+@Global()
+@Module({ providers: [DueWorkService], exports: [DueWorkService] })
 export class JobsModule {}
