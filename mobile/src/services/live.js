@@ -21,9 +21,10 @@ const STALE_BY_TOPIC = {
     'listing',
     'listings',
     'notifications',
+    'receipt',
   ],
   items: ['items'],
-  listings: ['listing', 'listings'],
+  listings: ['listing', 'listings', 'receipt'],
   notifications: ['notifications', 'booking'],
   threads: ['threads'],
 };
