@@ -17,6 +17,7 @@ export function Button({
   busy = false,
   disabled = false,
   disabledReason,
+  guarded = variant === 'primary' || variant === 'danger',
   style,
 }) {
   const styles = useStyles();
@@ -33,6 +34,7 @@ export function Button({
         aria-busy={isBusy}
         accessibilityHint={disabledReason || undefined}
         disabled={isUnavailable || isBusy}
+        guarded={guarded}
         onPress={press}
         style={[
           styles.button,

@@ -5,13 +5,23 @@ import { Touchable } from './Touchable';
 
 const TONES = { plain: 'text', filled: 'text', overlay: 'onFill', primary: 'onFill' };
 
-export function IconButton({ icon, label, onPress, variant = 'plain', tone, disabled, style }) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  tone,
+  disabled,
+  guarded,
+  style,
+}) {
   const styles = useStyles();
   const [press] = useGuardedPress(onPress);
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
+      guarded={guarded}
       onPress={press}
       style={[styles.button, styles[variant], disabled && styles.unavailable, style]}
     >

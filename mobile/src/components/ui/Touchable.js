@@ -1,19 +1,31 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { noteTap, useSecondTapGuard } from '../../hooks/useGuardedPress';
 import { TOUCH_TARGET } from '../../theme';
 
-export function Touchable({ role = 'button', onPress, disabled, style, ...props }) {
+/** Set `guarded` where a press can't be undone, so that a stray second tap never reaches it. */
+export function Touchable({ role = 'button', onPress, disabled, guarded, style, ...props }) {
+  const meaning = props['aria-label'];
+  const { ref, isHeld } = useSecondTapGuard({ meaning, enabled: guarded });
+  const isDisabled = isHeld || disabled;
+
+  function press(event) {
+    noteTap(ref, meaning, event);
+    return onPress();
+  }
+
   // In a browser, Pressable answers the space bar for buttons only.
   function pressOnSpace(event) {
-    if (event.key !== ' ' || role === 'button' || disabled) return;
+    if (event.key !== ' ' || role === 'button' || isDisabled) return;
     event.preventDefault();
-    onPress();
+    press();
   }
 
   return (
     <Pressable
+      ref={ref}
       role={role}
-      disabled={disabled}
-      onPress={() => onPress()}
+      disabled={isDisabled}
+      onPress={press}
       onKeyDown={pressOnSpace}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
