@@ -9,7 +9,9 @@ import { backgroundEffects, stackScreens } from './routes';
 const Stack = createNativeStackNavigator();
 
 // An iOS modal sheet would cover the toasts, so forms slide up as ordinary screens.
-const FORM_OPTIONS = { animation: 'slide_from_bottom' };
+// They take no back swipe: `usePreventRemove` hears of one while UIKit is still undoing it, and a
+// sheet that is presented during a transition can freeze the app.
+const FORM_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
 
 function BackgroundEffect({ useEffectHook }) {
   useEffectHook();

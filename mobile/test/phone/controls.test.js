@@ -59,6 +59,24 @@ test("a sheet closes by Android's back button and by VoiceOver's escape", () => 
   expect(onClose).toHaveBeenCalledTimes(2);
 });
 
+test('a sheet inside a sheet shares its Modal on iOS, and closes alone', () => {
+  const sheets = (day) => (
+    <Sheet visible title="Give notice" onClose={() => {}}>
+      <Sheet visible={Boolean(day)} title="End date" onClose={() => {}}>
+        <Text>{day}</Text>
+      </Sheet>
+    </Sheet>
+  );
+  render(sheets('Monday'));
+  screen.rerender(sheets('Tuesday'));
+  expect(screen.getByText('Tuesday')).toBeTruthy();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(isAndroid ? 2 : 1);
+
+  screen.rerender(sheets(null));
+  expect(screen.queryByText('End date')).toBeNull();
+  expect(screen.getByText('Give notice')).toBeTruthy();
+});
+
 test('a screen reader says errors and toasts, and repeats an error at its field', () => {
   jest.useFakeTimers();
   render(

@@ -1,9 +1,25 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSecondTapGuard } from '../../hooks/useGuardedPress';
 import { COLUMN_WIDTH, GUTTER, radii, themedStyles } from '../../theme';
 import { Row } from './Boxes';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
+
+/** Guarded, or the second half of a double tap would close the sheet that the first has opened. */
+function Outside({ onPress }) {
+  const { ref, isHeld } = useSecondTapGuard({ enabled: true });
+  return (
+    <Pressable
+      ref={ref}
+      aria-hidden
+      tabIndex={-1}
+      onPress={() => isHeld || onPress()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
 
 export function Sheet({ visible, title, onClose, footer, scroll = true, children }) {
   const styles = useStyles();
@@ -11,14 +27,7 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <View
           onAccessibilityEscape={onClose}
@@ -40,15 +49,14 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
         {/* Last, so that focus starts inside the sheet. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Outside onPress={onClose} />
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  outside: StyleSheet.absoluteFill,
   sheet: {
     zIndex: 1,
     flexShrink: 1,

@@ -9,6 +9,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './Menu';
 export * from './Notice';
+export * from './Overlay';
 export * from './Progress';
 export * from './Segmented';
 export * from './Sheet';
