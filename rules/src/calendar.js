@@ -15,13 +15,38 @@ const STYLES = {
 };
 const formatters = new Map();
 
+/** Names that are too new for some phones, each with an older zone that keeps the same time. */
+export const OLDER_ZONES = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Cayenne',
+  'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'America/Cayenne',
+  'Asia/Atyrau': 'Asia/Aqtau',
+  'Asia/Famagusta': 'Asia/Nicosia',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Europe/Samara',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+/** Hermes throws on a zone that the phone doesn't know. The last resort is the phone's own. */
+function formatterFor(style, timeZone) {
+  const [locale, options] = STYLES[style];
+  try {
+    return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+  } catch (error) {
+    // The server's dates decide about money, so it never guesses.
+    if (!timeZone || !(OLDER_ZONES[timeZone] || globalThis.HermesInternal)) throw error;
+    return formatterFor(style, OLDER_ZONES[timeZone]);
+  }
+}
+
 // Building a formatter costs about fifty times as much as using one.
 function format(style, instant, timeZone) {
   const key = `${style} ${timeZone}`;
-  if (!formatters.has(key)) {
-    const [locale, options] = STYLES[style];
-    formatters.set(key, new Intl.DateTimeFormat(locale, { ...options, timeZone }));
-  }
+  if (!formatters.has(key)) formatters.set(key, formatterFor(style, timeZone));
   return formatters.get(key).format(new Date(instant));
 }
 
