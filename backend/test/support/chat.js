@@ -46,16 +46,23 @@ class TestSocket {
   }
 }
 
-export async function openSocket(server, threadId) {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws?thread=${threadId}`);
+export async function openSocketAt(server, path) {
+  const socket = new WebSocket(server.url.replace('http', 'ws') + path);
   const wrapped = new TestSocket(socket);
   await once(socket, 'open');
   return wrapped;
 }
 
-export async function joinThread(client, threadId, server = client.server) {
-  const socket = await openSocket(server, threadId);
-  socket.emit('auth', { token: client.token });
+export const openSocket = (server, threadId) => openSocketAt(server, `/ws?thread=${threadId}`);
+
+async function signIn(socket, { token }) {
+  socket.emit('auth', { token });
   await socket.next('ready');
   return socket;
 }
+
+export const joinThread = async (client, threadId, server = client.server) =>
+  signIn(await openSocket(server, threadId), client);
+
+export const joinLive = async (client, server = client.server) =>
+  signIn(await openSocketAt(server, '/live'), client);
