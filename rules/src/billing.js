@@ -50,6 +50,12 @@ export const chargesUntil = (booking, endDate) =>
     .slice(booking.payments.length)
     .map((date) => ({ date, amount: booking.monthlyPrice }));
 
+/** While ending: each last day to check out by, and how much of `chargesUntil` that spares. */
+export const leavingSaves = (booking, endDate, now) =>
+  chargesUntil(booking, endDate)
+    .map(({ date }, index, all) => ({ leaveBy: date, amount: sumOfAmounts(all.slice(index)) }))
+    .filter(({ leaveBy }) => leaveBy >= dateInZone(now, booking.timeZone));
+
 export const wasNeverStored = ({ state }) => NEVER_STORED_STATES.includes(state);
 
 export const unpaidPayments = (booking) =>
