@@ -3,10 +3,13 @@ import { ConfigService } from '@nestjs/config';
 import { ApiTags } from '@nestjs/swagger';
 import { Public } from '../http/access';
 import { Described } from '../http/replies';
+import { operatorOf } from '../settings/settings';
 import { ClientConfig } from './dto/client-config.reply';
 
 /** The sandbox provides this function. */
 export const FIND_DEMO = Symbol('FIND_DEMO');
+
+const withoutSecret = ({ id, name, issuer, clientId }) => ({ id, name, issuer, clientId });
 
 /** What the app needs to know before anyone signs in. */
 @ApiTags('Config')
@@ -15,24 +18,22 @@ export const FIND_DEMO = Symbol('FIND_DEMO');
 @Dependencies(ConfigService, FIND_DEMO)
 export class ClientConfigController {
   constructor(config, findDemo) {
-    this.sandbox = config.get('SANDBOX');
-    this.hasTestGateway = this.sandbox && !config.get('PAYMENT_GATEWAY');
-    this.socialProviders = config.get('OIDC_PROVIDERS');
-    this.supportEmail = config.get('SUPPORT_EMAIL') ?? null;
+    this.settings = {
+      sandbox: config.get('SANDBOX'),
+      hasTestGateway: config.get('SANDBOX') && !config.get('PAYMENT_GATEWAY'),
+      hasMailServer: Boolean(config.get('SMTP_URL')),
+      usesNominatim: Boolean(config.get('NOMINATIM_URL')),
+      socialProviders: config.get('OIDC_PROVIDERS').map(withoutSecret),
+      supportEmail: config.get('SUPPORT_EMAIL') ?? null,
+      operator: operatorOf(config),
+    };
     this.findDemo = findDemo;
   }
 
   @Get()
   @Described('What the app needs before sign-in', ClientConfig)
   async show() {
-    const { sandbox, hasTestGateway, socialProviders, supportEmail } = this;
-    return {
-      sandbox,
-      hasTestGateway,
-      socialProviders,
-      supportEmail,
-      demo: (await this.findDemo?.()) ?? null,
-    };
+    return { ...this.settings, demo: (await this.findDemo?.()) ?? null };
   }
 }
 

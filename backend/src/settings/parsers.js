@@ -1,4 +1,5 @@
 // A parser turns a variable's text into its value, or throws what it expected.
+import path from 'node:path';
 import { credentialChecks } from '@storage/rules';
 import express from 'express';
 
@@ -39,10 +40,27 @@ export function postgresUrl(text) {
   return text;
 }
 
-export function webAddress(text) {
-  expect(isWebAddress(text), 'must be an http:// or https:// address');
-  return text.replace(/\/+$/, '');
+export function smtpUrl(text) {
+  const isMet = hasProtocol(text, 'smtp:', 'smtps:') && new URL(text).hostname;
+  expect(isMet, 'must look like smtps://user:password@host or smtp://host:587');
+  return text;
 }
+
+export function mailSender(text) {
+  const isMet = /^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/.test(text);
+  expect(isMet, 'must look like name@example.com or Name <name@example.com>');
+  return text;
+}
+
+export function pageAddress(text) {
+  expect(isWebAddress(text), 'must be an http:// or https:// address');
+  return text;
+}
+
+export const webAddress = (text) => pageAddress(text).replace(/\/+$/, '');
+
+export const paths = (text) =>
+  text.split(',').flatMap((entry) => (entry.trim() ? path.resolve(entry.trim()) : []));
 
 export const origins = (text) =>
   text.split(',').map((entry) => new URL(webAddress(entry.trim())).origin);
@@ -58,7 +76,7 @@ export function trustedProxies(text) {
 }
 
 export function oidcProviders(text) {
-  const expectation = `must be a JSON list of { ${PROVIDER_FIELDS.join(', ')} }`;
+  const expectation = `must be a JSON list of { ${PROVIDER_FIELDS.join(', ')}, clientSecret? }`;
   let providers;
   try {
     providers = JSON.parse(text);
@@ -67,7 +85,8 @@ export function oidcProviders(text) {
   }
   const isComplete = (provider) =>
     PROVIDER_FIELDS.every((field) => typeof provider?.[field] === 'string' && provider[field]) &&
+    typeof (provider.clientSecret ?? '') === 'string' &&
     isWebAddress(provider.issuer);
   expect(Array.isArray(providers) && providers.every(isComplete), expectation);
-  return providers.map(({ id, name, issuer, clientId }) => ({ id, name, issuer, clientId }));
+  return providers;
 }

@@ -5,7 +5,14 @@ import * as parse from './parsers';
 import { keptSecret } from './secrets';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
-const NEEDED_IN_PRODUCTION = ['DATABASE_URL', 'JWT_SECRET', 'SUPPORT_TOKEN', 'PAYMENT_GATEWAY'];
+const NEEDED_IN_PRODUCTION = [
+  'DATABASE_URL',
+  'JWT_SECRET',
+  'SUPPORT_TOKEN',
+  'PAYMENT_GATEWAY',
+  'PUBLIC_URL',
+  'SUPPORT_EMAIL',
+];
 
 /** name → [parser, default]. */
 const VARIABLES = {
@@ -19,12 +26,19 @@ const VARIABLES = {
   JWT_SECRET: [parse.secret],
   SUPPORT_TOKEN: [parse.secret],
   SUPPORT_EMAIL: [parse.email],
+  SMTP_URL: [parse.smtpUrl],
+  MAIL_FROM: [parse.mailSender],
+  OPERATOR_NAME: [String],
+  TERMS_URL: [parse.pageAddress],
+  PRIVACY_URL: [parse.pageAddress],
+  POLICY_URL: [parse.pageAddress],
   SANDBOX: [parse.onOrOff, false],
   PAYMENT_GATEWAY: [path.resolve],
   RATE_LIMITS: [parse.onOrOff, true],
   TRUST_PROXY: [parse.trustedProxies, false],
   CORS_ORIGINS: [parse.origins, []],
   NOMINATIM_URL: [parse.webAddress],
+  POSTCODE_FILES: [parse.paths, []],
   OIDC_PROVIDERS: [parse.oidcProviders, []],
   LOG_LEVEL: [parse.oneOf(Object.fromEntries(LOG_LEVELS.map((level) => [level, level]))), 'info'],
 };
@@ -49,12 +63,22 @@ export function parseSettings(env) {
       faults.push(`${name} ${error.message}`);
     }
   }
+  if (settings.SMTP_URL && !env.MAIL_FROM?.trim())
+    faults.push('MAIL_FROM must be set with SMTP_URL');
   if (env.NODE_ENV === 'production') faults.push(...productionFaults(env, settings));
   if (faults.length > 0) {
     throw new StartupError(['These settings need attention:', ...faults].join('\n  - '));
   }
   return { ...settings, RATE_LIMITS: settings.RATE_LIMITS || !settings.SANDBOX };
 }
+
+/** Who runs the service, for the app and for documents. What is not set is null. */
+export const operatorOf = (config) => ({
+  name: config.get('OPERATOR_NAME') ?? null,
+  termsUrl: config.get('TERMS_URL') ?? null,
+  privacyUrl: config.get('PRIVACY_URL') ?? null,
+  policyUrl: config.get('POLICY_URL') ?? null,
+});
 
 function prepareDataDir(folder) {
   try {

@@ -23,6 +23,9 @@ test('the app learns of the providers, and its page may call them', async () => 
     hasTestGateway: true,
     socialProviders: [acme.setting, rival.setting, closing.setting],
     supportEmail: null,
+    hasMailServer: false,
+    usesNominatim: false,
+    operator: { name: null, termsUrl: null, privacyUrl: null, policyUrl: null },
     demo: null,
   });
   expect(headers['content-security-policy']).toContain(acme.setting.issuer);

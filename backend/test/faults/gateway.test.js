@@ -12,6 +12,8 @@ test("a production server takes a booking to its payout through the operator's m
   const production = {
     NODE_ENV: 'production',
     SANDBOX: 'off',
+    PUBLIC_URL: 'https://storage.example.com',
+    SUPPORT_EMAIL: 'support@example.com',
     JWT_SECRET: 'a secret for this test',
   };
   const server = await startServer({ env: { ...rig.provider.env, ...production } });

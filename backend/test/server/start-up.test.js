@@ -20,6 +20,9 @@ describe('settings', () => {
       JWT_SECRET: 'hunter2',
       SANDBOX: 'maybe',
       SUPPORT_EMAIL: 'help',
+      SMTP_URL: 'https://user:hunter2@example.invalid',
+      MAIL_FROM: 'Storage',
+      TERMS_URL: 'javascript:alert(1)',
       TRUST_PROXY: 'true',
       CORS_ORIGINS: '*',
       OIDC_PROVIDERS: '[{"id":"acme"}]',
@@ -43,7 +46,14 @@ describe('settings', () => {
       SUPPORT_TOKEN: '',
     });
     expect(refusal).toContain('SANDBOX must be off');
-    for (const name of ['DATABASE_URL', 'JWT_SECRET', 'SUPPORT_TOKEN', 'PAYMENT_GATEWAY']) {
+    for (const name of [
+      'DATABASE_URL',
+      'JWT_SECRET',
+      'SUPPORT_TOKEN',
+      'PAYMENT_GATEWAY',
+      'PUBLIC_URL',
+      'SUPPORT_EMAIL',
+    ]) {
       expect(refusal).toContain(`${name} must be set`);
     }
   });

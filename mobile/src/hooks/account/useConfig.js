@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchConfig } from '../../api/account';
 
-const UNKNOWN = { sandbox: false, socialProviders: [], demo: null };
+const UNKNOWN = { sandbox: false, socialProviders: [], operator: {}, demo: null };
 
 export const useConfigQuery = () => useQuery({ queryKey: ['config'], queryFn: fetchConfig });
 
