@@ -2,7 +2,10 @@ model User {
   id                   String   @id @default(uuid(7)) @db.Uuid
   authId               String   @unique
   email                String?  @unique
+  emailConfirmed       Boolean  @default(false)
   passwordHash         String?
+  /// Access tokens from before they named their session count until one of the user's is ended.
+  hasEndedSession      Boolean  @default(false)
   displayName          String   @default("")
   photoUrl             String?
   roles                String[] @default([])
@@ -18,6 +21,7 @@ model User {
   createdAt            DateTime @db.Timestamptz(3)
 
   refreshTokens   RefreshToken[]
+  mailedLinks     MailedLink[]
   idCheck         IdCheck?
   devices         Device[]
   notifications   Notification[]
@@ -44,7 +48,63 @@ model RefreshToken {
 
   user User @relation(fields: [userId], references: [id])
 
+  @@index([userId, sessionId])
+}
+
+/// A link that resets a password or confirms an address.
+model MailedLink {
+  tokenHash String   @id
+  userId    String   @db.Uuid
+  purpose   String
+  expiresAt DateTime @db.Timestamptz(3)
+
+  user User @relation(fields: [userId], references: [id])
+
   @@index([userId])
+}
+
+/// A wrong password, or a network that the owner has signed in from. Both names are keyed hashes.
+model PasswordTry {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  account   String
+  network   String
+  wasRight  Boolean
+  expiresAt DateTime @db.Timestamptz(3)
+
+  @@index([account])
+  @@index([expiresAt])
+}
+
+/// A sign-in under way at a provider.
+model SocialSignIn {
+  /// Of the `state` until the provider has answered, then of the code that the app is given.
+  tokenHash    String   @id
+  provider     String
+  returnUrl    String
+  /// From the app, which alone knows what it is the hash of.
+  challenge    String
+  nonce        String
+  codeVerifier String
+  authId       String?
+  expiresAt    DateTime @db.Timestamptz(3)
+}
+
+/// The outbox. A row goes once the mail server has taken it.
+model Mail {
+  id       String   @id @default(uuid(7)) @db.Uuid
+  userId   String?  @db.Uuid
+  to       String
+  subject  String
+  text     String
+  failures Int      @default(0)
+  dueAt    DateTime @db.Timestamptz(3)
+
+  @@index([dueAt])
+}
+
+/// A day whose summary for support has been made.
+model SupportSummary {
+  day DateTime @id @db.Date
 }
 
 /// An ID check under way. The row, and the document with it, goes when the check is decided.
@@ -53,6 +113,7 @@ model IdCheck {
   linkHash      String   @unique
   linkExpiresAt DateTime @db.Timestamptz(3)
   document      Bytes?
+  sentAt        DateTime? @db.Timestamptz(3)
 
   user User @relation(fields: [userId], references: [id])
 }
@@ -76,6 +137,10 @@ model Notification {
   bookingId String?   @db.Uuid
   claimId   String?   @db.Uuid
   threadId  String?   @db.Uuid
+  /// In the booking's currency.
+  amount    BigInt?
+  /// Set until it has been considered for mail.
+  mailDueAt DateTime? @db.Timestamptz(3)
   readAt    DateTime? @db.Timestamptz(3)
   createdAt DateTime  @db.Timestamptz(3)
 

@@ -1,25 +1,25 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { NOTIFICATION_TYPES } from '@storage/rules';
+import { MAX as LAST_ID } from 'uuid';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
-import { newestFirst, toPage } from '../http/paging';
+import { pageLimit, toPage } from '../http/paging';
+import { presentNotification, withPersonAndCurrency } from './notification.presenter';
 
-const presentNotification = ({ userId, ...notification }) => ({
-  ...notification,
-  ...NOTIFICATION_TYPES[notification.type],
-});
+const PAGE = withPersonAndCurrency(`
+  SELECT * FROM "Notification" WHERE "userId" = $1 AND id < $2 ORDER BY id DESC LIMIT $3`);
 
 @Injectable()
 @Dependencies(DatabaseService, ClockService)
 export class NotificationsService {
   constructor(database, clock) {
+    this.database = database;
     this.prisma = database.prisma;
     this.clock = clock;
   }
 
   async list(userId, query) {
-    const notifications = await this.prisma.notification.findMany(newestFirst(query, { userId }));
-    return toPage(notifications, query, presentNotification);
+    const values = [userId, query.cursor ?? LAST_ID, pageLimit(query) + 1];
+    return toPage(await this.database.query(PAGE, values), query, presentNotification);
   }
 
   /** A thread has at most one unread notification, so its id comes once. */

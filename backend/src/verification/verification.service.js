@@ -55,7 +55,7 @@ export class VerificationService {
       throw unusableFile('unsupported_type', 'Choose a photo in JPEG, PNG or WebP');
     }
     const { photo } = await convertPhoto(file.buffer, file.size);
-    await this.useLink(token, 'pending', { document: photo });
+    await this.useLink(token, 'pending', { document: photo, sentAt: this.clock.now() });
   }
 
   async useLink(token, idStatus, changes = {}) {

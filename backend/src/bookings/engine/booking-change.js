@@ -1,4 +1,4 @@
-import { CLOSED_STATES, findMove, toIso } from '@storage/rules';
+import { CLOSED_STATES, findMove, NEWS_OF_RENT, toIso } from '@storage/rules';
 import { v7 as newId } from 'uuid';
 import { conflict, forbidden } from '../../http/refusals';
 import { notificationRow } from '../../notifications/notify';
@@ -51,6 +51,7 @@ export class BookingChange {
       this.notify(
         roles.filter((role) => role !== actor),
         type,
+        detail,
       );
   }
 
@@ -85,9 +86,12 @@ export class BookingChange {
     return row;
   }
 
-  notify(roles, type, { claimId } = {}) {
-    const { id: bookingId, listing } = this.booking;
-    const news = { type, subject: listing.title, bookingId, claimId, createdAt: this.at };
+  /** `about` may name a `claimId`, and an `amount` in the booking's currency. */
+  notify(roles, type, about) {
+    const { id: bookingId, listing, monthlyPrice } = this.booking;
+    const { claimId, amount = NEWS_OF_RENT.includes(type) ? monthlyPrice : undefined } =
+      about ?? {};
+    const news = { type, subject: listing.title, bookingId, claimId, amount, createdAt: this.at };
     for (const { id: userId, status } of roles.map((role) => this.booking[role])) {
       if (status !== 'deleted') this.insert('Notification', notificationRow({ ...news, userId }));
     }
