@@ -12,6 +12,15 @@ model Item {
   /// The row stays, so that an older edit can't revive the item.
   deleted   Boolean  @default(false)
   updatedAt DateTime @db.Timestamptz(3)
+  /// field → the `updatedAt` of the edit that wrote it. A field with none dates from `updatedAt`.
+  editedAt  Json     @default("{}")
+
+  /// What claim flags rest on, by the server's clock. Null where the first release did it.
+  addedAt       DateTime? @db.Timestamptz(3)
+  addedQuantity Int?
+  addedValue    BigInt?
+  retrievedAt   DateTime? @db.Timestamptz(3)
+  deletedAt     DateTime? @db.Timestamptz(3)
 
   booking Booking? @relation(fields: [bookingId], references: [id])
 

@@ -1,0 +1,7 @@
+ALTER TABLE "Item"
+  ADD COLUMN "editedAt" JSONB NOT NULL DEFAULT '{}',
+  ADD COLUMN "addedAt" TIMESTAMPTZ(3),
+  ADD COLUMN "addedQuantity" INTEGER,
+  ADD COLUMN "addedValue" BIGINT,
+  ADD COLUMN "retrievedAt" TIMESTAMPTZ(3),
+  ADD COLUMN "deletedAt" TIMESTAMPTZ(3);
