@@ -14,7 +14,9 @@ model Booking {
   monthlyPrice    BigInt
   feeAmount       BigInt
   declaredValue   BigInt
+  /// The latest limit. After a raise, `earlierLimits` has the others.
   coverageLimit   BigInt
+  /// A trigger on Claim keeps both totals.
   claimsReserved  BigInt
   claimsApproved  BigInt
 
@@ -47,6 +49,8 @@ model Booking {
   ratings     Rating[]
   items       Item[]
   claims      Claim[]
+
+  earlierLimits EarlierLimit[]
 
   @@index([tenantId, id])
   @@index([hostId, id])

@@ -9,7 +9,7 @@ import {
   problem,
   textCheck,
 } from './checks.js';
-import { checkInDate, checkOutDate, coverageOf } from './coverage.js';
+import { coverageOf, coveredDates } from './coverage.js';
 import { CLAIM_CAUSES, CLAIM_STATUSES, UNDECIDED_CLAIM_STATUSES } from './enums.js';
 import { MAX_ITEMS_PER_BOOKING } from './inventory.js';
 import { photosCheck } from './media.js';
@@ -28,12 +28,6 @@ export const claimChecks = {
   itemIds: optional(listCheck('Items', idCheck('An item'), { max: MAX_ITEMS_PER_BOOKING })),
   policeReference: optional(textCheck('Police reference', { min: 0, max: 80 })),
 };
-
-/** The days on which an incident is covered, in the listing's time zone. */
-export const coveredDates = (booking, now) => ({
-  first: checkInDate(booking),
-  last: checkOutDate(booking) ?? dateInZone(now, booking.timeZone),
-});
 
 function findAmountProblem(amount, { booking, now, locale }) {
   const { remaining } = coverageOf(booking, now);

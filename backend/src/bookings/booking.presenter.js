@@ -77,6 +77,7 @@ export function presentBookingSummary(booking, role, now) {
     feeAmount: booking.feeAmount,
     hostPayout: booking.monthlyPrice - booking.feeAmount,
     declaredValue: booking.declaredValue,
+    earlierLimits: booking.earlierLimits ?? [],
     claimsReserved: booking.claimsReserved,
     claimsApproved: booking.claimsApproved,
     // Renewals are billed by this server, so the gateway holds no subscription.

@@ -1,13 +1,7 @@
-import {
-  coverageOf,
-  noticeDateRange,
-  otherSide,
-  unpaidPayments,
-  validateNotice,
-} from '@storage/rules';
+import { noticeDateRange, otherSide, unpaidPayments, validateNotice } from '@storage/rules';
 import { assertNoProblems } from '../../http/refusals';
-import { UNCHANGED } from '../engine/booking-change';
 import { billPeriod, orderCharge } from '../engine/money-moves';
+import { declareValue } from './declare-value';
 
 export const STAY_ACTIONS = {
   accept(change) {
@@ -26,12 +20,7 @@ export const STAY_ACTIONS = {
     booking.submittedAt = null;
   },
 
-  'correct-value'({ booking, now }, { body: { declaredValue } }) {
-    if (booking.declaredValue === declaredValue) return UNCHANGED;
-    booking.declaredValue = declaredValue;
-    booking.coverageLimit = coverageOf(booking, now).limit;
-    return { amount: declaredValue };
-  },
+  'correct-value': declareValue,
 
   notice({ booking, now }, { body, before }) {
     assertNoProblems(validateNotice(body, { booking: before, now }));

@@ -20,6 +20,7 @@ export const Coverage = is.defineReply('Coverage', {
   remaining: is.amount,
   uninsured: is.amount,
   claimDeadline: is.orNull(is.date),
+  periods: is.listOf(is.shape({ from: is.date, limit: is.amount })),
 });
 
 const quoteFields = {
@@ -85,6 +86,7 @@ const summaryFields = {
   pricePerM2Month: is.amount,
   ...quoteFields,
   declaredValue: is.amount,
+  earlierLimits: is.listOf(is.shape({ lastDay: is.date, limit: is.amount })),
   claimsReserved: is.amount,
   claimsApproved: is.amount,
   paymentSubscriptionId: is.orNull(is.text),
@@ -128,7 +130,13 @@ export const Booking = is.defineReply('Booking', {
       actor,
       detail: is.shape(
         {},
-        { amount: is.amount, endDate: is.date, note: is.orNull(is.text), stars: is.count },
+        {
+          amount: is.amount,
+          from: is.date,
+          endDate: is.date,
+          note: is.orNull(is.text),
+          stars: is.count,
+        },
       ),
       at: is.instant,
     }),

@@ -27,6 +27,7 @@ const STATE = `
   ${hostOf('b."hostId"')} AS host,
   ${childrenOf('Payment', 'period')} AS payments,
   ${childrenOf('Rating', 'id')} AS ratings,
+  ${jsonRows('SELECT "lastDay", "limit" FROM "EarlierLimit" WHERE "bookingId" = b.id ORDER BY 1')} AS "earlierLimits",
   ${jsonRows(`SELECT t.*, ${jsonRow('SELECT * FROM "TransferResult" WHERE id = t.id')} AS result
               FROM "Transfer" t WHERE "bookingId" = b.id ORDER BY id`)} AS transfers`;
 
@@ -37,6 +38,10 @@ const HISTORY = `
 const WITHOUT_HISTORY = `SELECT ${STATE} FROM "Booking" b WHERE id = $1`;
 const WITH_HISTORY = `SELECT ${STATE}, ${HISTORY} FROM "Booking" b WHERE id = $1`;
 const MANY = `SELECT ${STATE} FROM "Booking" b WHERE id = ANY($1) ORDER BY id DESC`;
+
+/** For a feature that reads its own rows of booking `b` along with it. Each column joins the booking. */
+export const selectBookingWith = (columns) =>
+  `SELECT ${STATE}, ${columns} FROM "Booking" b WHERE id = $1`;
 
 const PARTIES = `
   SELECT ${listingOf('l.id')} AS listing, ${hostOf('l."hostId"')} AS host, ${tenantOf('$2')} AS tenant
@@ -57,8 +62,10 @@ export class BookingReader {
     this.database = database;
   }
 
-  async find(id, { withHistory = true } = {}) {
-    const [row] = await this.database.query(withHistory ? WITH_HISTORY : WITHOUT_HISTORY, [id]);
+  /** `select` comes from `selectBookingWith`, and `values` are its parameters from $2 on. */
+  async find(id, { withHistory = true, select, values = [] } = {}) {
+    const statement = select ?? (withHistory ? WITH_HISTORY : WITHOUT_HISTORY);
+    const [row] = await this.database.query(statement, [id, ...values]);
     return row && toBooking(row);
   }
 
