@@ -17,6 +17,9 @@ import {
   uploadPhoto,
 } from './support';
 
+// The server reads a time ahead as its own present.
+const LATEST = '2999-01-01T00:00:00Z';
+
 const row = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
 const savedItems = async (deal) => (await bodyOf(deal.tenant.get(deal.path('items')))).items;
 
@@ -114,6 +117,51 @@ test('a refused edit is shown and blocks no other', async ({ server, openApp }) 
   await button(page, 'Correct it').click();
   await button(page, 'Save item').click();
   await expect.poll(() => savedItems(deal)).toHaveLength(2);
+});
+
+test('two devices edit one item: each writes only what it touched', async ({ server, openApp }) => {
+  const deal = await dealIn(server, 'accepted');
+  const [bicycle, rug] = [await deal.addItem(), await deal.addItem({ name: 'Rug' })];
+  const elsewhere = (changes) =>
+    bodyOf(deal.tenant.patch(`/items/${bicycle.id}`, { ...changes, updatedAt: LATEST }));
+  const page = await openInventory(openApp, deal.tenant);
+  await row(page, 'Rug').waitFor();
+  await setOffline(page, true);
+  const photoUrls = [await uploadPhoto(deal.tenant)];
+  await elsewhere({ value: 150_000, photoUrls });
+  await bodyOf(deal.tenant.delete(`/items/${rug.id}`));
+
+  await row(page, 'Rug').click();
+  await button(page, 'Save item').click();
+  await expect(row(page, 'Rug')).not.toContainText('Not synced');
+  await row(page, 'Bicycle').click();
+  await field(page, 'Name').fill('Tandem');
+  await field(page, 'Quantity').fill('2');
+  await button(page, 'Save item').click();
+  await expect(row(page, 'Tandem')).toContainText('Not synced');
+  await elsewhere({ quantity: 3 });
+
+  await setOffline(page, false);
+  await expect(text(page, 'won over yours: a quantity of 2')).toBeVisible();
+  await button(page, 'Apply mine again').click();
+  await expect
+    .poll(() => savedItems(deal))
+    .toMatchObject([{ name: 'Tandem', quantity: 2, value: 150_000, photoUrls }]);
+});
+
+test("a declined request's items stay, and are copied to the next", async ({ server, openApp }) => {
+  const deal = await dealIn(server, 'requested');
+  await deal.addItem();
+  const page = await openInventory(openApp, deal.tenant);
+  await deal.act('host', 'decline');
+  await expect(text(page, 'This request was declined')).toBeVisible();
+  await expect(row(page, 'Bicycle')).toBeVisible();
+
+  const space = { title: 'Warm attic' };
+  const next = await dealIn(server, 'requested', { tenant: deal.tenant, space });
+  await expect(text(page, 'You made a list for Dry garage')).toBeVisible();
+  await button(page, 'Copy 1 item').click();
+  await expect.poll(() => savedItems(next)).toMatchObject([{ name: 'Bicycle', value: 80_000 }]);
 });
 
 test('closing the form asks before it drops what was typed', async ({ server, openApp }) => {

@@ -3,14 +3,20 @@ import { ApiError, networkError } from '../src/api/ApiError';
 import { http } from '../src/api/client';
 import { fetchInventory } from '../src/api/inventory';
 import { queryClient } from '../src/api/queryClient';
-import { deleteItem, flushInventory, saveItem } from '../src/services/inventory';
+import {
+  applyAgain,
+  changeItem,
+  deleteItem,
+  flushInventory,
+  saveItem,
+} from '../src/services/inventory';
 import { inventoryKey } from '../src/services/inventory/applyEdits';
 import { useInventoryQueue } from '../src/stores/inventoryQueue';
 import { emptyUserStores, listUnsentWork } from '../src/stores/persistedStore';
 import { useSession } from '../src/stores/session';
 
 jest.mock('../src/api/client', () => ({
-  http: { get: jest.fn(), put: jest.fn(), delete: jest.fn() },
+  http: { get: jest.fn(), put: jest.fn(), patch: jest.fn(), delete: jest.fn() },
 }));
 
 const key = inventoryKey('b1');
@@ -77,6 +83,36 @@ test("an edit that loses shows the other device's", async () => {
   add('Lamp');
   await flushInventory();
   expect(cached()).toMatchObject([{ name: 'Their lamp' }]);
+});
+
+test('a change sends only its fields, and the part that lost can be applied again', async () => {
+  const lamp = add('Lamp');
+  const refused = () => useInventoryQueue.getState().refused;
+  const bodiesSent = () => http.patch.mock.calls.map(([, { updatedAt, ...body }]) => body);
+  http.patch.mockImplementation(async (_path, body) => ({ ...lamp, ...body, value: 900 }));
+  changeItem(lamp, {});
+  changeItem(lamp, { value: 500, quantity: 2 });
+  changeItem(lamp, { name: 'Desk lamp' });
+  await flushInventory();
+  expect(refused()).toMatchObject([{ lostTo: 'edit', changed: ['value'], value: 500 }]);
+
+  http.patch.mockImplementation(async (_path, body) => ({ ...lamp, ...body }));
+  applyAgain(refused()[0]);
+  await flushInventory();
+  expect(bodiesSent()).toEqual([
+    { value: 500, quantity: 2 },
+    { name: 'Desk lamp' },
+    { value: 500 },
+  ]);
+  expect(refused()).toEqual([]);
+
+  http.patch.mockResolvedValue({ id: lamp.id, deleted: true });
+  changeItem(lamp, { name: 'Floor lamp' });
+  await flushInventory();
+  expect(cached()).toEqual([]);
+  applyAgain(refused()[0]);
+  await flushInventory();
+  expect(cached()).toMatchObject([{ name: 'Floor lamp', category: 'boxes' }]);
 });
 
 test('signing out while an edit is on its way leaves nothing behind', async () => {

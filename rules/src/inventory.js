@@ -17,14 +17,21 @@ export const ITEM_CATEGORIES = [
   'other',
 ];
 
-export const itemChecks = {
-  bookingId: idCheck('Booking'),
+/** What an edit can change. Each field has its own last write. */
+export const itemFieldChecks = {
   name: textCheck('Name', { max: 80 }),
   category: textCheck('Category', { max: 40 }),
   quantity: numberCheck('Quantity', { min: 1, max: 9000, whole: true }),
   value: amountCheck('Value', { allowZero: true }),
   photoUrls: optional(photosCheck({ max: MAX_PHOTOS_PER_ITEM })),
   retrieved: optional(booleanCheck('Retrieved')),
+};
+
+export const ITEM_FIELDS = Object.keys(itemFieldChecks);
+
+export const itemChecks = {
+  bookingId: idCheck('Booking'),
+  ...itemFieldChecks,
   updatedAt: instantCheck('Time of the edit'),
 };
 

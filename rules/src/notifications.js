@@ -11,6 +11,7 @@ export const NOTIFICATION_TONES = ['good', 'bad', 'todo', 'neutral'];
 const OTHER_NEWS = [
   ['bookings', 'address_changed', 'The host changed the address or map pin', 'neutral'],
   ['bookings', 'access_hours_changed', 'The host changed the access hours', 'neutral'],
+  ['bookings', 'inventory_changed', 'Your tenant added or retrieved items', 'neutral'],
   ['messages', 'message_received', 'New message', 'todo'],
   ['account', 'id_verified', 'Your ID is verified', 'good'],
   ['account', 'id_failed', 'Your ID check failed', 'bad'],

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
 import { notFound } from '../http/refusals';
-import { presentItem } from './item.presenter';
+import { presentItem } from './item-columns';
 
 const REVISION = `
   SELECT md5(coalesce(string_agg(i::text, '' ORDER BY i.id), '')) AS revision
@@ -29,6 +29,15 @@ export class InventoryService {
     await this.assertTenant(user, bookingId);
     const [row] = await this.database.query(REVISION, [bookingId]);
     return row;
+  }
+
+  async countByBooking(user) {
+    const groups = await this.database.prisma.item.groupBy({
+      by: ['bookingId'],
+      where: { ownerId: user.id, deleted: false },
+      _count: true,
+    });
+    return { counts: Object.fromEntries(groups.map((each) => [each.bookingId, each._count])) };
   }
 
   async list(filter, query) {

@@ -1,11 +1,11 @@
-import { Bind, Controller, Delete, Dependencies, Get, Put } from '@nestjs/common';
+import { Bind, Controller, Delete, Dependencies, Get, Patch, Put } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { CurrentUser } from '../http/access';
 import { IdParam, ValidBody, ValidQuery } from '../http/input';
 import { PageQuery } from '../http/paging';
 import { Described, pageOf } from '../http/replies';
-import { ItemDeletionDto, ItemDto } from './dto/item.dto';
-import { Item, LatestItem, Revision } from './dto/item.reply';
+import { ItemChangeDto, ItemDeletionDto, ItemDto } from './dto/item.dto';
+import { Item, ItemCounts, LatestItem, Revision } from './dto/item.reply';
 import { InventoryService } from './inventory.service';
 import { ItemEditsService } from './item-edits.service';
 
@@ -23,6 +23,13 @@ export class ItemsController {
   @Bind(CurrentUser(), ValidQuery(PageQuery))
   listOwn(user, query) {
     return this.inventory.listOwn(user, query);
+  }
+
+  @Get('items/counts')
+  @Described('How many items you have listed, by booking id', ItemCounts)
+  @Bind(CurrentUser())
+  countByBooking(user) {
+    return this.inventory.countByBooking(user);
   }
 
   @Get('bookings/:id/items')
@@ -44,6 +51,13 @@ export class ItemsController {
   @Bind(CurrentUser(), IdParam(), ValidBody(ItemDto))
   save(user, id, item) {
     return this.edits.save(user, id, item);
+  }
+
+  @Patch('items/:id')
+  @Described('Change some fields. For each, the latest updatedAt wins. Revives nothing', LatestItem)
+  @Bind(CurrentUser(), IdParam(), ValidBody(ItemChangeDto))
+  change(user, id, changes) {
+    return this.edits.change(user, id, changes);
   }
 
   @Delete('items/:id')

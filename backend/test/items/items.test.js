@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { uploadPhoto } from '../support/actors';
-import { dealIn, serverNow } from '../support/bookings';
+import { dealIn, notificationTypes, serverNow } from '../support/bookings';
 import { bodyOf } from '../support/client';
 import { startServer } from '../support/server';
 import { refusalOf, statusesOf } from '../support/suite';
@@ -29,6 +29,8 @@ const item = (changes) => ({
   ...changes,
 });
 const put = (changes, itemId = id) => deal.tenant.put(`/items/${itemId}`, item(changes));
+const patch = (minute, changes) =>
+  deal.tenant.patch(`/items/${id}`, { ...changes, updatedAt: at(minute) });
 const remove = (updatedAt) => deal.tenant.delete(`/items/${id}`).query({ updatedAt });
 const stored = async () => (await bodyOf(deal.tenant.get(deal.path('items')))).items;
 
@@ -74,6 +76,49 @@ test.each([
 
   await put({ updatedAt: at(6) });
   expect(await stored()).toMatchObject([{ id }]);
+});
+
+test('a change writes only its own fields, in whatever order the changes arrive', async () => {
+  const photoUrls = [await uploadPhoto(deal.tenant)];
+  await put();
+  await patch(9, { name: ' Couch ' });
+  const standing = await bodyOf(patch(5, { name: 'Settee', value: 150_000, photoUrls }));
+  expect(standing).toMatchObject({ name: 'Couch', value: 150_000, photoUrls, updatedAt: at(9) });
+  expect(await bodyOf(patch(4, { value: 1 }))).toEqual(standing);
+  expect(await bodyOf(patch(20, {}))).toEqual(standing);
+  expect(await bodyOf(deal.tenant.get('/items/counts'))).toEqual({ counts: { [deal.id]: 1 } });
+});
+
+test('a change neither makes an item, revives one nor empties a field', async () => {
+  await patch(1, { name: 'Couch' }).expect(404);
+  await put();
+  expect(await refusalOf(patch(1, { name: null, retrieved: null }))).toEqual([
+    400,
+    { name: 'required', retrieved: 'invalid' },
+  ]);
+  await remove(at(2));
+  expect(await bodyOf(patch(3, { name: 'Couch' }))).toEqual({
+    id,
+    deleted: true,
+    updatedAt: at(2),
+  });
+});
+
+test('during the stay, the host is told once of all that is added or retrieved', async () => {
+  const timesTold = async () =>
+    (await notificationTypes(deal.host, deal.id)).filter((type) => type === 'inventory_changed')
+      .length;
+  await put();
+  await deal.act('host', 'accept');
+  await deal.check('in');
+  await patch(1, { name: 'Couch' });
+  expect(await timesTold()).toBe(0);
+
+  await Promise.all([deal.addItem(), deal.addItem(), deal.addItem()]);
+  expect(await timesTold()).toBe(1);
+  await bodyOf(deal.host.post('/notifications/read'));
+  await patch(2, { retrieved: true });
+  expect(await timesTold()).toBe(2);
 });
 
 test('every bad field is named at once', async () => {

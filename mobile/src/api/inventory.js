@@ -1,4 +1,4 @@
-import { itemChecks, MAX_PAGE_SIZE } from '@storage/rules';
+import { ITEM_FIELDS, MAX_PAGE_SIZE } from '@storage/rules';
 import { http } from './client';
 
 async function fetchItems(bookingId, signal) {
@@ -20,11 +20,16 @@ export async function fetchInventory(bookingId, known, signal) {
   return { revision, items: await fetchItems(bookingId, signal) };
 }
 
-const writableFields = (item) =>
-  Object.fromEntries(Object.keys(itemChecks).map((field) => [field, item[field]]));
+export const fetchItemCounts = async () => (await http.get('/items/counts')).counts;
 
-/** Resolves to the item as it now stands, which is a later edit if there was one. */
-export const sendItemEdit = (item) =>
-  item.deleted
-    ? http.delete(`/items/${item.id}`, { updatedAt: item.updatedAt })
-    : http.put(`/items/${item.id}`, writableFields(item));
+/** The fields that an edit writes: those that it names as `changed`, or else all. */
+export const fieldsOfEdit = (edit) =>
+  Object.fromEntries((edit.changed ?? ITEM_FIELDS).map((field) => [field, edit[field]]));
+
+/** Resolves to the item as it now stands, with any later edit from elsewhere. */
+export function sendItemEdit(edit) {
+  const { id, bookingId, updatedAt } = edit;
+  if (edit.deleted) return http.delete(`/items/${id}`, { updatedAt });
+  if (edit.changed) return http.patch(`/items/${id}`, { ...fieldsOfEdit(edit), updatedAt });
+  return http.put(`/items/${id}`, { ...fieldsOfEdit(edit), bookingId, updatedAt });
+}

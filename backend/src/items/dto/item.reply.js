@@ -23,3 +23,5 @@ const DeletedItem = is.defineReply('DeletedItem', {
 export const LatestItem = { oneOf: [Item, DeletedItem] };
 
 export const Revision = is.shape({ revision: is.text });
+
+export const ItemCounts = is.shape({ counts: is.mapOf(is.count) });

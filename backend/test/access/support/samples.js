@@ -120,11 +120,16 @@ export const SAMPLES = {
   },
 
   'GET /items': by('tenant', { query: PAGE }),
+  'GET /items/counts': by('tenant'),
   'GET /bookings/{id}/items': about('tenant', 'running', { query: PAGE }),
   'GET /bookings/{id}/items/revision': about('tenant', 'running'),
   'PUT /items/{id}': async (world) => {
     const { updatedAt, ...sample } = await onNewItem(world);
     return { ...sample, body: { ...ITEM, bookingId: world.running.id, updatedAt: toIso((await serverNow(world.server)) + 1) } };
+  },
+  'PATCH /items/{id}': async (world) => {
+    const { updatedAt, ...sample } = await onNewItem(world);
+    return { ...sample, body: { quantity: 2, updatedAt } };
   },
   'DELETE /items/{id}': async (world) => {
     const { updatedAt, ...sample } = await onNewItem(world);

@@ -1,4 +1,4 @@
-import { useInventorySync } from '../../hooks/inventory/useInventorySync';
+import { useInventorySync } from '../../hooks/inventory/useInventory';
 import { InventoryScreen } from '../../screens/InventoryScreen';
 import { ItemFormScreen } from '../../screens/ItemFormScreen';
 

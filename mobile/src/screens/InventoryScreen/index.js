@@ -1,16 +1,13 @@
-import { MAX_PAGE_SIZE, RUNNING_STATES } from '@storage/rules';
-import { useState } from 'react';
+import { RUNNING_STATES } from '@storage/rules';
 import { EmptyState, QueryPlaceholder } from '../../components/data';
 import { SelectField } from '../../components/form';
 import { TabScreen } from '../../components/layout';
 import { Button } from '../../components/ui';
-import { useBookings } from '../../hooks/bookings';
+import { useInventoryBookings } from '../../hooks/inventory/useInventory';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { openTab } from '../../services/navigationRef';
 import { showArea, showDate } from '../../utils/format';
 import { ItemList } from './components/ItemList';
-
-const STATES_WITH_ITEMS = [...RUNNING_STATES, 'requested', 'ended'];
 
 const toOption = ({ id, listing, areaM2, startDate, state }) => ({
   value: id,
@@ -33,28 +30,28 @@ function NoBooking({ query }) {
   );
 }
 
-export function InventoryScreen({ navigation }) {
-  const bookings = useBookings({ role: 'tenant', states: STATES_WITH_ITEMS, limit: MAX_PAGE_SIZE });
-  useRefetchOnFocus(bookings);
-  const [chosenId, setChosenId] = useState(null);
-  const booking = bookings.items.find(({ id }) => id === chosenId) ?? currentOf(bookings.items);
+export function InventoryScreen({ navigation, route }) {
+  const { query, bookings } = useInventoryBookings();
+  useRefetchOnFocus(query);
+  const choose = (bookingId) => navigation.setParams({ bookingId });
+  const booking = bookings.find(({ id }) => id === route.params?.bookingId) ?? currentOf(bookings);
 
   if (!booking) {
     return (
-      <TabScreen title="Inventory" onRefresh={bookings.refetch}>
-        <NoBooking query={bookings} />
+      <TabScreen title="Inventory" onRefresh={query.refetch}>
+        <NoBooking query={query} />
       </TabScreen>
     );
   }
 
   const addItem = () => navigation.navigate('ItemForm', { bookingId: booking.id });
-  const bookingPicker = bookings.items.length > 1 && (
+  const bookingPicker = bookings.length > 1 && (
     <SelectField
       hideLabel
       label="Booking"
-      options={bookings.items.map(toOption)}
+      options={bookings.map(toOption)}
       value={booking.id}
-      onChange={setChosenId}
+      onChange={choose}
     />
   );
 
@@ -64,7 +61,13 @@ export function InventoryScreen({ navigation }) {
       scroll={false}
       action={<Button pill icon="add" title="Add item" onPress={addItem} />}
     >
-      <ItemList key={booking.id} booking={booking} bookingPicker={bookingPicker} onAdd={addItem} />
+      <ItemList
+        key={booking.id}
+        booking={booking}
+        bookingPicker={bookingPicker}
+        onAdd={addItem}
+        onCopied={choose}
+      />
     </TabScreen>
   );
 }

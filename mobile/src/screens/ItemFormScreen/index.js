@@ -13,7 +13,8 @@ export function ItemFormScreen({ route: { params } }) {
 
   // The form keeps the item as it was opened, whatever another device does meanwhile.
   const [opened, setOpened] = useState();
-  const found = [...refused, ...items].find(({ id, deleted }) => id === itemId && !deleted);
+  const toCorrect = refused.filter(({ lostTo }) => !lostTo);
+  const found = [...toCorrect, ...items].find(({ id, deleted }) => id === itemId && !deleted);
   if (found && !opened) setOpened(found);
 
   if (booking && (opened || !itemId)) return <ItemEditor booking={booking} item={opened} />;

@@ -1,6 +1,8 @@
 import { ITEM_CATEGORIES, itemChecks } from '@storage/rules';
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useForm } from '../../hooks/useForm';
+import { changeItem, saveItem } from '../../services/inventory';
 import { amountAsText, readAmount } from '../../utils/format';
 
 const BLANK = {
@@ -37,19 +39,35 @@ const checksFor = (currency) => ({
   },
 });
 
+const toFields = (values, currency) => ({
+  ...values,
+  name: values.name.trim(),
+  quantity: readQuantity(values.quantity),
+  value: readAmount(values.value, currency).value,
+});
+
 /** The form holds text as typed. `fields` is the item that it describes. */
-export function useItemForm(item, currency) {
+export function useItemForm(item, { id: bookingId, currency }) {
   const [initial] = useState(() => (item ? toValues(item, currency) : BLANK));
   const form = useForm(checksFor(currency), initial);
   const { values } = form;
+  const fields = toFields(values, currency);
+
+  /** Writes what was touched, and what the server had refused of it. */
+  function save() {
+    const isOnServer = item && (!item.problem || item.changed);
+    if (!isOnServer) return saveItem({ ...item, ...fields, bookingId });
+    const refused = item.problem ? item.changed : [];
+    const changes = Object.entries(fields).filter(
+      ([name, value]) => refused.includes(name) || !isEqual(value, item[name]),
+    );
+    return changeItem(item, Object.fromEntries(changes));
+  }
+
   return {
     ...form,
-    fields: {
-      ...values,
-      name: values.name.trim(),
-      quantity: readQuantity(values.quantity),
-      value: readAmount(values.value, currency).value,
-    },
+    fields,
+    save,
     addedPhotos: values.photoUrls.filter((each) => !initial.photoUrls.includes(each)),
   };
 }

@@ -4,7 +4,7 @@ import { checkDrafts, photosOfCheck } from '../drafts/bookingDrafts';
 import { useInventoryQueue } from '../../stores/inventoryQueue';
 import { serverNow } from '../../stores/serverClock';
 import { discardAttachments } from '../media';
-import { inventoryKey } from './applyEdits';
+import { inventoryKey, refusedAfter } from './applyEdits';
 import { startInventorySync } from './sync';
 
 /** Later than every version that this device has seen, even if its clock runs a little behind. */
@@ -16,22 +16,38 @@ function timeOfEdit({ id, bookingId }) {
   return new Date(Math.max(serverNow().getTime(), ...seen)).toISOString();
 }
 
-function enqueue(item) {
+function enqueue({ problem, lostTo, ...item }) {
   const edit = { ...item, updatedAt: timeOfEdit(item) };
-  useInventoryQueue.setState(({ edits }) => ({ edits: [...edits, edit] }));
-  dismissRefusedEdit(edit.id);
+  useInventoryQueue.setState(({ edits, refused }) => ({
+    edits: [...edits, edit],
+    refused: refusedAfter(refused, edit),
+  }));
   startInventorySync();
   return edit;
 }
 
 /**
- * Queues a new or changed item and returns it. `photoUrls` may hold attachment ids, which then
- * belong to the queue: it uploads and later discards them.
+ * Queues a whole item and returns it. `photoUrls` may hold attachment ids, which then belong to
+ * the queue: it uploads and later discards them.
  */
 export const saveItem = ({ id = randomUUID(), photoUrls = [], retrieved = false, ...fields }) =>
-  enqueue({ ...fields, id, photoUrls, retrieved, deleted: false });
+  enqueue({ ...fields, id, photoUrls, retrieved, deleted: false, changed: undefined });
 
-export const deleteItem = (item) => enqueue({ ...item, photoUrls: [], deleted: true });
+/** Queues just these fields, so that another device's edits to the rest survive. */
+export function changeItem(item, changes) {
+  const changed = Object.keys(changes);
+  if (changed.length > 0) enqueue({ ...item, ...changes, changed });
+}
+
+export const deleteItem = (item) =>
+  enqueue({ ...item, photoUrls: [], deleted: true, changed: undefined });
+
+/** Makes an edit that lost the latest one. */
+export const applyAgain = enqueue;
+
+export function copyItems(items, bookingId) {
+  for (const item of items) saveItem({ ...item, id: undefined, bookingId, retrieved: false });
+}
 
 export function dismissRefusedEdit(itemId) {
   useInventoryQueue.setState(({ refused }) => ({

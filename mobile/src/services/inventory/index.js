@@ -1,2 +1,10 @@
-export { deleteItem, discardSentPhotos, dismissRefusedEdit, saveItem } from './edits';
+export {
+  applyAgain,
+  changeItem,
+  copyItems,
+  deleteItem,
+  discardSentPhotos,
+  dismissRefusedEdit,
+  saveItem,
+} from './edits';
 export { flushInventory, startInventorySync } from './sync';

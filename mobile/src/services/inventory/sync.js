@@ -1,13 +1,14 @@
 import { networkError } from '../../api/ApiError';
-import { sendItemEdit } from '../../api/inventory';
+import { fieldsOfEdit, sendItemEdit } from '../../api/inventory';
 import { queryClient } from '../../api/queryClient';
 import { findAttachment } from '../../stores/attachments';
 import { useInventoryQueue } from '../../stores/inventoryQueue';
 import { useSession } from '../../stores/session';
 import { backoffMs } from '../../utils/backoff';
 import { isOnline } from '../../device/connectivity';
+import { showToast } from '../../device/toast';
 import { ensureAllUploaded, isUploadedUrl } from '../media';
-import { applyEdits, inventoryKey } from './applyEdits';
+import { applyEdits, findLoss, inventoryKey, refusedAfter } from './applyEdits';
 
 let running = null;
 let failures = 0;
@@ -15,11 +16,11 @@ let retryTimer;
 
 const nextEdit = () => useInventoryQueue.getState().edits[0];
 
-async function send(edit) {
-  if (edit.deleted) return sendItemEdit(edit);
+async function withUploadedPhotos(edit) {
+  if (edit.deleted || !fieldsOfEdit(edit).photoUrls) return edit;
   // A photo that the user has removed since is left out.
   const photos = edit.photoUrls.filter((each) => isUploadedUrl(each) || findAttachment(each));
-  return sendItemEdit({ ...edit, photoUrls: await ensureAllUploaded(photos) });
+  return { ...edit, photoUrls: await ensureAllUploaded(photos) };
 }
 
 async function rememberStanding(bookingId, item) {
@@ -32,28 +33,30 @@ async function rememberStanding(bookingId, item) {
   );
 }
 
-function settle(edit, refusal) {
+function settle(edit, failure) {
   // Signing out empties the queue, even while an edit is on its way.
   if (nextEdit() !== edit) return;
-  useInventoryQueue.setState(({ edits, refused, sentPhotos }) => {
-    const others = refused.filter(({ id }) => id !== edit.id);
-    return {
-      edits: edits.slice(1),
-      refused: refusal ? [...others, { ...edit, problem: refusal.message }] : others,
-      sentPhotos: [...sentPhotos, ...edit.photoUrls.filter((each) => !isUploadedUrl(each))],
-    };
-  });
+  useInventoryQueue.setState(({ edits, refused, sentPhotos }) => ({
+    edits: edits.slice(1),
+    refused: refusedAfter(refused, edit, failure),
+    sentPhotos: [...sentPhotos, ...edit.photoUrls.filter((each) => !isUploadedUrl(each))],
+  }));
+  if (failure) {
+    showToast('An inventory change needs you', { message: 'See Inventory.', tone: 'warning' });
+  }
 }
 
 async function drain() {
   for (let edit = nextEdit(); edit; edit = nextEdit()) {
     if (!isOnline() || !useSession.getState().isSignedIn) throw networkError();
     try {
-      await rememberStanding(edit.bookingId, await send(edit));
-      settle(edit);
+      const sent = await withUploadedPhotos(edit);
+      const standing = await sendItemEdit(sent);
+      await rememberStanding(edit.bookingId, standing);
+      settle(edit, findLoss(sent, standing));
     } catch (error) {
       if (error.isTemporary) throw error;
-      settle(edit, error);
+      settle(edit, { problem: error.message, lostTo: undefined });
     }
     failures = 0;
     if (nextEdit()?.bookingId !== edit.bookingId) {

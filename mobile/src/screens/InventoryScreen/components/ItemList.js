@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { wasNeverStored } from '@storage/rules';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { EmptyState, PagedList } from '../../../components/data';
 import { TextField } from '../../../components/form';
 import { CoverageGap } from '../../../components/insurance/CoverageGap';
+import { LeftoverNotice, LeftoverOffer } from '../../../components/inventory/Leftovers';
+import { RefusedEdits } from '../../../components/inventory/RefusedEdits';
 import { useInventory } from '../../../hooks/inventory/useInventory';
+import { useInventoryQueue } from '../../../stores/inventoryQueue';
 import { foldForSearch } from '../../../utils/search';
 import { InventorySummary } from './InventorySummary';
 import { ItemRow } from './ItemRow';
-import { RefusedEdits } from './RefusedEdits';
 
 function useNameSearch(items, search) {
   const wanted = foldForSearch(useDeferredValue(search));
@@ -18,9 +21,12 @@ function useNameSearch(items, search) {
   );
 }
 
-export function ItemList({ booking, bookingPicker, onAdd }) {
+export function ItemList({ booking, bookingPicker, onAdd, onCopied }) {
   const navigation = useNavigation();
   const { items, query } = useInventory(booking.id);
+  // Of every booking, so that none goes unseen behind the picker.
+  const refused = useInventoryQueue((queue) => queue.refused);
+  const isLeftover = wasNeverStored(booking);
   const [search, setSearch] = useState('');
   const matches = useNameSearch(items, search);
   const hasItems = items.length > 0;
@@ -33,7 +39,9 @@ export function ItemList({ booking, bookingPicker, onAdd }) {
   const header = (
     <>
       {bookingPicker}
-      <RefusedEdits onOpen={open} />
+      <RefusedEdits edits={refused} />
+      {isLeftover && <LeftoverNotice booking={booking} onCopied={onCopied} />}
+      {!hasItems && <LeftoverOffer booking={booking} />}
       {hasItems && (
         <>
           <InventorySummary
@@ -41,7 +49,7 @@ export function ItemList({ booking, bookingPicker, onAdd }) {
             items={items}
             currency={booking.currency}
           />
-          <CoverageGap booking={booking} items={items} />
+          {!isLeftover && <CoverageGap booking={booking} items={items} />}
           <TextField
             hideLabel
             label="Search items"

@@ -2,14 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Screen } from '../../../components/layout';
 import { Button, ConfirmSheet, MenuCard, MenuRow, Notice } from '../../../components/ui';
-import { deleteItem, saveItem } from '../../../services/inventory';
+import { deleteItem } from '../../../services/inventory';
 import { discardAttachments } from '../../../services/media';
 import { useItemForm } from '../useItemForm';
 import { ItemFields } from './ItemFields';
 
 export function ItemEditor({ booking, item }) {
   const navigation = useNavigation();
-  const form = useItemForm(item, booking.currency);
+  const form = useItemForm(item, booking);
   const [question, setQuestion] = useState(null);
   const isLeaving = useRef(false);
 
@@ -26,10 +26,7 @@ export function ItemEditor({ booking, item }) {
   }
 
   const dropAddedPhotos = () => discardAttachments(form.addedPhotos);
-  const save = () =>
-    form.submit(async () =>
-      leaveAfter(() => saveItem({ ...item, ...form.fields, bookingId: booking.id })),
-    );
+  const save = () => form.submit(async () => leaveAfter(form.save));
   const remove = () =>
     leaveAfter(() => {
       dropAddedPhotos();
