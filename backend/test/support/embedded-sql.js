@@ -10,4 +10,7 @@ async function run(folder) {
   console.log(JSON.stringify(results.at(-1).rows));
 }
 
-run(process.argv[2]);
+run(process.argv[2]).catch(({ message }) => {
+  console.error(message);
+  process.exit(1);
+});

@@ -18,13 +18,15 @@ const RESUME_CLOCKS = `
   UPDATE "SandboxClock" SET "offsetMs" = extract(epoch FROM '${story.now}' - now()) * 1000;
   UPDATE "RefreshToken" SET "expiresAt" = "expiresAt" + (now() - '${story.realNow}')`;
 
+const MIGRATIONS_TABLE = `
+  CREATE TABLE migrations (id serial PRIMARY KEY, name varchar(255) NOT NULL, run_on timestamp NOT NULL);`;
+
+export const releasedSchema = () =>
+  [MIGRATIONS_TABLE, ...Object.keys(story.migrations).map(readMigration)].join('\n');
+
 /** SQL that turns an empty database into the release's. */
 export const releasedDatabase = () =>
-  [
-    ...Object.keys(story.migrations).map(readMigration),
-    readFileSync(path.join(FIXTURE, 'data.sql'), 'utf8'),
-    RESUME_CLOCKS,
-  ].join('\n');
+  [releasedSchema(), readStoredFile('data.sql'), RESUME_CLOCKS].join('\n');
 
 // Wording and advice may change. Such a field must only still be there.
 const FREE_TO_CHANGE = /\.(nextStep\.\w+|blockedActions|actions|label|message)$/;
