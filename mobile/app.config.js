@@ -1,9 +1,17 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const { ANDROID_BLOCKED, IOS_REASONS } = require('./permissions');
 
-const APP_ID = 'com.example.storagemarketplace';
+const APP_ID = process.env.APP_ID || 'com.example.storagemarketplace';
 const ACCENT_COLOR = '#4f46e5';
 const PAGE_COLOR = '#0a0a0a';
 const MARK = './assets/mark.png';
+
+// Push is local, and a free Apple account can't install an app that is entitled to remote push.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (project) => {
+    delete project.modResults['aps-environment'];
+    return project;
+  });
 
 module.exports = {
   name: 'Storage Marketplace',
@@ -22,9 +30,12 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
+    // The first plugin has the last word.
+    withoutRemotePush,
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-image',
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     'expo-video',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
@@ -44,7 +55,7 @@ module.exports = {
       'expo-location',
       {
         locationWhenInUsePermission: IOS_REASONS.NSLocationWhenInUseUsageDescription,
-        motionUsagePermission: false,
+        motionUsagePermission: IOS_REASONS.NSMotionUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

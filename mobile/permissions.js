@@ -6,6 +6,8 @@ const IOS_REASONS = {
     'Take photos of your items and spaces for check-in, claims and listings.',
   NSPhotoLibraryUsageDescription: 'Choose photos and videos for listings, claims and messages.',
   NSLocationWhenInUseUsageDescription: 'Find storage near you, and place your space on the map.',
+  // expo-location links CoreMotion, so the App Store wants this although the app never asks.
+  NSMotionUsageDescription: 'The location library can read motion data. This app does not use it.',
 };
 
 const ANDROID_REASONS = {

@@ -1,5 +1,5 @@
 // Builds the iOS and Android bundles, writes both native projects in a scratch folder, and
-// checks their permissions. It compiles neither project.
+// checks their settings. It compiles neither project.
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const { tmpdir } = require('node:os');
@@ -12,13 +12,26 @@ const MOBILE = path.join(ROOT, 'mobile');
 const PROJECT_FILES = ['app.config.js', 'assets', 'package.json', 'permissions.js'];
 const { Manifest, Paths } = AndroidConfig;
 
-const expo = (cwd, ...args) =>
-  run(process.execPath, [require.resolve('expo/bin/cli'), ...args], { cwd });
+const expo = (args, options) =>
+  run(process.execPath, [require.resolve('expo/bin/cli'), ...args], options);
 
 function exportBundles(folder) {
   // Hermes ships no compiler for Linux on Arm.
   const format = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  expo(MOBILE, 'export', '-p', 'ios', '-p', 'android', '--output-dir', folder, ...format);
+  const args = ['export', '-p', 'ios', '-p', 'android', '--output-dir', folder, ...format];
+
+  Object.assign(process.env, {
+    APP_ID: 'com.example.app',
+    EXPO_PUBLIC_API_URL: 'http://storage.test',
+  });
+  const refusal = /APP_ID must be your own.*must start with https/;
+  assert.throws(() => expo(args, { cwd: MOBILE, quiet: true }), refusal);
+
+  Object.assign(process.env, {
+    APP_ID: 'test.storage',
+    EXPO_PUBLIC_API_URL: 'https://storage.test',
+  });
+  expo(args, { cwd: MOBILE });
 }
 
 function writeProjects(folder) {
@@ -26,7 +39,7 @@ function writeProjects(folder) {
     fs.cpSync(path.join(MOBILE, name), path.join(folder, name), { recursive: true });
   }
   fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'), 'junction');
-  expo(folder, 'prebuild', '--no-install');
+  expo(['prebuild', '--no-install'], { cwd: folder });
 }
 
 async function permissionsIn(file) {
@@ -48,6 +61,9 @@ async function checkAndroid(folder) {
   const granted = new Set(entries.map(({ name }) => name));
   for (const { name } of entries.filter(({ isBlocked }) => isBlocked)) granted.delete(name);
   assert.deepEqual([...granted].sort(), Object.keys(ANDROID_REASONS).sort());
+
+  const strings = await AndroidConfig.Strings.getProjectStringsXMLPathAsync(folder);
+  assert.match(fs.readFileSync(strings, 'utf8'), /"ExpoLocalization_supportsRTL"[^>]*>false</);
 }
 
 function checkIos(folder) {
@@ -55,6 +71,11 @@ function checkIos(folder) {
   const reasons = [...plist.matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)</g)];
   assert.deepEqual(Object.fromEntries(reasons.map(([, key, text]) => [key, text])), IOS_REASONS);
   assert.doesNotMatch(plist, /UIBackgroundModes/);
+  assert.match(plist, /UIApplicationSceneManifest/);
+  assert.match(plist, /ExpoLocalization_supportsRTL<\/key>\s*<false/);
+
+  const entitlements = IOSConfig.Entitlements.getEntitlementsPath(folder);
+  assert.doesNotMatch(fs.readFileSync(entitlements, 'utf8'), /<key>/);
 }
 
 async function main() {

@@ -42,7 +42,8 @@ async function main() {
       ? `HOST is ${address}, so only a simulator on this computer can connect.`
       : `This opens the server and Expo to your local network, at ${address}.\n` +
           'Anyone on that network can use the demo accounts until you stop it.\n' +
-          'If the phone reaches this computer at another address, set HOST to it.',
+          'If the phone reaches this computer at another address, set HOST to it.\n' +
+          'An iPhone needs "npx expo login" first, and the same account in Expo Go.',
   );
 
   const server = startServer(host);

@@ -6,7 +6,6 @@ const ROOT = path.join(__dirname, '../..');
 /** Keeps Expo, Prisma and npm from calling home. */
 const QUIET_ENV = {
   EXPO_NO_TELEMETRY: '1',
-  EXPO_OFFLINE: '1',
   CHECKPOINT_DISABLE: '1',
   npm_config_audit: 'false',
   npm_config_fund: 'false',
@@ -27,7 +26,7 @@ const OWN_NPM_ENV = {
 function run(program, args, { cwd = ROOT, quiet = false } = {}) {
   const { status, signal, error, output } = spawnSync(program, args, {
     cwd,
-    env: { ...process.env, ...QUIET_ENV, ...OWN_NPM_ENV },
+    env: { ...process.env, ...QUIET_ENV, ...OWN_NPM_ENV, EXPO_OFFLINE: '1' },
     stdio: quiet ? 'pipe' : ['ignore', process.stderr, process.stderr],
     // On Windows, npm is a batch file.
     shell: process.platform === 'win32' && program === 'npm',
