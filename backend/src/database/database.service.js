@@ -3,7 +3,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import { PrismaClient } from '../../generated/prisma';
 import { ChannelListener } from './channel-listener';
 import { migrate } from './migrate';
-import { createPool } from './pool';
+import { assertOwnSessions, createPool } from './pool';
 
 const SERVER_POOL_SIZE = 10;
 const TRANSACTION_MS = 15_000;
@@ -23,6 +23,7 @@ export class DatabaseService {
     const embedded = connectionString ? undefined : await startEmbedded(config);
     const connection = embedded?.connection ?? { connectionString, max: SERVER_POOL_SIZE };
     const database = new DatabaseService(connection, embedded);
+    if (!embedded) await assertOwnSessions(database.pool);
     await migrate(database.pool);
     return database;
   }

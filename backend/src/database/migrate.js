@@ -1,16 +1,14 @@
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 import { logger } from '../logging/logger';
-import { StartupError } from '../startup-error';
+import { connectAtStart } from './pool';
 
 const MIGRATIONS = path.join(__dirname, '../../prisma/migrations');
 
 const debug = (message) => logger.debug(message);
 
 export async function migrate(pool) {
-  const dbClient = await pool.connect().catch((error) => {
-    throw new StartupError(`Can't connect to the database: ${error.message || error.code}`);
-  });
+  const dbClient = await connectAtStart(pool);
   try {
     await runner({
       dbClient,

@@ -1,5 +1,6 @@
 import { Pool, TypeOverrides, types } from 'pg';
 import { logger } from '../logging/logger';
+import { StartupError } from '../startup-error';
 
 const WAIT_FOR_CONNECTION_MS = 15_000;
 
@@ -26,4 +27,26 @@ export function createPool(connection) {
   );
   pool.on('error', () => {});
   return pool;
+}
+
+export const connectAtStart = (pool) =>
+  pool.connect().catch((error) => {
+    throw new StartupError(`Can't connect to the database: ${error.message || error.code}`);
+  });
+
+/** Prepared statements, LISTEN and the migrations' lock all belong to one database session. */
+export async function assertOwnSessions(pool) {
+  const clients = [await connectAtStart(pool), await connectAtStart(pool)];
+  const sessions = [];
+  for (const client of [...clients, clients[0]]) {
+    sessions.push((await client.query('SELECT pg_backend_pid() AS pid')).rows[0].pid);
+  }
+  clients.forEach((client) => client.release());
+  const [first, other, firstAgain] = sessions;
+  if (first === other || first !== firstAgain) {
+    throw new StartupError(
+      'DATABASE_URL leads to a pooler in transaction mode, but each connection needs a session of ' +
+        "its own. Connect to PostgreSQL directly, or set PgBouncer's pool_mode to session.",
+    );
+  }
 }

@@ -80,4 +80,4 @@ async function startPostgres({ settings = {} } = {}) {
   };
 }
 
-module.exports = { startPostgres };
+module.exports = { findFreePort, startPostgres };
