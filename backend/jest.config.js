@@ -4,5 +4,6 @@ module.exports = {
   // These need a PostgreSQL server, which `npm run test:postgres` provides.
   testPathIgnorePatterns: process.env.TEST_DATABASE_URL ? [] : ['<rootDir>/test/faults/'],
   transform: { '\\.js$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
+  transformIgnorePatterns: ['/node_modules/', '/generated/'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
 };

@@ -1,0 +1,36 @@
+import { BookingChange } from '../../src/bookings/engine/booking-change';
+import { BookingEngine } from '../../src/bookings/engine/booking.engine';
+import { BookingWriter } from '../../src/bookings/engine/booking.writer';
+
+function changeOfDayOldRequest() {
+  const booking = {
+    id: 'b',
+    version: 1,
+    state: 'requested',
+    createdAt: '2027-03-01T12:00:00Z',
+    listing: {},
+    tenant: {},
+    host: {},
+    payments: [],
+    transfers: [],
+  };
+  return new BookingChange(booking, new Date('2027-03-02T13:00:00Z'));
+}
+
+test.each([
+  ['Booking has no column endDat', ({ booking }) => (booking.endDat = '2027-04-01')],
+  ['Payment has no column statu', (change) => change.update('Payment', {}, { statu: 'paid' })],
+  ['Rating has no column star', (change) => change.add('Rating', null, { star: 5 })],
+])('a misspelt field is refused: %s', async (message, misspell) => {
+  const change = changeOfDayOldRequest();
+  misspell(change);
+  await expect(new BookingWriter().save(change)).rejects.toThrow(message);
+});
+
+test('a deadline that its handler leaves due throws', async () => {
+  const engine = new BookingEngine();
+  engine.onDeadline('remind-host', () => {});
+  await expect(engine.applyDeadlines(changeOfDayOldRequest())).rejects.toThrow(
+    'remind-host is still due',
+  );
+});
