@@ -2,6 +2,8 @@ import { BookingChange } from '../../src/bookings/engine/booking-change';
 import { BookingEngine } from '../../src/bookings/engine/booking.engine';
 import { BookingWriter } from '../../src/bookings/engine/booking.writer';
 
+jest.mock('../../src/database/database.service', () => ({}));
+
 function changeOfDayOldRequest() {
   const booking = {
     id: 'b',

@@ -1,4 +1,5 @@
 // Writes the empty, migrated database that each test server starts from a copy of.
+require('./skip-waits');
 const { rm } = require('node:fs/promises');
 const { startEmbeddedDatabase } = require('../../dist/database/embedded-database');
 const { migrate } = require('../../dist/database/migrate');
