@@ -120,7 +120,7 @@ export class ItemEditsService {
 
       const saved = await tx.item.upsert({
         where: { id, ownerId: user.id },
-        create: { id, ownerId: user.id, ...NEVER_SEEN, ...columns },
+        create: { id, ownerId: user.id, bookingId: standing?.bookingId, ...NEVER_SEEN, ...columns },
         update: columns,
       });
       // Adding an item, retrieving it and bringing it back all write this column.
