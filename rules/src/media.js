@@ -107,3 +107,22 @@ export function photosCheck({ min = 0, max }) {
       : list(urls);
   return Object.assign(check, { schema: list.schema });
 }
+
+// Taller than any phone's screen.
+const LONG_PICTURE_RATIO = 3;
+
+/**
+ * A long screenshot, resized whole, is too narrow to read. Gives its pages as `{ top, height }`,
+ * in shares of its height, and none for any other picture. Pages overlap, so no line is lost.
+ */
+export function pagesOfPicture({ width, height }) {
+  const pageHeight = Math.max(MEDIA_LIMITS.photoLongEdge, width * 1.5);
+  if (!(width > 0 && height > pageHeight && height > width * LONG_PICTURE_RATIO)) return [];
+  const overlap = pageHeight / 32;
+  const count = Math.ceil((height - overlap) / (pageHeight - overlap));
+  const share = pageHeight / height;
+  return Array.from({ length: count }, (_, index) => ({
+    top: ((1 - share) * index) / (count - 1),
+    height: share,
+  }));
+}

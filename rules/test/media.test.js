@@ -1,4 +1,14 @@
-import { MEDIA_LIMITS, findPhotoProblem, findVideoProblem } from '../src/media.js';
+import {
+  MEDIA_LIMITS,
+  documentsCheck,
+  findDocumentProblem,
+  findPhotoProblem,
+  findVideoProblem,
+  isPdf,
+  mediaUrlCheck,
+  pagesOfPicture,
+  photosCheck,
+} from '../src/media.js';
 
 const { photoBytes, photoPixels, videoBytes } = MEDIA_LIMITS;
 
@@ -31,4 +41,43 @@ test('videos of 60 s and 61 s: accepted; refused with the limit', () => {
 test('a measure that is unknown is left to the server', () => {
   expect(findVideoProblem({ seconds: 0 })).toBeUndefined();
   expect(findVideoProblem({ bytes: null, seconds: null })).toBeUndefined();
+});
+
+test('a PDF may be 10 MB, and counts only as a document', () => {
+  expect(findDocumentProblem({ bytes: MEDIA_LIMITS.documentBytes })).toBeUndefined();
+  expect(findDocumentProblem({ bytes: MEDIA_LIMITS.documentBytes + 1 }).message).toMatch('10 MB');
+
+  const [pdf, photo] = ['pdf', 'jpg'].map((type) => `/media/0123456789abcdef.${type}`);
+  expect(documentsCheck({ max: 1 })([pdf])).toBeUndefined();
+  expect(documentsCheck({ max: 1 })([photo]).code).toBe('not_uploaded');
+  expect(photosCheck({ max: 1 })([pdf]).code).toBe('not_uploaded');
+  expect(mediaUrlCheck(pdf).code).toBe('not_uploaded');
+});
+
+test.each([
+  ['%PDF-1.7', true],
+  ['\ufeff\r\n%PDF-1.4', true],
+  ['<html>%PDF-1.4', false],
+  ['', false],
+])('a file that starts with %j is a PDF: %s', (start, expected) => {
+  expect(isPdf(Buffer.from(start))).toBe(expected);
+});
+
+test.each([
+  [1080, 8000, 4],
+  [1440, 20000, 10],
+  [600, 2049, 2],
+  [1080, 2520, 0],
+  [300, 2048, 0],
+  [8000, 1080, 0],
+  [0, 0, 0],
+])('a picture of %i × %i has %i pages, which leave nothing out', (width, height, count) => {
+  const pages = pagesOfPicture({ width, height });
+  expect(pages).toHaveLength(count);
+  let covered = 0;
+  for (const page of pages) {
+    expect(page.top).toBeLessThanOrEqual(covered);
+    covered = page.top + page.height;
+  }
+  expect(covered).toBeCloseTo(Math.sign(count));
 });

@@ -29,3 +29,9 @@ export async function uploadMedia(filePart, { onProgress, controller }) {
     clearTimeout(stallTimer);
   }
 }
+
+/** Rejects as a download would. Like any call, it renews a stale access token. */
+export const probeMedia = (url) => http.get(url, undefined, { method: 'head' });
+
+export const fetchMediaBlob = (url, signal) =>
+  http.get(url, undefined, { responseType: 'blob', timeout: 0, signal });

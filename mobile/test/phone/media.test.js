@@ -1,14 +1,26 @@
 import { pickedFile } from '../support/device';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
 import { useState } from 'react';
 import { MediaField } from '../../src/components/form';
-import { discardAttachments, ensureUploaded, pickAttachments } from '../../src/services/media';
-import { findAttachment } from '../../src/stores/attachments';
+import { saveTokens } from '../../src/device/tokens';
+import {
+  discardAttachments,
+  ensureDownloaded,
+  ensureUploaded,
+  forgetAllMedia,
+  openDocument,
+  pickAttachments,
+} from '../../src/services/media';
+import { findAttachment, useOpenPicker } from '../../src/stores/attachments';
 import { emptyUserStores } from '../../src/stores/persistedStore';
 
 const mockRequests = [];
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 // The build of axios that a phone gets, down to what it hands to React Native's network layer.
 jest.mock('axios', () => {
@@ -21,8 +33,10 @@ jest.mock('axios', () => {
     getAllResponseHeaders = () => '';
     setRequestHeader = (name, value) => (this.headers[name.toLowerCase()] = value);
     send(body) {
-      mockRequests.push({ headers: this.headers, parts: body.getParts() });
-      Object.assign(this, { status: 201, responseText: '{"url":"/media/0123456789abcdef.jpg"}' });
+      mockRequests.push({ headers: this.headers, parts: body?.getParts?.() });
+      const reply = { url: '/media/0123456789abcdef.jpg', accessToken: 'fresh' };
+      this.status = this.headers.authorization === 'Bearer stale' ? 401 : 200;
+      this.responseText = JSON.stringify(reply);
       this.onloadend();
     }
   };
@@ -88,15 +102,51 @@ test('a refused camera points to Settings', async () => {
   expect((await pickAttachments({ source: 'camera' })).problem).toMatch('Allow it in Settings');
 });
 
-test('a photo taken while the system ended the app returns to its own field', async () => {
+async function endAppWhileTakingPhoto(label) {
   ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
-  render(<Photos label="Bicycle" />);
-  await act(async () => fireEvent.press(screen.getByLabelText('Take photo: Bicycle')));
+  render(<Photos label={label} />);
+  await act(async () => fireEvent.press(screen.getByLabelText(`Take photo: ${label}`)));
   screen.unmount();
+  const saved = useOpenPicker.persist.getOptions().partialize(useOpenPicker.getState());
+  useOpenPicker.setState({ ...useOpenPicker.getInitialState(), ...saved });
+}
+
+test('a photo taken while the system ended the app returns to its own field', async () => {
+  await endAppWhileTakingPhoto('Bicycle');
   ImagePicker.getPendingResultAsync.mockResolvedValueOnce(pickedFile('photo'));
 
   render(<Photos label="Sofa" />);
   expect(ImagePicker.getPendingResultAsync).not.toHaveBeenCalled();
   render(<Photos label="Bicycle" />);
   expect(await screen.findByLabelText('Remove photo 1', {}, { timeout: 10_000 })).toBeTruthy();
+});
+
+test('a photo that was lost with the whole process is asked for again', async () => {
+  await endAppWhileTakingPhoto('Bicycle');
+  render(<Photos label="Bicycle" />);
+  expect(await screen.findByText(/app was closed .* add it again/)).toBeTruthy();
+});
+
+test('a private file comes with a renewed token, stays on the device, and goes at sign-out', async () => {
+  const url = '/media/0123456789abcdef.pdf';
+  // As on Android, a download that fails leaves what it had written.
+  const download = jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementation(async (_url, file, { headers }) => {
+      file.write(headers.Authorization);
+      if (headers.Authorization === 'Bearer stale') throw new Error('response has status: 401');
+    });
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+  await saveTokens({ accessToken: 'stale', refreshToken: 'refresh' });
+
+  const seen = new File(await ensureDownloaded(url));
+  await openDocument(url, 'Receipt 1/2');
+  const shared = new File(shareAsync.mock.lastCall[0]);
+  expect(decodeURI(shared.uri)).toMatch(/^file:.*\/Receipt 1-2\.pdf$/);
+  expect(await shared.text()).toBe('Bearer fresh');
+  expect(download).toHaveBeenCalledTimes(2);
+
+  await forgetAllMedia();
+  expect([seen.exists, shared.exists]).toEqual([false, false]);
+  expect(clearDiskCache).toHaveBeenCalled();
 });

@@ -1,14 +1,6 @@
-import { NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, useRef, useState } from 'react';
-import { useOnline } from '../../hooks/useOnline';
-import {
-  discardAttachments,
-  pickAttachments,
-  recoverAttachments,
-  wasPickInterrupted,
-} from '../../services/media';
-import { useAttachments } from '../../stores/attachments';
-import { MediaViewer } from '../media';
+import { useState } from 'react';
+import { useFileList } from '../../hooks/useFilePicker';
+import { DocumentRow, MediaViewer } from '../media';
 import { Button, Row } from '../ui';
 import { Field } from './Field';
 import { MediaTile } from './MediaTile';
@@ -19,65 +11,16 @@ const SOURCES = [
 ];
 
 /**
- * `value` lists attachment ids and uploaded URLs. Files upload as soon as they are added.
- * `subjectId` tells apart the fields of one screen that share a label.
+ * `value` lists attachment ids and uploaded URLs. A file is in it from the moment it is picked,
+ * so a form sends `await ensureAllUploaded(value)`. `subjectId` tells apart the fields of one
+ * screen that share a label.
  */
-export function MediaField({
-  value,
-  onChange,
-  max = 10,
-  allowVideo = false,
-  error,
-  subjectId,
-  ...field
-}) {
-  const isOnline = useOnline();
-  const [problem, setProblem] = useState();
-  const [busySource, setBusySource] = useState(null);
+export function MediaField({ value, onChange, max = 10, allowVideo, error, subjectId, ...field }) {
+  const files = useFileList({ value, onChange, max, allowVideo, key: [field.label, subjectId] });
   const [openIndex, setOpenIndex] = useState(null);
-  const uploadError = useAttachments(({ byId }) =>
-    value.map((id) => byId[id]?.error).find(Boolean),
-  );
-
-  const route = useContext(NavigationRouteContext);
-  const fieldKey = JSON.stringify([route?.name, route?.params, field.label, subjectId]);
-
-  // Converting takes a moment, and the form around us may change meanwhile.
-  const latest = useRef();
-  useEffect(() => {
-    latest.current = { value, onChange, add };
-  });
-
-  useEffect(() => {
-    if (wasPickInterrupted(fieldKey)) latest.current.add('camera', recoverAttachments);
-  }, [fieldKey]);
-
-  async function add(source, pick = pickAttachments) {
-    setProblem(undefined);
-    const picked = await pick({
-      source,
-      fieldKey,
-      allowVideo,
-      limit: max - value.length,
-      onPicked: () => setBusySource(source),
-    });
-    setBusySource(null);
-    setProblem(picked.problem);
-    if (picked.ids.length > 0) latest.current.onChange([...latest.current.value, ...picked.ids]);
-  }
-
-  function remove(reference) {
-    setProblem(undefined);
-    onChange(value.filter((each) => each !== reference));
-    discardAttachments([reference]);
-  }
 
   return (
-    <Field
-      counter={value.length > 0 && max > 1 ? `${value.length} of ${max}` : undefined}
-      error={problem ?? ((isOnline && uploadError) || error)}
-      {...field}
-    >
+    <Field counter={files.counter} error={files.problem ?? error} {...field}>
       {value.length > 0 && (
         <Row wrap>
           {value.map((reference, index) => (
@@ -86,7 +29,7 @@ export function MediaField({
               reference={reference}
               number={index + 1}
               onOpen={() => setOpenIndex(index)}
-              onRemove={() => remove(reference)}
+              onRemove={() => files.remove(reference)}
             />
           ))}
         </Row>
@@ -101,9 +44,7 @@ export function MediaField({
               icon={icon}
               title={title}
               label={`${name}: ${field.label}`}
-              busy={busySource === source}
-              disabled={Boolean(busySource) && busySource !== source}
-              onPress={() => void add(source)}
+              onPress={() => files.add(source)}
               style={{ flexGrow: 1 }}
             />
           ))}
@@ -115,6 +56,34 @@ export function MediaField({
         label={field.label}
         onClose={() => setOpenIndex(null)}
       />
+    </Field>
+  );
+}
+
+/** As MediaField, for PDFs. */
+export function DocumentField({ value, onChange, max = 10, error, ...field }) {
+  const files = useFileList({ value, onChange, max, key: field.label });
+
+  return (
+    <Field counter={files.counter} error={files.problem ?? error} {...field}>
+      {value.map((reference, index) => (
+        <DocumentRow
+          key={reference}
+          source={reference}
+          number={index + 1}
+          onRemove={() => files.remove(reference)}
+        />
+      ))}
+      {value.length < max && (
+        <Button
+          pill
+          variant="secondary"
+          icon="document-attach-outline"
+          title="Add PDF"
+          label={`Add PDF: ${field.label}`}
+          onPress={() => files.add('documents')}
+        />
+      )}
     </Field>
   );
 }

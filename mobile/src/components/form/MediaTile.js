@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useMediaSource, useUploadStatus } from '../../hooks/useMedia';
+import { useMediaKind, useUploadStatus } from '../../hooks/useMedia';
 import { useOnline } from '../../hooks/useOnline';
 import { startUpload } from '../../services/media';
 import { radii, themedStyles } from '../../theme';
@@ -7,6 +7,7 @@ import { Photo } from '../media';
 import { Icon, ProgressBar, Text, Touchable } from '../ui';
 
 const TILE_SIZE = 100;
+const STATUS_WORDS = { preparing: 'Preparing…', unusable: 'Not available' };
 
 function UploadState({ reference, name }) {
   const styles = useStyles();
@@ -21,11 +22,11 @@ function UploadState({ reference, name }) {
       </View>
     );
   }
-  if (!isOnline) {
+  if (STATUS_WORDS[status] || !isOnline) {
     return (
       <View style={[styles.strip, styles.passive]}>
         <Text center variant="caption" tone="onFill">
-          Uploads when online
+          {STATUS_WORDS[status] ?? 'Uploads when online'}
         </Text>
       </View>
     );
@@ -46,14 +47,14 @@ function UploadState({ reference, name }) {
 
 export function MediaTile({ reference, number, onOpen, onRemove }) {
   const styles = useStyles();
-  const name = `${useMediaSource(reference).isVideo ? 'video' : 'photo'} ${number}`;
+  const name = `${useMediaKind(reference)} ${number}`;
   return (
     <View style={styles.tile}>
       <Touchable aria-label={`View ${name}`} onPress={onOpen} style={StyleSheet.absoluteFill}>
         <Photo thumbnail source={reference} style={StyleSheet.absoluteFill} />
       </Touchable>
       <UploadState reference={reference} name={name} />
-      <Touchable aria-label={`Remove ${name}`} onPress={onRemove} style={styles.remove}>
+      <Touchable guarded aria-label={`Remove ${name}`} onPress={onRemove} style={styles.remove}>
         <View style={styles.removeMark}>
           <Icon name="close" size={16} tone="onFill" />
         </View>

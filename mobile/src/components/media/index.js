@@ -1,4 +1,4 @@
+export * from './DocumentList';
 export * from './MediaViewer';
 export * from './Photo';
 export * from './PhotoStrip';
-export * from './VideoPlayer';

@@ -15,7 +15,7 @@ const initialsOf = (name = '') =>
 
 export function Avatar({ user, size = 44 }) {
   const styles = useStyles();
-  const { uri } = useMediaSource(user.photoUrl, { thumbnail: true });
+  const { uri } = useMediaSource(user.photoUrl, { thumbnail: true, isPublic: true });
   const lettering = { fontFamily: fonts.semibold, fontSize: size * 0.36, lineHeight: size * 0.5 };
 
   return (

@@ -5,7 +5,7 @@ const folder = () => new Directory(Paths.document, 'attachments');
 // Only the name is stored, because iOS moves the app's folder on each update.
 const draftFile = (fileName) => new File(folder(), fileName);
 
-export const pickedFileSize = async (uri) => new File(uri).size;
+export const pickedFileSize = ({ uri }) => new File(uri).size;
 
 export async function keepDraftFile(uri, fileName) {
   folder().create({ idempotent: true });
@@ -14,10 +14,12 @@ export async function keepDraftFile(uri, fileName) {
 
 export const draftFileUri = async (fileName) => draftFile(fileName).uri;
 
+export const draftFileBytes = (fileName) => draftFile(fileName).bytes();
+
 /** What FormData takes as a file, or nothing when the file is gone. */
-export async function draftFilePart({ fileName, mimeType }) {
+export async function draftFilePart({ fileName, name = fileName, mimeType }) {
   const file = draftFile(fileName);
-  return file.exists ? { uri: file.uri, name: fileName, type: mimeType } : undefined;
+  return file.exists ? { uri: file.uri, name, type: mimeType } : undefined;
 }
 
 function deleteIfPresent(entry) {

@@ -1,27 +1,23 @@
-import { ApiError, networkError } from '../../api/ApiError';
-import { uploadMedia } from '../../api/media';
+import isEqual from 'fast-deep-equal';
+import { networkError } from '../../api/ApiError';
+import { probeMedia, uploadMedia } from '../../api/media';
+import { isOnline } from '../../device/connectivity';
 import {
   findAttachment,
   updateAttachment,
   useAttachments,
   useUploadProgress,
 } from '../../stores/attachments';
-import { isOnline } from '../../device/connectivity';
 import { draftFilePart } from './draftFiles';
+import { ensurePrepared, fileGone, UNUSABLE } from './preparation';
 
 const running = new Map();
 // Two at a time leaves connections free for the rest of the app.
 const lanes = [Promise.resolve(), Promise.resolve()];
+const waitingSends = new Set();
 
 /** A media reference is either an uploaded file's URL or an attachment's id. */
 export const isUploadedUrl = (reference) => reference.startsWith('/media/');
-
-const fileGone = () =>
-  new ApiError({
-    status: 410,
-    code: 'file_gone',
-    message: 'This file is no longer on the device. Remove it and add it again.',
-  });
 
 const setProgress = (id, progress) => useUploadProgress.setState({ [id]: progress });
 
@@ -43,33 +39,66 @@ async function upload(id, controller) {
   }
 }
 
-/** Resolves to the file's URL, uploading it first if needed. Rejects with an ApiError. */
-export async function ensureUploaded(reference) {
-  if (isUploadedUrl(reference)) return reference;
-  const attachment = findAttachment(reference);
-  if (!attachment) throw fileGone();
-  if (attachment.url) return attachment.url;
-
-  if (!running.has(reference)) {
+function uploadInTurn(id) {
+  if (!running.has(id)) {
     if (!isOnline()) throw networkError();
-    updateAttachment(reference, { error: undefined });
-    setProgress(reference, 0);
+    updateAttachment(id, { url: undefined, error: undefined });
+    setProgress(id, 0);
     const controller = new AbortController();
-    const result = lanes.shift().then(() => upload(reference, controller));
+    const result = lanes.shift().then(() => upload(id, controller));
     lanes.push(result.catch(() => {}));
-    running.set(reference, { result, controller });
+    running.set(id, { result, controller });
   }
-  return running.get(reference).result;
+  return running.get(id).result;
 }
 
-export const ensureAllUploaded = (references) => Promise.all(references.map(ensureUploaded));
+/** The server removes a file that no record has come to hold, and a draft can outlast that. */
+async function isStillOnServer(url) {
+  try {
+    await probeMedia(url);
+    return true;
+  } catch (error) {
+    if (error.status === 404) return false;
+    throw error;
+  }
+}
+
+/** Resolves to the file's URL, once it is prepared and on the server. Rejects with an ApiError. */
+export async function ensureUploaded(reference) {
+  if (isUploadedUrl(reference)) return reference;
+  const { url } = await ensurePrepared(reference);
+  return url && (await isStillOnServer(url)) ? url : uploadInTurn(reference);
+}
+
+async function uploadAllOf(send) {
+  const { references } = send;
+  const hasChanged = () => send.references !== references;
+  const urls = await Promise.all(references.map(ensureUploaded)).catch((error) => {
+    if (!hasChanged() || error.code === UNUSABLE) throw error;
+  });
+  return hasChanged() ? uploadAllOf(send) : urls;
+}
+
+/** The URLs of a field's files, with those that the user adds or removes during the wait. */
+export function ensureAllUploaded(references) {
+  const send = { references };
+  waitingSends.add(send);
+  return uploadAllOf(send).finally(() => waitingSends.delete(send));
+}
+
+export function redirectWaitingSends(before, after) {
+  for (const send of waitingSends) if (isEqual(send.references, before)) send.references = after;
+}
 
 /** For callers that don't wait: a failure is recorded on the attachment and shown there. */
-export function startUpload(id) {
-  ensureUploaded(id).catch(() => {});
+export function startUpload(id, pickedUri) {
+  ensurePrepared(id, pickedUri)
+    .then(() => ensureUploaded(id))
+    .catch(() => {});
 }
 
 export const cancelUpload = (id) => running.get(id)?.controller.abort();
+export const cancelAllUploads = () => [...running.keys()].forEach(cancelUpload);
 
 export function resumeUploads() {
   Object.values(useAttachments.getState().byId)

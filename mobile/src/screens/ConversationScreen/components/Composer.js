@@ -1,10 +1,9 @@
 import { messageChecks } from '@storage/rules';
-import { useState } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { FieldError } from '../../../components/form';
 import { IconButton, Row } from '../../../components/ui';
+import { useFilePicker } from '../../../hooks/useFilePicker';
 import { queueMessage } from '../../../services/chat';
-import { pickAttachments } from '../../../services/media';
 import { setDraft, useChatOutbox } from '../../../stores/chatOutbox';
 import { useTheme } from '../../../theme';
 import { useStyles } from '../ConversationScreen.styles';
@@ -15,12 +14,17 @@ export function Composer({ threadId }) {
   const styles = useStyles();
   const { colors, name: themeName } = useTheme();
   const draft = useChatOutbox(({ drafts }) => drafts[threadId] ?? '');
-  const [fileProblem, setFileProblem] = useState();
+  const picker = useFilePicker({
+    key: 'chat',
+    allowVideo: true,
+    limit: FILES_AT_ONCE,
+    onAdd: (ids) => ids.forEach((attachmentId) => queueMessage(threadId, { attachmentId })),
+  });
   const text = draft.trim();
   const textProblem = text && messageChecks.text(text);
 
   function type(typed) {
-    setFileProblem(undefined);
+    picker.setProblem(undefined);
     setDraft(threadId, typed);
   }
 
@@ -29,26 +33,19 @@ export function Composer({ threadId }) {
     type('');
   }
 
-  async function attach(source) {
-    setFileProblem(undefined);
-    const picked = await pickAttachments({ source, allowVideo: true, limit: FILES_AT_ONCE });
-    setFileProblem(picked.problem);
-    picked.ids.forEach((attachmentId) => queueMessage(threadId, { attachmentId }));
-  }
-
   return (
     <>
-      <FieldError error={textProblem || fileProblem} />
+      <FieldError error={textProblem || picker.problem} />
       <Row gap={0} align="flex-end" style={styles.composer}>
         <IconButton
           icon="camera-outline"
           label="Take photo"
-          onPress={() => void attach('camera')}
+          onPress={() => void picker.pick({ source: 'camera' })}
         />
         <IconButton
           icon="images-outline"
           label="Send a photo or video"
-          onPress={() => void attach('library')}
+          onPress={() => void picker.pick({ source: 'library' })}
         />
         <TextInput
           multiline

@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { MediaViewer, Photo } from '../../../components/media';
 import { Text, Touchable } from '../../../components/ui';
-import { useMediaSource } from '../../../hooks/useMedia';
+import { useMediaKind } from '../../../hooks/useMedia';
 import { showTime } from '../../../utils/format';
 import { useStyles } from '../ConversationScreen.styles';
 import { UnsentStatus } from './UnsentStatus';
@@ -10,7 +10,7 @@ import { UnsentStatus } from './UnsentStatus';
 function MediaBubble({ source, sender }) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const { isVideo } = useMediaSource(source);
+  const isVideo = useMediaKind(source) === 'video';
   const label = `${isVideo ? 'Video' : 'Photo'} from ${sender}`;
   return (
     <>

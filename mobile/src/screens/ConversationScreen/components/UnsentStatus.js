@@ -1,35 +1,41 @@
 import { FieldError } from '../../../components/form';
 import { Button, Row, Text } from '../../../components/ui';
+import { useUploadStatus } from '../../../hooks/useMedia';
 import { useOnline } from '../../../hooks/useOnline';
 import { dropMessage, retryMessage } from '../../../services/chat';
-import { useUploadProgress } from '../../../stores/attachments';
+
+function describeWait({ status, progress }, isOnline) {
+  if (status === 'preparing') return 'Preparing…';
+  if (!isOnline) return 'Sends when you reconnect';
+  return status === 'uploading' ? `Uploading ${Math.round(progress * 100)}%` : 'Sending…';
+}
 
 export function UnsentStatus({ message: { clientId, attachmentId, problem } }) {
   const isOnline = useOnline();
-  const progress = useUploadProgress((all) => all[attachmentId]);
+  const upload = useUploadStatus(attachmentId);
+  const isUnusable = upload.status === 'unusable';
+  const drop = () => dropMessage(clientId);
 
-  if (problem) {
+  if (problem || isUnusable) {
     return (
       <>
-        <FieldError error={`Not sent. ${problem}`} />
+        <FieldError error={`Not sent. ${upload.message ?? problem}`} />
         <Row>
-          <Button pill variant="secondary" title="Delete" onPress={() => dropMessage(clientId)} />
-          <Button pill variant="secondary" title="Retry" onPress={() => retryMessage(clientId)} />
+          <Button pill guarded variant="secondary" title="Delete" onPress={drop} />
+          {!isUnusable && (
+            <Button pill variant="secondary" title="Retry" onPress={() => retryMessage(clientId)} />
+          )}
         </Row>
       </>
     );
   }
 
-  const sending = progress === undefined ? 'Sending…' : `Uploading ${Math.round(progress * 100)}%`;
   return (
     <Row>
       <Text variant="caption" tone="muted">
-        {isOnline ? sending : 'Sends when you reconnect'}
+        {describeWait(upload, isOnline)}
       </Text>
-      {/* A long upload holds up the messages behind it. */}
-      {progress !== undefined && (
-        <Button pill variant="ghost" title="Cancel" onPress={() => dropMessage(clientId)} />
-      )}
+      <Button pill guarded variant="ghost" title="Cancel" onPress={drop} />
     </Row>
   );
 }
