@@ -71,6 +71,29 @@ export const PDF_START_BYTES = 1024;
 export const isPdf = (bytes) =>
   PDF_START.test(String.fromCharCode(...bytes.subarray(0, PDF_START_BYTES)));
 
+const NAME_CHARACTERS = 120;
+// Control characters, halves of surrogate pairs, and the marks that reverse a name's letters.
+// eslint-disable-next-line no-control-regex
+const UNFIT_FOR_NAME = /[\u0000-\u001f\u007f-\u009f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+
+// React Native percent-encodes a file's name, and browsers don't.
+function decoded(name) {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
+/** The name that a PDF is listed and saved under, whatever the uploader's device called it. */
+export function documentName(uploadedName = '') {
+  const stem = decoded(uploadedName)
+    .replace(UNFIT_FOR_NAME, '')
+    .replace(/[/\\]/g, '-')
+    .replace(/\.pdf$/i, '');
+  return `${[...stem].slice(0, NAME_CHARACTERS).join('').trim() || 'Document'}.pdf`;
+}
+
 const MEDIA_URL = /^\/media\/[\w-]{16,64}\.(jpg|mp4|mov|webm|pdf)$/;
 
 export const isPhotoUrl = (url) => url.endsWith('.jpg');

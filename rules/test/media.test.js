@@ -1,5 +1,6 @@
 import {
   MEDIA_LIMITS,
+  documentName,
   documentsCheck,
   findDocumentProblem,
   findPhotoProblem,
@@ -80,4 +81,16 @@ test.each([
     covered = page.top + page.height;
   }
   expect(covered).toBeCloseTo(Math.sign(count));
+});
+
+test.each([
+  ['Quittung 倉庫.PDF', 'Quittung 倉庫.pdf'],
+  ['Shop%20%E2%82%B9.pdf', 'Shop ₹.pdf'],
+  ['50% żółć.pdf', '50% żółć.pdf'],
+  ['invoice.html', 'invoice.html.pdf'],
+  ['../a\u0000\u202e\n\ud800.pdf', '..-a.pdf'],
+  [`${'😀'.repeat(200)}.pdf`, `${'😀'.repeat(120)}.pdf`],
+  [undefined, 'Document.pdf'],
+])('a PDF uploaded as %j gets a name that is safe to store and to save', (name, expected) => {
+  expect(documentName(name)).toBe(expected);
 });

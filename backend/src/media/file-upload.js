@@ -42,7 +42,7 @@ export function FileUpload({ maxBytes, sizeProblem, missingMessage }) {
     throw tooLarge(sizeProblem.code, sizeProblem.message);
   }
 
-  class UploadInterceptor extends FileInterceptor('file', { limits }) {
+  class UploadInterceptor extends FileInterceptor('file', { limits, defParamCharset: 'utf8' }) {
     async intercept(context, next) {
       const [request, response] = context.getArgs();
       // multer reads a body to its end before it refuses, so the length is watched here as well.

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
@@ -36,6 +36,12 @@ export class MediaFolder {
     } finally {
       await rm(draft, { force: true });
     }
+  }
+
+  read(url) {
+    return readFile(path.join(this.root, path.basename(url))).catch((error) => {
+      if (error.code !== 'ENOENT') throw error;
+    });
   }
 
   remove(url) {

@@ -35,7 +35,7 @@ export class MediaController {
   @Bind(CurrentUser(), UploadedFile())
   async upload(user, file) {
     try {
-      return { url: await this.media.storeFile(user.id, file.path) };
+      return { url: await this.media.storeFile(user.id, file.path, file.originalname) };
     } finally {
       await rm(file.path, { force: true });
     }

@@ -3,6 +3,7 @@ import { copyFile, stat, writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { Dependencies, Injectable } from '@nestjs/common';
 import {
+  documentName,
   findDocumentProblem,
   isPdf,
   isPhotoUrl,
@@ -34,11 +35,12 @@ export class MediaService {
   }
 
   /** Stores a cleaned copy of the file at `path`, judged by its content, and returns its URL. */
-  async storeFile(userId, path) {
+  async storeFile(userId, path, uploadedName) {
     const url = await this.convert(path);
     const kind = kindOfUrl(url);
+    const fileName = kind === 'document' ? documentName(uploadedName) : null;
     await this.database.prisma.media.create({
-      data: { url, kind, ownerId: userId, createdAt: this.clock.now() },
+      data: { url, kind, fileName, ownerId: userId, createdAt: this.clock.now() },
     });
     return url;
   }
@@ -51,6 +53,11 @@ export class MediaService {
     if (owned < distinct.length) {
       return problem('not_uploaded', 'Use only files that you uploaded');
     }
+  }
+
+  /** Undefined if the file is gone. The caller decides who may see it. */
+  readThumbnail(photoUrl) {
+    return this.folder.read(thumbnailUrl(photoUrl));
   }
 
   /** For account deletion, after the user's own records are gone. */
