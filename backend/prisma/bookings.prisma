@@ -5,6 +5,7 @@ model Booking {
   hostId          String    @db.Uuid
   state           String
   areaM2          Float
+  contents        String?
   holdsArea       Boolean
   startDate       DateTime  @db.Date
   endDate         DateTime? @db.Date
@@ -27,10 +28,21 @@ model Booking {
   submittedAt      DateTime? @db.Timestamptz(3)
   /// The latest send-back of the check that is under way.
   sentBackAt       DateTime? @db.Timestamptz(3)
+  /// How often that check was sent back, and since when it has therefore been support's to settle.
+  sendBacks        Int       @default(0)
+  disputedAt       DateTime? @db.Timestamptz(3)
   checkInAt        DateTime? @db.Timestamptz(3)
   checkOutAt       DateTime? @db.Timestamptz(3)
   claimsRemindedAt DateTime? @db.Timestamptz(3)
   createdAt        DateTime  @db.Timestamptz(3)
+
+  visitAt         DateTime? @db.Timestamptz(3)
+  visitNote       String?
+  /// Set until both sides have been reminded.
+  visitReminderAt DateTime? @db.Timestamptz(3)
+  proposalsMade   Int       @default(0)
+  /// Counts the tenant's requests that were made under the limit on open ones.
+  requestNumber   Int?
 
   /// When the sweep must next look at this booking.
   dueAt          DateTime? @db.Timestamptz(3)
@@ -42,6 +54,8 @@ model Booking {
   listing     Listing        @relation(fields: [listingId], references: [id])
   tenant      User           @relation("tenant", fields: [tenantId], references: [id])
   host        User           @relation("host", fields: [hostId], references: [id])
+  terms       BookingTerms[]
+  proposals   Proposal[]
   timeline    BookingEvent[]
   checkEvents CheckEvent[]
   payments    Payment[]
@@ -56,6 +70,39 @@ model Booking {
   @@index([hostId, id])
   @@index([listingId])
   @@index([dueAt])
+}
+
+/// One version of a booking's dates and area. The first is added when the host accepts.
+model BookingTerms {
+  id          String    @id @db.Uuid
+  bookingId   String    @db.Uuid
+  version     Int
+  startDate   DateTime  @db.Date
+  endDate     DateTime? @db.Date
+  areaM2      Float
+  proposedBy  String
+  /// Null for notice, which one side gives alone.
+  acceptedBy  String?
+  effectiveAt DateTime  @db.Timestamptz(3)
+
+  booking Booking @relation(fields: [bookingId], references: [id])
+
+  @@index([bookingId])
+}
+
+model Proposal {
+  id         String    @id @db.Uuid
+  bookingId  String    @db.Uuid
+  proposedBy String
+  /// Those of startDate, endDate, areaM2 and visitAt that it changes.
+  changes    Json
+  note       String?
+  status     String
+  createdAt  DateTime  @db.Timestamptz(3)
+  expiresAt  DateTime  @db.Timestamptz(3)
+  closedAt   DateTime? @db.Timestamptz(3)
+
+  booking Booking @relation(fields: [bookingId], references: [id])
 }
 
 model BookingEvent {

@@ -1,5 +1,6 @@
 // Each function gives the instant, in epoch milliseconds, at which something falls due or opens.
 import { nextRenewal, RETRY_DAYS } from './billing.js';
+import { upcomingVisit } from './booking-visits.js';
 import { addDaysTo, DAY_MS, HOUR_MS, startOfDate, toMs } from './calendar.js';
 import { checkInDate, claimDeadlineOf } from './coverage.js';
 import { NOTICE_DAYS } from './notice.js';
@@ -38,6 +39,13 @@ export const noShowAt = (booking) =>
   );
 
 export const hostSilentAt = ({ submittedAt }) => toMs(submittedAt) + SILENT_HOST_HOURS * HOUR_MS;
+
+export const proposalLapsesAt = ({ proposal }) => (proposal ? toMs(proposal.expiresAt) : undefined);
+
+export const visitReminderAt = (booking, now) =>
+  booking.visitReminderAt && upcomingVisit(booking, now)
+    ? toMs(booking.visitReminderAt)
+    : undefined;
 
 export const endingBeginsAt = (booking) =>
   booking.endDate

@@ -3,7 +3,9 @@ import { freeArea } from './area.js';
 import { amountDue } from './billing.js';
 import { hostSilentAt, noShowAt, overstayAt, ratingClosesAt } from './booking-deadlines.js';
 import { formatInstant } from './calendar.js';
+import { isDisputed } from './check-submission.js';
 import { problem } from './checks.js';
+import { otherSide } from './enums.js';
 import { NOTICE_DAYS, noticeDateRange } from './notice.js';
 import { RATING_WINDOW_DAYS } from './ratings.js';
 
@@ -20,17 +22,22 @@ export const hasRoom = ({ listing, areaM2 }) =>
     ? undefined
     : problem('no_room', `Only ${freeArea(listing)} m² is free, and this needs ${areaM2} m²`);
 
-export const hostNotSuspended = unless(
-  ({ host }) => host.status !== 'suspended',
-  'suspended',
-  "Your account is suspended, so you can't accept requests",
-);
+const UNAVAILABLE = {
+  tenant: problem('tenant_unavailable', "This tenant can't book at the moment"),
+  host: problem('host_unavailable', "This host can't take bookings at the moment"),
+};
 
-export const tenantNotSuspended = unless(
-  ({ tenant }) => tenant.status !== 'suspended',
-  'tenant_unavailable',
-  "This tenant can't book at the moment",
-);
+export function nobodySuspended(booking, _now, who) {
+  if (booking[who].status === 'suspended') {
+    return problem('suspended', "A suspended account can't make or accept a booking");
+  }
+  if (booking[otherSide(who)].status === 'suspended') return UNAVAILABLE[otherSide(who)];
+}
+
+export function hostVerified({ host }, _now, who) {
+  if (host.idStatus === 'verified') return undefined;
+  return who === 'host' ? problem('id_not_verified', 'Verify your ID first') : UNAVAILABLE.host;
+}
 
 export const listingNotSuspended = unless(
   ({ listing }) => !listing.suspendedAt,
@@ -93,5 +100,8 @@ export const tenantNeverCame = notBefore(
   noShowAt,
   "If the tenant doesn't check in, you can cancel",
 );
-export const hostSilent = notBefore(hostSilentAt, 'Support can confirm for the host');
+const hostSilent = notBefore(hostSilentAt, 'Support can confirm for the host');
 export const longPastEndDate = notBefore(overstayAt, 'Support can close this booking');
+
+export const checkStalled = (booking, now) =>
+  isDisputed(booking) ? undefined : (submitted(booking) ?? hostSilent(booking, now));

@@ -1,7 +1,9 @@
 import * as at from './booking-deadlines.js';
 import * as is from './booking-guards.js';
+import { VISIT_REMINDER_HOURS } from './booking-visits.js';
 import { toMs } from './calendar.js';
-import { BOOKING_STATES } from './enums.js';
+import { BOOKING_STATES, RUNNING_STATES } from './enums.js';
+import * as offer from './proposal-guards.js';
 
 const TENANT = ['tenant'];
 const HOST = ['host'];
@@ -24,6 +26,7 @@ const tellMoney = tellAbout('payments');
 const tellCover = tellAbout('insurance');
 
 // What several rows have in common.
+const MAY_BE_ACCEPTED = [is.nobodySuspended, is.hostVerified, is.listingNotSuspended, is.hasRoom];
 const PAID = ['payment_paid', 'Payment made'];
 const FAILED = ['payment_failed', 'Payment failed'];
 const COVERAGE_ENDED = tellCover(TENANT, 'coverage_ended', 'Your coverage has ended');
@@ -53,9 +56,9 @@ const AS = {
 export const BOOKING_PROCESS = [
   { action: 'request', who: TENANT, from: [], to: 'requested',
     event: ['requested', 'Requested'], tells: [tell(HOST, 'booking_requested', 'New storage request', 'todo')] },
-  { action: 'accept', who: HOST, from: ['requested'], guards: [is.hostNotSuspended, is.notYetAccepted, is.tenantNotSuspended, is.listingNotSuspended, is.hasRoom],
+  { action: 'accept', who: HOST, from: ['requested'], guards: [is.notYetAccepted, ...MAY_BE_ACCEPTED],
     event: ['host_accepted', 'The host said yes'] },
-  { action: 'pay', who: TENANT, from: ['requested'], guards: [is.somethingDue, is.listingNotSuspended, is.hasRoom] },
+  { action: 'pay', who: TENANT, from: ['requested'], guards: [is.somethingDue, ...MAY_BE_ACCEPTED] },
   { action: 'pay', who: TENANT, from: CHECKED_IN, guards: [is.somethingDue] },
   { action: 'decline', who: HOST, from: ['requested'], guards: [is.noChargeUnderWay], ...AS.declined },
   { action: 'cancel', who: TENANT, from: ['requested', 'accepted'], ...AS.cancelled },
@@ -78,8 +81,23 @@ export const BOOKING_PROCESS = [
     otherwise: { active: 'You can rate once the booking has ended', ending: 'You can rate after check-out' },
     event: ['rated', 'Rated'], tells: [tell(BOTH, 'rating_received', 'You have a new rating')] },
 
-  { action: 'confirm', who: SUPPORT, from: ['accepted'], guards: [is.submitted, is.hostSilent], ...AS.checkedIn },
-  { action: 'confirm', who: SUPPORT, from: ['ending'], guards: [is.submitted, is.hostSilent], ...AS.checkedOut },
+  { action: 'propose', who: BOTH, from: RUNNING_STATES, guards: [offer.hasProposalsLeft], otherwise: { requested: 'A booking can be changed once it is accepted' },
+    event: ['proposed', 'Change proposed'], tells: [tell(BOTH, 'proposal_received', 'A proposal to answer', 'todo')] },
+  { action: 'accept-proposal', who: BOTH, from: RUNNING_STATES, guards: [offer.hasProposalToAnswer, offer.proposalStillFits],
+    event: ['proposal_accepted', 'Change agreed'], tells: [tell(BOTH, 'proposal_accepted', 'Your proposal was accepted', 'good')] },
+  { action: 'decline-proposal', who: BOTH, from: RUNNING_STATES, guards: [offer.hasProposalToAnswer],
+    event: ['proposal_declined', 'Proposal declined'], tells: [tell(BOTH, 'proposal_declined', 'Your proposal was declined', 'bad')] },
+  { action: 'withdraw-proposal', who: BOTH, from: RUNNING_STATES, guards: [offer.hasOwnProposal],
+    event: ['proposal_withdrawn', 'Proposal withdrawn'], tells: [tell(BOTH, 'proposal_withdrawn', 'A proposal was withdrawn')] },
+  { action: 'lapse-proposal', who: SYSTEM, from: [...RUNNING_STATES, 'ended', 'cancelled'], deadline: at.proposalLapsesAt,
+    event: ['proposal_lapsed', 'Proposal lapsed'], tells: [tell(BOTH, 'proposal_lapsed', 'A proposal has lapsed')] },
+  { action: 'end-date-moved', who: SYSTEM, from: ['ending'], to: 'active' },
+  { action: 'remind-visit', who: SYSTEM, from: RUNNING_STATES, deadline: at.visitReminderAt,
+    tells: [tell(BOTH, 'visit_reminder', `Your agreed visit is in ${VISIT_REMINDER_HOURS} hours`)] },
+
+  { action: 'cancel', who: SUPPORT, from: ['requested', 'accepted'], ...AS.cancelled },
+  { action: 'confirm', who: SUPPORT, from: ['accepted'], guards: [is.checkStalled], ...AS.checkedIn },
+  { action: 'confirm', who: SUPPORT, from: ['ending'], guards: [is.checkStalled], ...AS.checkedOut },
   { action: 'close', who: SUPPORT, from: ['ending'], to: 'ended', guards: [is.longPastEndDate],
     event: ['closed', 'Closed'], tells: [tell(BOTH, 'booking_closed', 'Support closed the booking'), COVERAGE_ENDED] },
 

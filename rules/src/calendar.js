@@ -8,10 +8,12 @@ export const DAY_MS = 24 * HOUR_MS;
 const QUARTER_HOUR_MS = HOUR_MS / 4;
 
 const DAY_PARTS = { day: 'numeric', month: 'short', year: 'numeric' };
+const TIME_PARTS = { hour: '2-digit', minute: '2-digit' };
 const STYLES = {
   digits: ['en-US', { year: 'numeric', month: '2-digit', day: '2-digit' }],
+  time: ['en-GB', TIME_PARTS],
   date: ['en-GB', DAY_PARTS],
-  instant: ['en-GB', { ...DAY_PARTS, hour: '2-digit', minute: '2-digit' }],
+  instant: ['en-GB', { ...DAY_PARTS, ...TIME_PARTS }],
 };
 const formatters = new Map();
 
@@ -55,6 +57,8 @@ export const toIso = (instant) => new Date(instant).toISOString();
 
 export const addDaysTo = (date, days) => toIso(toMs(date) + days * DAY_MS).slice(0, 10);
 
+export const laterDate = (one, other) => (one > other ? one : other);
+
 export const isCalendarDate = (value) =>
   typeof value === 'string' &&
   /^[12]\d{3}-\d\d-\d\d$/.test(value) &&
@@ -85,6 +89,18 @@ export function startOfDate(date, timeZone) {
     if (dateInZone(lastBefore + step, timeZone) < date) lastBefore += step;
   }
   return lastBefore + QUARTER_HOUR_MS;
+}
+
+/** 'HH:MM' on the zone's clocks. */
+export const timeInZone = (instant, timeZone) => format('time', instant, timeZone);
+
+/** When the zone's clocks show a date and 'HH:MM', in epoch milliseconds. */
+export function instantInZone(date, time, timeZone) {
+  const wanted = toMs(`${date}T${time}Z`);
+  const offsetAt = (instant) =>
+    toMs(`${dateInZone(instant, timeZone)}T${timeInZone(instant, timeZone)}Z`) - instant;
+  // Twice, since the clocks may change between the first guess and the answer.
+  return wanted - offsetAt(wanted - offsetAt(wanted));
 }
 
 export const formatDate = (date) => format('date', date, 'UTC');

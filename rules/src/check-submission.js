@@ -6,6 +6,7 @@ import {
   optional,
   problem,
   textCheck,
+  trimmedOrNull,
 } from './checks.js';
 import { itemsInStorage, MAX_ITEMS_PER_BOOKING, MAX_PHOTOS_PER_ITEM } from './inventory.js';
 import { photosCheck } from './media.js';
@@ -33,13 +34,15 @@ export const confirmationChecks = {
 
 export const sendBackChecks = { note: textCheck('Note', { max: NOTE_LENGTH }) };
 
-/** The stored items that have no photo nor, at check-out, a note that they are missing. */
-export function itemsLackingEvidence(kind, inventory, { items, note }) {
-  const hasText = (text) => kind === 'out' && typeof text === 'string' && text.trim() !== '';
-  const evidenced = new Set(
-    items.filter((entry) => entry.photoUrls?.length || hasText(entry.note)).map(({ id }) => id),
-  );
-  return hasText(note) ? [] : itemsInStorage(inventory).filter(({ id }) => !evidenced.has(id));
+/** From the second send-back on, a check is support's to settle. */
+export const isDisputed = ({ sendBacks }) => sendBacks >= 2;
+
+/** The stored items that have no photo nor, at check-out, a note of their own that they are missing. */
+export function itemsLackingEvidence(kind, inventory, { items }) {
+  const hasEvidence = ({ photoUrls, note }) =>
+    photoUrls?.length || (kind === 'out' && note?.trim());
+  const evidenced = new Set(items.filter(hasEvidence).map(({ id }) => id));
+  return itemsInStorage(inventory).filter(({ id }) => !evidenced.has(id));
 }
 
 function findEntriesProblem(kind, inventory, submission) {
@@ -65,3 +68,23 @@ export const validateSubmission = (submission, { kind, inventory }) =>
   findProblems(submissionChecks, submission, {
     items: () => findEntriesProblem(kind, inventory, submission),
   });
+
+/**
+ * The copy of the inventory that a submission keeps as evidence. An item of `checkedIn` that has
+ * left the inventory is in it as deleted, so that nobody takes it for collected.
+ */
+export function freezeInventory(inventory, entries, checkedIn) {
+  const entryById = new Map(entries.map((entry) => [entry.id, entry]));
+  const listed = new Set(inventory.map(({ id }) => id));
+  const shown = inventory
+    .filter(({ id, retrieved }) => !retrieved || entryById.get(id)?.photoUrls?.length)
+    .map(({ id, name, category, quantity, value }) => {
+      const photoUrls = entryById.get(id).photoUrls ?? [];
+      const note = trimmedOrNull(entryById.get(id).note);
+      return { id, name, category, quantity, value, photoUrls, note, missing: !photoUrls.length };
+    });
+  const deleted = checkedIn
+    .filter(({ id }) => !listed.has(id))
+    .map((item) => ({ ...item, photoUrls: [], note: null, missing: false, deleted: true }));
+  return [...shown, ...deleted];
+}

@@ -4,6 +4,7 @@ import { MediaService } from '../media/media.service';
 import { ReceiptsService } from '../receipts/receipts.service';
 import { roleIn } from '../users/sides';
 import { CHECK_ACTIONS } from './actions/check-actions';
+import { PROPOSAL_ACTIONS } from './actions/proposal-actions';
 import { STAY_ACTIONS } from './actions/stay-actions';
 import { presentBooking } from './booking.presenter';
 import { BookingsService } from './bookings.service';
@@ -14,7 +15,7 @@ import { BookingReader } from './engine/booking.reader';
  * action → (change, { sender, role, body, before, reader, media }) => the event's detail.
  * An action that does no more than its row says needs no handler.
  */
-const HANDLERS = { ...STAY_ACTIONS, ...CHECK_ACTIONS };
+const HANDLERS = { ...STAY_ACTIONS, ...CHECK_ACTIONS, ...PROPOSAL_ACTIONS };
 
 /** Carries out any action of the process table, for either side or for support. */
 @Injectable()

@@ -9,10 +9,8 @@ import {
   isAbsent,
   isUuid,
   priceBooking,
-  toIso,
   validateBookingRequest,
 } from '@storage/rules';
-import { v7 as newId } from 'uuid';
 import { ClockService } from '../clock/clock.service';
 import { assertNoProblems, assertNotSuspended, conflict, forbidden } from '../http/refusals';
 import { ReceiptsService } from '../receipts/receipts.service';
@@ -21,6 +19,8 @@ import { BookingsService } from './bookings.service';
 import { expectedPriceChecks } from './dto/booking.dto';
 import { BookingEngine } from './engine/booking.engine';
 import { BookingReader } from './engine/booking.reader';
+import { newBooking, noHistory } from './new-booking';
+import { OpenRequestsService } from './open-requests.service';
 
 const LISTED_STATES = ['active', 'paused'];
 
@@ -38,50 +38,21 @@ function assertPriceAsExpected({ expectedMonthlyPrice, expectedCurrency }, quote
   }
 }
 
-const newBooking = ({ request, parties, quote, now }) => ({
-  id: newId(),
-  listingId: parties.listing.id,
-  tenantId: parties.tenant.id,
-  hostId: parties.host.id,
-  state: 'requested',
-  areaM2: request.areaM2,
-  holdsArea: false,
-  startDate: request.startDate,
-  endDate: request.endDate ?? null,
-  timeZone: parties.listing.timeZone,
-  currency: quote.currency,
-  pricePerM2Month: parties.listing.pricePerM2Month,
-  monthlyPrice: quote.monthlyPrice,
-  feeAmount: quote.feeAmount,
-  declaredValue: request.declaredValue,
-  coverageLimit: quote.coverage.limit,
-  claimsReserved: 0,
-  claimsApproved: 0,
-  hostAcceptedAt: null,
-  acceptedAt: null,
-  submittedAt: null,
-  sentBackAt: null,
-  checkInAt: null,
-  checkOutAt: null,
-  createdAt: toIso(now),
-  version: 0,
-});
-
-const noHistory = () => ({
-  payments: [],
-  transfers: [],
-  ratings: [],
-  timeline: [],
-  checkEvents: [],
-});
-
 @Injectable()
-@Dependencies(BookingEngine, BookingReader, BookingsService, ClockService, ReceiptsService)
+@Dependencies(
+  BookingEngine,
+  BookingReader,
+  BookingsService,
+  OpenRequestsService,
+  ClockService,
+  ReceiptsService,
+)
 export class BookingRequestsService {
-  constructor(engine, reader, bookings, clock, receipts) {
+  constructor(engine, reader, bookings, openRequests, clock, receipts) {
     this.engine = engine;
     this.reader = reader;
     this.bookings = bookings;
+    this.openRequests = openRequests;
     this.clock = clock;
     this.receipts = receipts;
   }
@@ -107,10 +78,12 @@ export class BookingRequestsService {
     if (blocker) throw forbidden(blocker.code, blocker.message);
     assertPriceAsExpected(request, prepared.quote);
 
-    const related = { ...prepared.parties, ...noHistory() };
-    const booking = await this.engine.create(newBooking(prepared), related, (change) => {
-      change.announce(FIRST_MOVE, 'tenant', {}, change.booking.createdAt);
-      change.keepReceipt(receipt);
+    const booking = await this.openRequests.withinLimits(tenant.id, listing.id, (requestNumber) => {
+      const columns = { ...newBooking(prepared), requestNumber };
+      return this.engine.create(columns, { ...prepared.parties, ...noHistory() }, (change) => {
+        change.announce(FIRST_MOVE, 'tenant', {}, columns.createdAt);
+        change.keepReceipt(receipt);
+      });
     });
     return presentBooking(booking, 'tenant', prepared.now);
   }

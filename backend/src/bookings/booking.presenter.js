@@ -1,6 +1,7 @@
 import {
   amountDue,
   BOOKING_EVENT_LABELS,
+  bookingReference,
   coverageOf,
   findMove,
   freeArea,
@@ -13,6 +14,7 @@ import {
   unpaidPayments,
 } from '@storage/rules';
 import { presentPublicUser } from '../users/user.presenter';
+import { presentAgreement } from './agreement.presenter';
 
 function presentListing({ listing, state }, role) {
   const knowsAddress = role !== 'tenant' || RUNNING_STATES.includes(state);
@@ -57,16 +59,21 @@ const hideWorth = (event) => ({
   items: event.items.map(({ value, category, ...item }) => item),
 });
 
+export const presentCheckEvent = (event, role) => (role === 'host' ? hideWorth(event) : event);
+
 export function presentBookingSummary(booking, role, now) {
   const due = amountDue(booking);
   const summary = {
     id: booking.id,
+    reference: bookingReference(booking.id),
     listingId: booking.listingId,
     tenantId: booking.tenantId,
     hostId: booking.hostId,
     role,
     state: booking.state,
     areaM2: booking.areaM2,
+    contents: booking.contents,
+    hasItems: booking.hasItems,
     holdsArea: booking.holdsArea,
     startDate: booking.startDate,
     endDate: booking.endDate,
@@ -87,6 +94,7 @@ export function presentBookingSummary(booking, role, now) {
     acceptedAt: booking.acceptedAt,
     submittedAt: booking.submittedAt,
     sentBackAt: booking.sentBackAt,
+    sendBacks: booking.sendBacks,
     checkInAt: booking.checkInAt,
     checkOutAt: booking.checkOutAt,
     listing: presentListing(booking, role),
@@ -99,6 +107,7 @@ export function presentBookingSummary(booking, role, now) {
     payBlocker: (due > 0 && findMove(booking, 'pay', 'tenant', now).blocker) || null,
     nextCharge: nextCharge(booking, now),
     ratings: booking.ratings,
+    ...presentAgreement(booking, role, now),
     ...listActions(booking, role, now),
   };
   return Object.assign(summary, { nextStep: nextStepOf(summary, role, now) });
@@ -107,6 +116,6 @@ export function presentBookingSummary(booking, role, now) {
 export function presentBooking(booking, role, now) {
   return Object.assign(presentBookingSummary(booking, role, now), {
     timeline: booking.timeline.map(presentEvent),
-    checkEvents: role === 'host' ? booking.checkEvents.map(hideWorth) : booking.checkEvents,
+    checkEvents: booking.checkEvents.map((event) => presentCheckEvent(event, role)),
   });
 }

@@ -6,7 +6,7 @@ import { Described, pageOf } from '../http/replies';
 import { BookingRequestsService } from './booking-requests.service';
 import { BookingsService } from './bookings.service';
 import { BookingListDto, BookingRequestDto } from './dto/booking.dto';
-import { Booking, BookingSummary, Quote } from './dto/booking.reply';
+import { Booking, BookingSummary, CheckEvent, Quote } from './dto/booking.reply';
 
 @ApiTags('Bookings')
 @Controller('bookings')
@@ -44,5 +44,12 @@ export class BookingsController {
   @Bind(CurrentUser(), IdParam())
   get(user, id) {
     return this.bookings.get(user, id);
+  }
+
+  @Get(':id/check-events/:eventId')
+  @Described('One step of a check-in or check-out, whole even if it is superseded', CheckEvent)
+  @Bind(CurrentUser(), IdParam(), IdParam('eventId'))
+  getCheckEvent(user, id, eventId) {
+    return this.bookings.getCheckEvent(user, id, eventId);
   }
 }

@@ -9,17 +9,25 @@ import { BookingSweep } from './engine/booking-sweep';
 import { BookingEngine } from './engine/booking.engine';
 import { BookingReader } from './engine/booking.reader';
 import { BookingWriter } from './engine/booking.writer';
+import { OpenRequestsService } from './open-requests.service';
+import { ProposalsController } from './proposals.controller';
 import { SupportBookingsController } from './support-bookings.controller';
 
 @Module({
   imports: [PaymentsModule],
-  controllers: [BookingsController, BookingActionsController, SupportBookingsController],
+  controllers: [
+    BookingsController,
+    BookingActionsController,
+    ProposalsController,
+    SupportBookingsController,
+  ],
   providers: [
     BookingReader,
     BookingWriter,
     BookingEngine,
     BookingSweep,
     BookingsService,
+    OpenRequestsService,
     BookingRequestsService,
     BookingActionsService,
   ],

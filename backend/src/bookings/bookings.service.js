@@ -3,8 +3,9 @@ import { statesLeadingTo } from '@storage/rules';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
+import { notFound } from '../http/refusals';
 import { roleIn, whereSide } from '../users/sides';
-import { presentBooking, presentBookingSummary } from './booking.presenter';
+import { presentBooking, presentBookingSummary, presentCheckEvent } from './booking.presenter';
 import { BookingEngine } from './engine/booking.engine';
 import { BookingReader } from './engine/booking.reader';
 
@@ -22,6 +23,13 @@ export class BookingsService {
     const stored = await this.reader.find(id);
     const role = roleIn(stored, user, 'Booking');
     return presentBooking(await this.engine.upToDate(stored), role, this.clock.now());
+  }
+
+  async getCheckEvent(user, id, eventId) {
+    const role = roleIn(await this.reader.find(id, { withHistory: false }), user, 'Booking');
+    const [event] = await this.reader.findCheckEvents(id, eventId);
+    if (!event) throw notFound('Check');
+    return presentCheckEvent(event, role);
   }
 
   /** Applies the passed deadlines of this page only, so a filtered page may come out short. */

@@ -15,9 +15,18 @@ export class SupportBookingsController {
   }
 
   @Post('confirm')
-  @BookingAction('Confirm a check-in or check-out for a silent host', SupportNoteDto)
+  @BookingAction(
+    'Confirm a check-in or check-out that is disputed, or whose host is silent',
+    SupportNoteDto,
+  )
   confirm(...call) {
     return this.actions.perform('confirm', ...call);
+  }
+
+  @Post('cancel')
+  @BookingAction('Cancel a booking before check-in, with a full refund', SupportNoteDto)
+  cancel(...call) {
+    return this.actions.perform('cancel', ...call);
   }
 
   @Post('close')

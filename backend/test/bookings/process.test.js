@@ -6,6 +6,7 @@ import { auditedServer } from '../support/suite';
 const server = auditedServer();
 const SUPPORT_ACTIONS = actionsOf('support');
 const USER_ACTIONS = [...new Set(ROLES.flatMap(actionsOf))];
+const PATHS = { rate: 'ratings', propose: 'proposals' };
 const BODIES = { rate: { stars: 5 }, 'send-back': { note: 'Blurred' } };
 
 function send(deal, who, action) {
@@ -16,7 +17,8 @@ function send(deal, who, action) {
     });
   }
   if (action === 'correct-value') return deal[who].patch(deal.path(), { declaredValue: 100 });
-  return deal[who].post(deal.path(action === 'rate' ? 'ratings' : action), BODIES[action]);
+  const path = PATHS[action] ?? action.replace(/(.+)-proposal/, `proposals/${deal.id}/$1`);
+  return deal[who].post(deal.path(path), BODIES[action]);
 }
 
 const rowFor = (state, who, action) =>
@@ -29,8 +31,9 @@ test.each(BOOKING_STATES)(
   async (state) => {
     const deal = await dealIn(server(), state);
     const before = await deal.get();
+    const supportMay = ['requested', 'accepted'].includes(state) ? ['cancel'] : [];
     for (const who of [...ROLES, 'support']) {
-      const offered = who === 'support' ? [] : (await deal.get(who)).actions;
+      const offered = who === 'support' ? supportMay : (await deal.get(who)).actions;
       for (const action of who === 'support' ? SUPPORT_ACTIONS : USER_ACTIONS) {
         if (offered.includes(action)) {
           expect(rowFor(state, who, action)).toBeDefined();
@@ -46,9 +49,9 @@ test.each(BOOKING_STATES)(
 
 test.each([
   ['requested', ['cancel', 'correct-value'], ['accept', 'decline']],
-  ['accepted', ['cancel', 'correct-value', 'check-in'], []],
-  ['active', ['notice'], ['notice']],
-  ['ending', ['check-out'], []],
+  ['accepted', ['cancel', 'correct-value', 'check-in', 'propose'], ['propose']],
+  ['active', ['correct-value', 'notice', 'propose'], ['notice', 'propose']],
+  ['ending', ['correct-value', 'check-out', 'propose'], ['propose']],
   ['ended', ['rate'], ['rate']],
   ['declined', [], []],
   ['cancelled', [], []],
@@ -70,7 +73,10 @@ test('each action replies with the booking just as a read then gives it', async 
   await deal.tenant.post('/payment-methods', { token: 'sandbox_ok' }).expect(201);
   await expectAsRead('tenant', deal.act('tenant', 'pay'));
   await expectAsRead('tenant', deal.submit('in'));
+  await expectAsRead('host', deal.act('host', 'send-back', { note: 'Blurred' }));
+  await expectAsRead('tenant', deal.submit('in'));
   await expectAsRead('host', deal.confirm('in'));
+  await expectAsRead('tenant', deal.act('tenant', 'proposals', { areaM2: 3 }));
   await expectAsRead('host', deal.act('host', 'notice'));
   await expectAsRead('tenant', deal.submit('out'));
   await expectAsRead('host', deal.confirm('out'));

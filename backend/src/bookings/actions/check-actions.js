@@ -1,7 +1,8 @@
 import {
   confirmationChecks,
   findProblems,
-  itemsInStorage,
+  freezeInventory,
+  isDisputed,
   periodStartOf,
   problem,
   submissionChecks,
@@ -9,6 +10,7 @@ import {
   validateSubmission,
 } from '@storage/rules';
 import { assertNoProblems } from '../../http/refusals';
+import { dropPlans, outdateProposal } from '../engine/agreements';
 import { updatePayment } from '../engine/money-moves';
 
 /** Both sides share a route, so each must leave out the other's fields. */
@@ -19,20 +21,18 @@ const findForeignFields = (body, checks) =>
       .map((field) => [field, problem('not_allowed', `${field} is for the other side to send`)]),
   );
 
-function freezeInventory(inventory, entries) {
-  const entryById = new Map(entries.map((entry) => [entry.id, entry]));
-  const stored = new Set(itemsInStorage(inventory));
-  return inventory
-    .filter((item) => stored.has(item) || entryById.get(item.id)?.photoUrls?.length)
-    .map(({ id, name, category, quantity, value }) => {
-      const photoUrls = entryById.get(id)?.photoUrls ?? [];
-      const note = trimmedOrNull(entryById.get(id)?.note);
-      return { id, name, category, quantity, value, photoUrls, note, missing: !photoUrls.length };
-    });
-}
+export const NO_CHECK_UNDER_WAY = {
+  submittedAt: null,
+  sentBackAt: null,
+  sendBacks: 0,
+  disputedAt: null,
+};
+
+const lastSubmission = ({ checkEvents }, kind) =>
+  checkEvents.findLast((event) => event.kind === kind && event.actor === 'tenant');
 
 function addCheckEvent(change, { kind, actor, photoUrls = [], items = [], note }) {
-  change.add('CheckEvent', change.booking.checkEvents, {
+  const event = change.add('CheckEvent', change.booking.checkEvents, {
     kind,
     actor,
     byUserId: change.booking[actor]?.id ?? null,
@@ -41,6 +41,7 @@ function addCheckEvent(change, { kind, actor, photoUrls = [], items = [], note }
     note: trimmedOrNull(note),
     at: change.at,
   });
+  event.superseded = false;
 }
 
 async function assertUploadedBy({ sender, media }, field, urls) {
@@ -53,9 +54,12 @@ function complete(change, { role, body: { photoUrls, note } }) {
   const { booking } = change;
   const kind = booking.state === 'active' ? 'in' : 'out';
   const timeField = kind === 'in' ? 'checkInAt' : 'checkOutAt';
-  Object.assign(booking, { [timeField]: change.at, submittedAt: null, sentBackAt: null });
+  Object.assign(booking, NO_CHECK_UNDER_WAY, { [timeField]: change.at });
   if (kind === 'in') {
     updatePayment(change, booking.payments[0], { periodStart: periodStartOf(booking, 0) });
+    outdateProposal(change);
+  } else {
+    dropPlans(change);
   }
   addCheckEvent(change, { kind, actor: role, photoUrls, note });
   return { note: trimmedOrNull(note) };
@@ -69,11 +73,19 @@ async function submit(change, context, kind) {
     ...validateSubmission(body, { kind, inventory }),
     ...findForeignFields(body, submissionChecks),
   });
-  const items = freezeInventory(inventory, body.items);
-  const photoUrls = items.flatMap((item) => item.photoUrls);
+  const checkedIn = kind === 'out' ? lastSubmission(booking, 'in').items : [];
+  const items = freezeInventory(inventory, body.items, checkedIn);
+  const photoUrls = [...new Set(items.flatMap((item) => item.photoUrls))];
   await assertUploadedBy(context, 'items', photoUrls);
 
   booking.submittedAt = change.at;
+  if (kind === 'out') outdateProposal(change);
+  // The reader leaves out what a submission supersedes, and our copy follows.
+  Object.assign(lastSubmission(booking, kind) ?? {}, {
+    superseded: true,
+    items: [],
+    photoUrls: [],
+  });
   addCheckEvent(change, { kind, actor: 'tenant', photoUrls, items, note: body.note });
   return { note: trimmedOrNull(body.note) };
 }
@@ -95,7 +107,8 @@ export const CHECK_ACTIONS = {
   'check-in': check('in'),
   'check-out': check('out'),
   'send-back'({ booking, at }, { body }) {
-    Object.assign(booking, { submittedAt: null, sentBackAt: at });
+    Object.assign(booking, { submittedAt: null, sentBackAt: at, sendBacks: booking.sendBacks + 1 });
+    if (isDisputed(booking)) booking.disputedAt ??= at;
     return { note: body.note.trim() };
   },
   confirm: complete,

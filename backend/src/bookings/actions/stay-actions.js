@@ -1,11 +1,20 @@
-import { noticeDateRange, otherSide, unpaidPayments, validateNotice } from '@storage/rules';
+import {
+  noticeDateRange,
+  otherSide,
+  trimmedOrNull,
+  unpaidPayments,
+  validateNotice,
+} from '@storage/rules';
 import { assertNoProblems } from '../../http/refusals';
+import { dropPlans, outdateProposal, recordTerms } from '../engine/agreements';
 import { billPeriod, orderCharge } from '../engine/money-moves';
+import { NO_CHECK_UNDER_WAY } from './check-actions';
 import { declareValue } from './declare-value';
 
 export const STAY_ACTIONS = {
   accept(change) {
     change.booking.hostAcceptedAt = change.at;
+    recordTerms(change, 'tenant', 'host');
     billPeriod(change, null);
   },
 
@@ -16,15 +25,20 @@ export const STAY_ACTIONS = {
   },
 
   // The refund follows from the process table, also for a charge that succeeds later.
-  cancel({ booking }) {
-    booking.submittedAt = null;
+  cancel(change, { body: { note } }) {
+    Object.assign(change.booking, NO_CHECK_UNDER_WAY);
+    dropPlans(change);
+    return { note: trimmedOrNull(note) };
   },
 
   'correct-value': declareValue,
 
-  notice({ booking, now }, { body, before }) {
+  notice(change, { role, body, before }) {
+    const { booking, now } = change;
     assertNoProblems(validateNotice(body, { booking: before, now }));
     booking.endDate = body.endDate ?? noticeDateRange(before, now).first;
+    recordTerms(change, role);
+    outdateProposal(change);
     return { endDate: booking.endDate };
   },
 

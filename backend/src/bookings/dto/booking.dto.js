@@ -9,6 +9,7 @@ import {
   listCheck,
   noticeChecks,
   optional,
+  proposalChecks,
   ratingChecks,
   ROLES,
   sendBackChecks,
@@ -48,6 +49,7 @@ export const CheckDto = defineDto(
 
 export const DeclaredValueDto = defineDto('DeclaredValue', { declaredValue: declaredValueCheck });
 export const NoticeDto = defineDto('Notice', noticeChecks);
+export const ProposalDto = defineDto('Proposal', proposalChecks, { checkedByService: true });
 export const SendBackDto = defineDto('SendBack', sendBackChecks);
 export const RatingDto = defineDto('Rating', ratingChecks);
 export const SupportNoteDto = defineDto('SupportNote', { agent: agentCheck, ...sendBackChecks });

@@ -8,6 +8,7 @@ import {
 import * as is from '../../http/replies';
 import { Payment } from '../../payments/dto/payment.reply';
 import { PublicUser, Rating } from '../../users/dto/user.reply';
+import { agreementFields, changeFields } from './agreement.reply';
 
 export const actor = is.oneOf([...ROLES, 'support', 'system']);
 
@@ -43,7 +44,11 @@ export const CheckedItem = is.defineReply(
     note: is.orNull(is.text),
     missing: is.flag,
   },
-  { category: is.text, value: is.amount },
+  {
+    category: is.text,
+    value: is.amount,
+    deleted: { ...is.flag, description: 'Checked in, and deleted from the inventory since' },
+  },
 );
 
 export const CheckEvent = is.defineReply('CheckEvent', {
@@ -55,6 +60,7 @@ export const CheckEvent = is.defineReply('CheckEvent', {
   photoUrls: is.listOf(is.text),
   note: is.orNull(is.text),
   items: is.listOf(CheckedItem),
+  superseded: { ...is.flag, description: 'If so, a booking leaves out its items and photos' },
   at: is.instant,
 });
 
@@ -73,12 +79,15 @@ const bookedListing = is.shape({
 
 const summaryFields = {
   id: is.id,
+  reference: is.text,
   listingId: is.id,
   tenantId: is.id,
   hostId: is.id,
   role: is.oneOf([...ROLES, 'support']),
   state: is.oneOf(BOOKING_STATES),
   areaM2: is.number,
+  contents: is.orNull(is.text),
+  hasItems: is.flag,
   holdsArea: is.flag,
   startDate: is.date,
   endDate: is.orNull(is.date),
@@ -95,6 +104,7 @@ const summaryFields = {
   acceptedAt: is.orNull(is.instant),
   submittedAt: is.orNull(is.instant),
   sentBackAt: is.orNull(is.instant),
+  sendBacks: is.count,
   checkInAt: is.orNull(is.instant),
   checkOutAt: is.orNull(is.instant),
   listing: bookedListing,
@@ -109,10 +119,13 @@ const summaryFields = {
   },
   nextCharge: is.orNull(is.shape({ date: is.date, amount: is.amount })),
   ratings: is.listOf(Rating),
+  ...agreementFields,
   nextStep: is.shape({
     actor: is.orNull(is.oneOf(ROLES)),
     message: is.text,
     deadline: is.orNull(is.instant),
+    tasks: is.listOf(is.oneOf(['answer-proposal', 'agree-visit', 'list-items'])),
+    contactSupport: is.flag,
   }),
   actions: is.listOf(is.text),
   blockedActions: is.mapOf(is.Problem),
@@ -133,7 +146,7 @@ export const Booking = is.defineReply('Booking', {
         {
           amount: is.amount,
           from: is.date,
-          endDate: is.date,
+          ...changeFields,
           note: is.orNull(is.text),
           stars: is.count,
         },

@@ -7,6 +7,12 @@ import { supportAction } from '../../support/support-log';
 /** A handler returns this when there was nothing to do, and so nothing to record or tell. */
 export const UNCHANGED = Symbol('unchanged');
 
+const ABOUT_THE_CALLER = ['suspended', 'id_not_verified'];
+
+/** The answer to a caller whom a rule's blocker stops. */
+export const refusalFor = ({ code, message }) =>
+  (ABOUT_THE_CALLER.includes(code) ? forbidden : conflict)(code, message);
+
 const heldArea = ({ holdsArea, areaM2 }) => (holdsArea ? areaM2 : 0);
 
 /** One atomic change to a booking: it edits the booking in memory and collects rows to write. */
@@ -37,8 +43,7 @@ export class BookingChange {
 
   enter(action, who) {
     const { move, blocker } = findMove(this.booking, action, who, this.now);
-    if (blocker)
-      throw (blocker.code === 'suspended' ? forbidden : conflict)(blocker.code, blocker.message);
+    if (blocker) throw refusalFor(blocker);
     this.booking.state = move.to ?? this.booking.state;
     if (CLOSED_STATES.includes(this.booking.state)) this.setArea({ holdsArea: false });
     return move;

@@ -25,15 +25,28 @@ const STATE = `
   ${listingOf('b."listingId"')} AS listing,
   ${tenantOf('b."tenantId"')} AS tenant,
   ${hostOf('b."hostId"')} AS host,
+  ${childrenOf('BookingTerms', 'version')} AS terms,
+  ${jsonRow(`SELECT * FROM "Proposal" WHERE "bookingId" = b.id AND status = 'open'`)} AS proposal,
+  EXISTS (SELECT FROM "Item" WHERE "bookingId" = b.id AND NOT deleted) AS "hasItems",
   ${childrenOf('Payment', 'period')} AS payments,
   ${childrenOf('Rating', 'id')} AS ratings,
   ${jsonRows('SELECT "lastDay", "limit" FROM "EarlierLimit" WHERE "bookingId" = b.id ORDER BY 1')} AS "earlierLimits",
   ${jsonRows(`SELECT t.*, ${jsonRow('SELECT * FROM "TransferResult" WHERE id = t.id')} AS result
               FROM "Transfer" t WHERE "bookingId" = b.id ORDER BY id`)} AS transfers`;
 
+// A submission holds a whole inventory, and a booking may have had many.
+const checkEventsOf = (id, isWhole) => `
+  SELECT id, "bookingId", kind, actor, "byUserId", note, at, superseded,
+         CASE WHEN ${isWhole} THEN "photoUrls" ELSE '{}' END AS "photoUrls",
+         CASE WHEN ${isWhole} THEN items ELSE '[]' END AS items
+  FROM (SELECT *, lead(id) OVER (PARTITION BY kind, actor ORDER BY at, id) IS NOT NULL AS superseded
+        FROM "CheckEvent" WHERE "bookingId" = ${id}) e`;
+
+const WHOLE_CHECK_EVENTS = `${checkEventsOf('$1', true)} WHERE id = coalesce($2, id) ORDER BY at, id`;
+
 const HISTORY = `
   ${childrenOf('BookingEvent', 'version, id')} AS timeline,
-  ${childrenOf('CheckEvent', 'at, id')} AS "checkEvents"`;
+  ${jsonRows(`${checkEventsOf('b.id', 'NOT superseded')} ORDER BY at, id`)} AS "checkEvents"`;
 
 const WITHOUT_HISTORY = `SELECT ${STATE} FROM "Booking" b WHERE id = $1`;
 const WITH_HISTORY = `SELECT ${STATE}, ${HISTORY} FROM "Booking" b WHERE id = $1`;
@@ -51,6 +64,7 @@ function toBooking({ booking, ...related }) {
   for (const rows of Object.values(related)) {
     if (Array.isArray(rows)) rows.forEach(withIsoInstants);
   }
+  if (related.proposal) withIsoInstants(related.proposal);
   return Object.assign(withIsoInstants(booking), related);
 }
 
@@ -77,6 +91,12 @@ export class BookingReader {
   async findParties(listingId, tenantId) {
     const [parties] = await this.database.query(PARTIES, [listingId, tenantId]);
     return parties;
+  }
+
+  /** Whole, also where they are superseded. With `onlyId`, just that one. */
+  async findCheckEvents(bookingId, onlyId) {
+    const events = await this.database.query(WHOLE_CHECK_EVENTS, [bookingId, onlyId]);
+    return events.map(withIsoInstants);
   }
 
   findInventory(bookingId) {

@@ -1,5 +1,6 @@
 // What the system does at each deadline of the process table.
 import { findMove, nextRenewal, toMs, unpaidPayments } from '@storage/rules';
+import { closeProposal } from './agreements';
 import { billPeriod, giveUpFirstPayment, orderCharge, orderOwed } from './money-moves';
 
 function retryDuePayments(change) {
@@ -24,6 +25,10 @@ export const DEADLINE_MOVES = {
     else retryDuePayments(change);
   },
   'end-date-near': ({ booking }) => ({ endDate: booking.endDate }),
+  'lapse-proposal': (change) => closeProposal(change, 'lapsed'),
+  'remind-visit'({ booking }) {
+    booking.visitReminderAt = null;
+  },
   renew: (change) => billPeriod(change, nextRenewal(change.booking).periodStart),
   'retry-renewal': retryDuePayments,
   'pay-out': (change) => orderOwed(change, 'payout'),
