@@ -25,6 +25,7 @@ model Payment {
   /// Failed scheduled tries. The tenant's own tries don't count.
   failures    Int
   retryAt     DateTime? @db.Timestamptz(3)
+  writtenOffAt DateTime? @db.Timestamptz(3)
 
   booking   Booking    @relation(fields: [bookingId], references: [id])
   transfers Transfer[]
@@ -46,6 +47,9 @@ model Transfer {
   currency  String
   /// The gateway's reference for the card, the charge to refund, or the payout account.
   target    String?
+  /// For a payout, the gateway's reference for the charge that it comes from.
+  chargeRef String?
+  /// False for a tenant's own try.
   scheduled Boolean
   createdAt DateTime @db.Timestamptz(3)
 
@@ -62,9 +66,20 @@ model TransferResult {
   id          String   @id @db.Uuid
   succeeded   Boolean
   providerRef String?
+  /// Why it failed, if the gateway said.
+  reason      String?
   at          DateTime @db.Timestamptz(3)
 
   transfer Transfer @relation(fields: [id], references: [id])
+}
+
+/// A deleted user's name and email, for support alone. A trigger removes it once no sum is open.
+model KeptContact {
+  userId      String  @id @db.Uuid
+  displayName String
+  email       String?
+
+  @@index([email])
 }
 
 /// One row: whether this database's money is real. The first server with a gateway decides.

@@ -5,19 +5,15 @@ const APP_PROTOCOL = 'storagemarketplace:';
 const EXPO_GO_PROTOCOL = 'exp:';
 const WEB_PROTOCOLS = ['http:', 'https:'];
 
-const requestedOrigin = ({ protocol, host }) => `${protocol}://${host}`;
-
 /** Where the browser that made this request reaches the server. Not for links in mail. */
 export const serverUrlFor = (request, config) =>
-  config.get('PUBLIC_URL') ?? requestedOrigin(request);
+  config.get('PUBLIC_URL') ?? `${request.protocol}://${request.host}`;
 
 function isOurs({ protocol, origin }, config, request) {
   if (protocol === EXPO_GO_PROTOCOL) return config.get('SANDBOX');
   if (!WEB_PROTOCOLS.includes(protocol)) return protocol === APP_PROTOCOL;
-  const own = [config.get('PUBLIC_URL'), requestedOrigin(request)];
-  return [...own.map((url) => URL.parse(url)?.origin), ...config.get('CORS_ORIGINS')].includes(
-    origin,
-  );
+  const ownOrigin = URL.parse(serverUrlFor(request, config))?.origin;
+  return [ownOrigin, ...config.get('CORS_ORIGINS')].includes(origin);
 }
 
 /** A provider's page hands a token to `returnUrl`, so it must lead to our own app. */
