@@ -20,6 +20,9 @@ const DAMAGE = [
   ["A listing's taken area", 'accepted', booking('"areaM2" = 5')],
   ['A request holds area only', 'requested', booking('"holdsArea" = true')],
   ["A booking's price and fee", 'requested', booking('"feeAmount" = 449')],
+  ['Once the host has accepted', 'accepted', booking('"endDate" = "startDate" + 30')],
+  ['Terms change only', 'ending', update('BookingTerms', '"areaM2" = version')],
+  ['An open proposal is', 'proposed', booking('"dueAt" = NULL')],
   ["A payment is for its booking's price", 'accepted', update('Payment', "currency = 'JPY'")],
   ['A running or ended booking has paid', 'accepted', update('Payment', "status = 'failed'")],
   ['A period is charged once', 'accepted', repeat('charge')],
@@ -44,8 +47,10 @@ test('every invariant has its damage here', () => {
 });
 
 test.each(DAMAGE)('damage is found by "%s…"', async (start, state, statement) => {
-  const deal = await rig.deal(state === 'refunded' ? 'accepted' : state);
+  const deal = await rig.deal(['refunded', 'proposed'].includes(state) ? 'accepted' : state);
   if (state === 'refunded') await deal.act('tenant', 'cancel');
+  if (state === 'proposed')
+    await deal.act('host', 'proposals', { startDate: await deal.dateAhead(1) });
   if (state === 'active') await deal.claim();
   const count = async () => (await findingsByInvariant())[invariantCalled(start)]?.length ?? 0;
   const before = await count();

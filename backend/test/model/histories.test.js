@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { makeHost, makeTenant, uploadPhoto } from '../support/actors';
 import { brokenInvariants } from '../support/bookings';
 import { startServer } from '../support/server';
-import { History, historyArbitrary } from './history';
+import { History, historyArbitrary, MUST_SEE } from './history';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 20);
 const SEED = Number(process.env.SEED ?? 1);
@@ -37,18 +37,7 @@ test.each(batches)(
       await fc.assert(property, { ...batch, endOnFailure: true, unbiased: true });
       expect(await brokenInvariants(server)).toEqual([]);
       // Histories that never got far would prove nothing.
-      expect([...seen]).toEqual(
-        expect.arrayContaining([
-          'checked_out',
-          'expired',
-          'payment_failed',
-          'payment_refunded',
-          'payout_sent',
-          'claim 201',
-          'claim 400',
-          'claim settled',
-        ]),
-      );
+      expect(MUST_SEE.filter((name) => !seen.has(name))).toEqual([]);
     } finally {
       await server.stop();
     }
