@@ -4,11 +4,13 @@ import { addAuditCommand } from './commands/audit';
 import { addBookingCommands } from './commands/bookings';
 import { addClaimCommands } from './commands/claims';
 import { addListingCommands } from './commands/listings';
+import { addQueueCommand } from './commands/queue';
 import { addUserCommands } from './commands/users';
 import { SupportApi } from './support-api';
 import { plain } from './terminal';
 
 const COMMAND_GROUPS = [
+  addQueueCommand,
   addClaimCommands,
   addBookingCommands,
   addUserCommands,
