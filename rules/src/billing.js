@@ -1,39 +1,61 @@
-import { addDaysTo, addMonthsTo, dateInZone, startOfDate } from './calendar.js';
+// When each month of a stay is charged, and what it costs.
+import { priceOfMonth } from './booking-terms.js';
+import { addDaysTo, addMonthsTo, dateInZone, HOUR_MS, startOfDate, toMs } from './calendar.js';
 import { checkInDate } from './coverage.js';
 import { NEVER_STORED_STATES } from './enums.js';
 
-export const RETRY_DAYS = 3;
-export const MAX_SCHEDULED_FAILURES = 2;
-
-const BILLED_STATES = ['active', 'ending'];
+export const SEND_BACK_WAIT_HOURS = 72;
+// Without a limit, sending useless photos again and again would store for free.
+const SEND_BACKS_THAT_WAIT = 2;
 
 export const sumOfAmounts = (rows) => rows.reduce((sum, row) => sum + row.amount, 0);
+
+export const hostShareOf = ({ amount, fee }) => amount - fee;
 
 /** Counted from check-in each time, so that 31 Jan gives 28 Feb and then 31 Mar. */
 export const periodStartOf = (booking, period) => addMonthsTo(checkInDate(booking), period);
 
-/** Only the first check-out submission pauses billing, or resubmitting would store for free. */
-const isBillingPaused = ({ state, submittedAt, sentBackAt }) =>
-  state === 'ending' && Boolean(submittedAt) && !sentBackAt;
+/** Whether renewals would wait if the host sent the check-out back now. */
+export const waitsAfterSendBack = ({ sendBacks }) => sendBacks < SEND_BACKS_THAT_WAIT;
+
+/** Leaving on a month's first day costs no new month, and a host's delay never does. */
+function renewalWhileEnding({ timeZone, sentBackAt, sendBacks }, periodStart) {
+  const dayIsOver = startOfDate(addDaysTo(periodStart, 1), timeZone);
+  if (!sentBackAt || sendBacks > SEND_BACKS_THAT_WAIT) return dayIsOver;
+  return Math.max(dayIsOver, toMs(sentBackAt) + SEND_BACK_WAIT_HOURS * HOUR_MS);
+}
 
 /** The next period to bill, or undefined while nothing can fall due. */
 export function nextRenewal(booking) {
-  if (!BILLED_STATES.includes(booking.state) || isBillingPaused(booking)) return undefined;
+  const { state, submittedAt, timeZone } = booking;
+  const isLeaving = state === 'ending' && !submittedAt;
+  if (state !== 'active' && !isLeaving) return undefined;
   const period = booking.payments.length;
   const periodStart = periodStartOf(booking, period);
-  const dueDate = periodStart === booking.endDate ? addDaysTo(periodStart, 1) : periodStart;
-  return { period, periodStart, dueDate, dueAt: startOfDate(dueDate, booking.timeZone) };
+  const dueAt = isLeaving
+    ? renewalWhileEnding(booking, periodStart)
+    : startOfDate(periodStart, timeZone);
+  return { period, periodStart, dueDate: dateInZone(dueAt, timeZone), dueAt };
 }
 
 /** The renewal that a tenant pays even by keeping to the end date, or now that it has passed. */
-export function nextCharge(booking, now) {
-  const { endDate, timeZone, monthlyPrice } = booking;
+function expectedRenewal(booking, now, priceField) {
+  const { endDate, timeZone } = booking;
   const renewal = nextRenewal(booking);
   if (!renewal) return null;
-  const isSpared =
-    endDate && renewal.periodStart >= endDate && dateInZone(now, timeZone) <= endDate;
-  return isSpared ? null : { date: renewal.dueDate, amount: monthlyPrice };
+  const { periodStart, dueDate } = renewal;
+  const isSpared = endDate && periodStart >= endDate && dateInZone(now, timeZone) <= endDate;
+  if (isSpared) return null;
+  return { date: dueDate, amount: priceOfMonth(booking, periodStart)[priceField] };
 }
+
+export const nextCharge = (booking, now) => expectedRenewal(booking, now, 'monthlyPrice');
+
+/** The first one is sent at check-in, so it has no date. */
+export const nextPayout = (booking, now) =>
+  booking.state === 'accepted'
+    ? { date: null, amount: hostShareOf(booking.payments[0]) }
+    : expectedRenewal(booking, now, 'hostPayout');
 
 /** The first day of each month that a stay pays for. */
 export function monthsOfStay(firstDate, endDate) {
@@ -48,7 +70,10 @@ export function monthsOfStay(firstDate, endDate) {
 export const chargesUntil = (booking, endDate) =>
   monthsOfStay(checkInDate(booking), endDate)
     .slice(booking.payments.length)
-    .map((date) => ({ date, amount: booking.monthlyPrice }));
+    .map((date) => {
+      const { monthlyPrice, hostPayout } = priceOfMonth(booking, date);
+      return { date, amount: monthlyPrice, hostPayout };
+    });
 
 /** While ending: each last day to check out by, and how much of `chargesUntil` that spares. */
 export const leavingSaves = (booking, endDate, now) =>
@@ -57,17 +82,6 @@ export const leavingSaves = (booking, endDate, now) =>
     .filter(({ leaveBy }) => leaveBy >= dateInZone(now, booking.timeZone));
 
 export const wasNeverStored = ({ state }) => NEVER_STORED_STATES.includes(state);
-
-export const unpaidPayments = (booking) =>
-  wasNeverStored(booking) ? [] : booking.payments.filter(({ status }) => status === 'failed');
-
-export const amountDue = (booking) => sumOfAmounts(unpaidPayments(booking));
-
-export const isFlagged = ({ payments }) =>
-  payments.some(
-    ({ period, status, failures }) =>
-      period > 0 && status !== 'paid' && failures >= MAX_SCHEDULED_FAILURES,
-  );
 
 /** What cancelling gives back, a charge that is still under way included. */
 export const refundOnCancel = ({ payments }) =>

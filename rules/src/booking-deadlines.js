@@ -1,5 +1,5 @@
 // Each function gives the instant, in epoch milliseconds, at which something falls due or opens.
-import { nextRenewal, RETRY_DAYS } from './billing.js';
+import { nextRenewal } from './billing.js';
 import { upcomingVisit } from './booking-visits.js';
 import { addDaysTo, DAY_MS, HOUR_MS, startOfDate, toMs } from './calendar.js';
 import { checkInDate, claimDeadlineOf } from './coverage.js';
@@ -22,13 +22,6 @@ export const hostReminderAt = (booking, now) =>
   !booking.hostRemindedAt && now < requestExpiresAt(booking)
     ? toMs(booking.createdAt) + REMINDER_HOURS * HOUR_MS
     : undefined;
-
-export const retryTimeAfter = (failedAt) => toMs(failedAt) + RETRY_DAYS * DAY_MS;
-
-export function paymentRetryAt({ payments }) {
-  const waiting = payments.filter(({ status, retryAt }) => status === 'failed' && retryAt);
-  return waiting.length ? Math.min(...waiting.map(({ retryAt }) => toMs(retryAt))) : undefined;
-}
 
 export const renewalAt = (booking) => nextRenewal(booking)?.dueAt;
 
@@ -65,21 +58,3 @@ export function claimsReminderAt(booking, now) {
   const isOpen = now < startOfDayAfter(lastDay, 1, booking);
   return isOpen ? startOfDayAfter(lastDay, -CLAIMS_REMINDER_DAYS, booking) : undefined;
 }
-
-export const transfersOf = ({ transfers }, kind, payment) =>
-  transfers.filter((row) => row.paymentId === payment.id && row.kind === kind);
-
-/** Paid payments whose refund or payout is yet to be sent, each with when to send it. */
-export const owedTransfers = (booking, kind, now) =>
-  booking.payments.flatMap((payment) => {
-    if (payment.status !== 'paid') return [];
-    const tries = transfersOf(booking, kind, payment);
-    if (tries.some(({ result }) => !result || result.succeeded)) return [];
-    const retries = tries.map(({ result }) => retryTimeAfter(result.at));
-    return [{ payment, dueAt: tries.length ? Math.max(...retries) : toMs(now) }];
-  });
-
-export const transferAt = (kind) => (booking, now) => {
-  const owed = owedTransfers(booking, kind, now);
-  return owed.length ? Math.min(...owed.map(({ dueAt }) => dueAt)) : undefined;
-};

@@ -1,6 +1,6 @@
 // A guard takes (booking, now, who) and returns why the move is closed, or nothing.
 import { freeArea } from './area.js';
-import { amountDue } from './billing.js';
+import { amountDue } from './arrears.js';
 import { hostSilentAt, noShowAt, overstayAt, ratingClosesAt } from './booking-deadlines.js';
 import { formatInstant } from './calendar.js';
 import { isDisputed } from './check-submission.js';

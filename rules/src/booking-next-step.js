@@ -11,7 +11,7 @@ import {
 } from './booking-stay-steps.js';
 import { step, task } from './booking-step-wording.js';
 import { otherSide } from './enums.js';
-import { cancelled, payArrears } from './payment-next-step.js';
+import { cancelled, firstPaymentUnderWay, mendPayouts, payArrears } from './payment-next-step.js';
 
 function rate(view) {
   const { booking, role, now } = view;
@@ -29,18 +29,20 @@ function overstay(view) {
 const STEP_BY_STATE = {
   requested: (view) =>
     view.booking.holdsArea
-      ? step(null, 'The host accepted. The first payment is under way.')
+      ? firstPaymentUnderWay(view)
       : (payArrears(view) ??
         task(view, 'host', 'accept or decline', requestExpiresAt(view.booking))),
   accepted: (view) => awaitConfirmation(view, 'check-in') ?? answerProposal(view) ?? checkIn(view),
-  active: (view) => payArrears(view) ?? answerProposal(view) ?? stayOn(view),
+  active: (view) => payArrears(view) ?? answerProposal(view) ?? mendPayouts(view) ?? stayOn(view),
   ending: (view) =>
     awaitConfirmation(view, 'check-out') ??
     overstay(view) ??
     payArrears(view) ??
     answerProposal(view) ??
+    mendPayouts(view) ??
     checkOut(view),
-  ended: (view) => payArrears(view) ?? rate(view) ?? step(null, 'This booking has ended.'),
+  ended: (view) =>
+    payArrears(view) ?? mendPayouts(view) ?? rate(view) ?? step(null, 'This booking has ended.'),
   declined: () => step(null, 'Declined. Nothing was charged.'),
   expired: () => step(null, 'The request expired. Nothing was charged.'),
   cancelled,

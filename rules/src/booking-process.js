@@ -1,8 +1,10 @@
+import { paymentRetryAt } from './arrears.js';
 import * as at from './booking-deadlines.js';
 import * as is from './booking-guards.js';
 import { VISIT_REMINDER_HOURS } from './booking-visits.js';
 import { toMs } from './calendar.js';
 import { BOOKING_STATES, RUNNING_STATES } from './enums.js';
+import { transferAt } from './payment-transfers.js';
 import * as offer from './proposal-guards.js';
 
 const TENANT = ['tenant'];
@@ -100,6 +102,8 @@ export const BOOKING_PROCESS = [
   { action: 'confirm', who: SUPPORT, from: ['ending'], guards: [is.checkStalled], ...AS.checkedOut },
   { action: 'close', who: SUPPORT, from: ['ending'], to: 'ended', guards: [is.longPastEndDate],
     event: ['closed', 'Closed'], tells: [tell(BOTH, 'booking_closed', 'Support closed the booking'), COVERAGE_ENDED] },
+  { action: 'write-off', who: SUPPORT, from: CHECKED_IN, guards: [is.somethingDue],
+    event: ['written_off', 'Unpaid rent written off'], tells: [tellMoney(BOTH, 'rent_written_off', 'Support wrote off the unpaid rent')] },
 
   { action: 'listing-deleted', who: SYSTEM, from: ['requested'], deadline: listingGone, ...AS.declined },
   { action: 'tenant-deleted', who: SYSTEM, from: ['requested'], deadline: tenantGone, ...AS.cancelled },
@@ -109,16 +113,16 @@ export const BOOKING_PROCESS = [
   { action: 'end-date-near', who: SYSTEM, from: ['active'], to: 'ending', deadline: at.endingBeginsAt,
     event: ['ending', 'End date near: check-out is open'], tells: [tell(BOTH, 'booking_ending', 'The end date is near')] },
 
-  { action: 'retry-first-payment', who: SYSTEM, from: ['requested'], deadline: at.paymentRetryAt },
+  { action: 'retry-first-payment', who: SYSTEM, from: ['requested'], deadline: paymentRetryAt },
   { action: 'renew', who: SYSTEM, from: ['active', 'ending'], deadline: at.renewalAt },
-  { action: 'retry-renewal', who: SYSTEM, from: CHECKED_IN, deadline: at.paymentRetryAt },
-  { action: 'pay-out', who: SYSTEM, from: CHECKED_IN, deadline: at.transferAt('payout') },
-  { action: 'refund', who: SYSTEM, from: ['cancelled'], deadline: at.transferAt('refund') },
+  { action: 'retry-renewal', who: SYSTEM, from: CHECKED_IN, deadline: paymentRetryAt },
+  { action: 'pay-out', who: SYSTEM, from: CHECKED_IN, deadline: transferAt('payout') },
+  { action: 'refund', who: SYSTEM, from: ['cancelled'], deadline: transferAt('refund') },
   { action: 'charge-paid', who: SYSTEM, from: NOT_CHECKED_IN, event: PAID },
   { action: 'charge-paid', who: SYSTEM, from: CHECKED_IN, event: PAID, tells: [tellMoney(BOTH, ...PAID, 'good')] },
   { action: 'charge-failed', who: SYSTEM, from: BOOKING_STATES, event: FAILED },
-  { action: 'await-retry', who: SYSTEM, from: ['requested'], tells: [tellMoney(BOTH, ...FAILED, 'bad')] },
-  { action: 'await-retry', who: SYSTEM, from: CHECKED_IN, tells: [tellMoney(TENANT, ...FAILED, 'bad')] },
+  { action: 'report-decline', who: SYSTEM, from: ['requested'], tells: [tellMoney(BOTH, ...FAILED, 'bad')] },
+  { action: 'report-decline', who: SYSTEM, from: CHECKED_IN, tells: [tellMoney(TENANT, ...FAILED, 'bad')] },
   { action: 'first-payment-made', who: SYSTEM, from: ['requested'], to: 'accepted',
     event: ['accepted', 'Booking confirmed'], tells: [tell(BOTH, 'booking_accepted', 'Booking confirmed', 'good')] },
   { action: 'first-payment-given-up', who: SYSTEM, from: ['requested'], ...AS.expired },

@@ -1,5 +1,6 @@
 export * from './accounts.js';
 export * from './area.js';
+export * from './arrears.js';
 export * from './billing.js';
 export * from './booking-deadlines.js';
 export * from './booking-moves.js';
@@ -25,6 +26,10 @@ export * from './money.js';
 export * from './notice.js';
 export * from './notifications.js';
 export * from './paging.js';
+export * from './payment-failures.js';
+export * from './payment-limits.js';
+export { explainArrears } from './payment-next-step.js';
+export * from './payment-transfers.js';
 export * from './pricing.js';
 export * from './proposal-guards.js';
 export * from './proposal-preview.js';

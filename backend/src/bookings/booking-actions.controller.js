@@ -10,6 +10,7 @@ import {
 import { ApiTags } from '@nestjs/swagger';
 import { IdParam, Sender, ValidBody } from '../http/input';
 import { Described } from '../http/replies';
+import { PayDto } from '../payments/dto/payment.dto';
 import { BookingActionsService } from './booking-actions.service';
 import { CheckDto, DeclaredValueDto, NoticeDto, RatingDto, SendBackDto } from './dto/booking.dto';
 import { Booking } from './dto/booking.reply';
@@ -55,7 +56,7 @@ export class BookingActionsController {
   }
 
   @Post('pay')
-  @BookingAction('Tenant: pay what is due with the newest card')
+  @BookingAction('Tenant: pay what is due, with the newest card or the one named', PayDto)
   pay(...call) {
     return this.actions.perform('pay', ...call);
   }

@@ -1,9 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ClockService } from '../clock/clock.service';
 import { MediaService } from '../media/media.service';
+import { PaymentMethodsService } from '../payments/payment-methods.service';
 import { ReceiptsService } from '../receipts/receipts.service';
 import { roleIn } from '../users/sides';
 import { CHECK_ACTIONS } from './actions/check-actions';
+import { MONEY_ACTIONS } from './actions/money-actions';
 import { PROPOSAL_ACTIONS } from './actions/proposal-actions';
 import { STAY_ACTIONS } from './actions/stay-actions';
 import { presentBooking } from './booking.presenter';
@@ -12,10 +14,10 @@ import { BookingEngine } from './engine/booking.engine';
 import { BookingReader } from './engine/booking.reader';
 
 /**
- * action → (change, { sender, role, body, before, reader, media }) => the event's detail.
+ * action → (change, { sender, role, body, before, ...services }) => the event's detail.
  * An action that does no more than its row says needs no handler.
  */
-const HANDLERS = { ...STAY_ACTIONS, ...CHECK_ACTIONS, ...PROPOSAL_ACTIONS };
+const HANDLERS = { ...STAY_ACTIONS, ...CHECK_ACTIONS, ...PROPOSAL_ACTIONS, ...MONEY_ACTIONS };
 
 /** Carries out any action of the process table, for either side or for support. */
 @Injectable()
@@ -26,14 +28,15 @@ const HANDLERS = { ...STAY_ACTIONS, ...CHECK_ACTIONS, ...PROPOSAL_ACTIONS };
   ReceiptsService,
   MediaService,
   ClockService,
+  PaymentMethodsService,
 )
 export class BookingActionsService {
-  constructor(engine, reader, bookings, receipts, media, clock) {
+  constructor(engine, reader, bookings, receipts, media, clock, paymentMethods) {
     this.engine = engine;
     this.bookings = bookings;
     this.receipts = receipts;
     this.clock = clock;
-    this.services = { reader, media };
+    this.services = { reader, media, paymentMethods, paymentLimits: paymentMethods.gateway.limits };
   }
 
   perform(action, sender, id, body = {}) {

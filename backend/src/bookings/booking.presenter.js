@@ -1,18 +1,14 @@
 import {
-  amountDue,
   BOOKING_EVENT_LABELS,
   bookingReference,
   coverageOf,
-  findMove,
   freeArea,
-  isFlagged,
   isPhotoUrl,
   listActions,
-  nextCharge,
   nextStepOf,
   RUNNING_STATES,
-  unpaidPayments,
 } from '@storage/rules';
+import { presentMoney } from '../payments/payment.presenter';
 import { presentPublicUser } from '../users/user.presenter';
 import { presentAgreement } from './agreement.presenter';
 
@@ -30,18 +26,6 @@ function presentListing({ listing, state }, role) {
     lat: knowsAddress ? listing.lat : null,
     lon: knowsAddress ? listing.lon : null,
   };
-}
-
-function presentPayments(booking, role) {
-  const unpaid = unpaidPayments(booking);
-  return booking.payments.map((payment) => {
-    const { failures, providerRef, retryAt, ...shown } = payment;
-    return {
-      ...shown,
-      providerRef: role === 'tenant' ? providerRef : null,
-      retryAt: unpaid.includes(payment) ? retryAt : null,
-    };
-  });
 }
 
 const presentEvent = ({ id, type, actor, detail, at }) => ({
@@ -62,7 +46,6 @@ const hideWorth = (event) => ({
 export const presentCheckEvent = (event, role) => (role === 'host' ? hideWorth(event) : event);
 
 export function presentBookingSummary(booking, role, now) {
-  const due = amountDue(booking);
   const summary = {
     id: booking.id,
     reference: bookingReference(booking.id),
@@ -101,11 +84,7 @@ export function presentBookingSummary(booking, role, now) {
     tenant: presentPublicUser(booking.tenant),
     host: presentPublicUser(booking.host),
     coverage: coverageOf(booking, now),
-    payments: presentPayments(booking, role),
-    flagged: isFlagged(booking),
-    amountDue: due,
-    payBlocker: (due > 0 && findMove(booking, 'pay', 'tenant', now).blocker) || null,
-    nextCharge: nextCharge(booking, now),
+    ...presentMoney(booking, role, now),
     ratings: booking.ratings,
     ...presentAgreement(booking, role, now),
     ...listActions(booking, role, now),

@@ -34,4 +34,10 @@ export class SupportBookingsController {
   close(...call) {
     return this.actions.perform('close', ...call);
   }
+
+  @Post('write-off')
+  @BookingAction("Write off a booking's unpaid rent", SupportNoteDto)
+  writeOff(...call) {
+    return this.actions.perform('write-off', ...call);
+  }
 }

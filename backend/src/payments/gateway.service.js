@@ -1,8 +1,9 @@
-import { existsSync } from 'node:fs';
+import { FAILURE_REASONS, HOUR_MS, toMs } from '@storage/rules';
 import { defer, firstValueFrom, timeout } from 'rxjs';
 import { unavailable } from '../http/refusals';
 import { logger } from '../logging/logger';
-import { StartupError } from '../startup-error';
+import { describeFault } from './gateway-fault';
+import { loadOperatorGateway } from './gateway-module';
 import { keepToOneMoneyMode } from './money-mode';
 
 /** The sandbox provides this gateway. */
@@ -10,49 +11,42 @@ export const TEST_GATEWAY = Symbol('TEST_GATEWAY');
 
 // Two calls in a row must still answer within the app's 15 s.
 const ANSWER_MS = 6000;
+const USUAL_KEY_LIFETIME_HOURS = 24;
+// An order sent again at the last moment could arrive after its key is forgotten.
+const SAFETY_MARGIN_HOURS = 1;
 const METHOD_BY_KIND = { charge: 'charge', refund: 'refund', payout: 'payOut' };
-const METHODS = [
-  'setupUrl',
-  'saveCard',
-  'savePayoutAccount',
-  'lookUp',
-  ...Object.values(METHOD_BY_KIND),
-];
-
-async function loadOperatorGateway(file) {
-  if (!existsSync(file)) throw new StartupError(`PAYMENT_GATEWAY: there is no file at ${file}.`);
-  // `require` takes ES modules too. Babel would turn an `import()` into one anyway.
-  const gateway = await require(file).createGateway?.();
-  const missing = METHODS.filter((name) => typeof gateway?.[name] !== 'function');
-  if (missing.length > 0) {
-    throw new StartupError(`PAYMENT_GATEWAY: createGateway() must give ${missing.join(', ')}.`);
-  }
-  return gateway;
-}
 
 const isText = (value) => typeof value === 'string' && value !== '';
 
 /** Anything but a clear yes with a reference, or a clear no, leaves the order unknown. */
 function clearAnswer(answer) {
-  const { succeeded, ref } = answer ?? {};
-  if (succeeded === false) return { succeeded };
+  const { succeeded, ref, reason } = answer ?? {};
   if (succeeded === true && isText(ref)) return { succeeded, ref };
+  if (succeeded === false) {
+    return { succeeded, reason: FAILURE_REASONS.find((known) => known === reason) };
+  }
   logger.warn('The payment gateway gave an answer that is not { succeeded, ref }');
   throw new Error('Unclear answer');
 }
 
-/** Wraps the payment gateway. An order's answer is { succeeded, ref }, or undefined if unknown. */
+const late = (answer) => answer && { ...answer, isLate: true };
+
+/** Wraps the payment gateway. An answer is { succeeded, ref, reason }, or undefined if unknown. */
 export class GatewayService {
-  static async open(config, database, testGateway) {
+  static async open(config, database, clock, testGateway) {
     const [file, isSandbox] = [config.get('PAYMENT_GATEWAY'), config.get('SANDBOX')];
-    if (!file && !isSandbox) return new GatewayService();
+    if (!file && !isSandbox) return new GatewayService(undefined, clock);
     const gateway = file ? await loadOperatorGateway(file) : testGateway;
     await keepToOneMoneyMode(database.prisma, !isSandbox);
-    return new GatewayService(gateway);
+    return new GatewayService(gateway, clock);
   }
 
-  constructor(gateway) {
+  constructor(gateway, clock) {
+    const { currencies, minimumCharge, minimumPayout, keyLifetimeHours } = gateway ?? {};
     this.gateway = gateway;
+    this.clock = clock;
+    this.limits = { currencies, minimumCharge, minimumPayout };
+    this.resendHours = (keyLifetimeHours ?? USUAL_KEY_LIFETIME_HOURS) - SAFETY_MARGIN_HOURS;
   }
 
   async call(method, argument) {
@@ -61,7 +55,9 @@ export class GatewayService {
       const answer = defer(async () => this.gateway[method](argument));
       return await firstValueFrom(answer.pipe(timeout(ANSWER_MS)));
     } catch (error) {
-      logger.warn({ method, reason: error.name }, 'The payment gateway did not answer');
+      const key = method === 'lookUp' ? argument : argument.key;
+      const fault = describeFault(error, argument);
+      logger.warn({ method, key, ...fault }, 'The payment gateway did not answer');
       throw unavailable('gateway_silent', "The payment service didn't answer. Try again");
     }
   }
@@ -75,25 +71,40 @@ export class GatewayService {
   }
 
   /** Sends an order. If the answer is lost, asks once what became of it. */
-  async send({ key, bookingId, kind, target, amount, currency }) {
+  async send({ key, bookingId, kind, target, amount, currency, chargeRef }) {
     if (!target) return { succeeded: false };
-    return this.call(METHOD_BY_KIND[kind], { key, bookingId, target, amount, currency })
+    const method = METHOD_BY_KIND[kind];
+    const order = { key, bookingId, target, amount, currency, ...(chargeRef && { chargeRef }) };
+    const answer = await this.call(method, order)
       .then(clearAnswer)
       .catch(() => this.lookUp(key))
       .catch(() => undefined);
+    if (answer?.succeeded === false) {
+      logger.info({ method, key, reason: answer.reason }, 'The payment gateway refused an order');
+    }
+    return answer;
   }
 
-  /** For an order that may have been sent before: sends it only if the gateway has never seen it. */
+  async resend(transfer) {
+    return late(await this.send(transfer));
+  }
+
+  /**
+   * For an order that may have been sent before. Once the provider may have forgotten its key,
+   * sending it again could move the money twice, so it is left to support.
+   */
   settle(transfer) {
+    const isKeyRemembered =
+      this.clock.now() - toMs(transfer.createdAt) < this.resendHours * HOUR_MS;
     return this.lookUp(transfer.key).then(
-      (answer) => answer ?? this.send(transfer),
+      (answer) => late(answer) ?? (isKeyRemembered ? this.resend(transfer) : undefined),
       () => undefined,
     );
   }
 
-  /** Null if the gateway has never seen the key. */
+  /** Null if the gateway doesn't know the key, or can't look one up. */
   async lookUp(key) {
-    const answer = await this.call('lookUp', key);
+    const answer = this.gateway?.lookUp && (await this.call('lookUp', key));
     return answer ? clearAnswer(answer) : null;
   }
 }

@@ -1,6 +1,4 @@
-import { MAX_SCHEDULED_FAILURES } from '@storage/rules';
-
-export const HOURS_UNTIL_SUPPORT_SETTLES = 1;
+import { MAX_SCHEDULED_FAILURES, SILENT_GATEWAY_HOURS } from '@storage/rules';
 
 const UNPAID_RENT = `p.period > 0 AND p.status <> 'paid' AND p."writtenOffAt" IS NULL`;
 const FLAGGED = `p.failures >= ${MAX_SCHEDULED_FAILURES}`;
@@ -13,7 +11,7 @@ export const owesFlaggedRent = (tenantId) => `EXISTS (
 /** Orders that the gateway has left unanswered for too long. $1 is now. */
 export const UNKNOWN_ORDERS = `
   SELECT id, key, "bookingId", kind, amount, currency, "createdAt" FROM "Transfer" t
-  WHERE "createdAt" <= $1::timestamptz - interval '${HOURS_UNTIL_SUPPORT_SETTLES} hours'
+  WHERE "createdAt" <= $1::timestamptz - interval '${SILENT_GATEWAY_HOURS} hours'
     AND NOT EXISTS (SELECT FROM "TransferResult" WHERE id = t.id)`;
 
 /** kind → SQL for each booking's `id` and `since`, for support's queue. $1 is now. */

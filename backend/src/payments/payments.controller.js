@@ -3,26 +3,17 @@ import { ApiTags } from '@nestjs/swagger';
 import { CurrentUser } from '../http/access';
 import { IdParam, ValidBody, ValidQuery } from '../http/input';
 import { PageQuery } from '../http/paging';
-import { Described, Link, pageOf } from '../http/replies';
-import { GatewayTokenDto, PaymentSetupDto } from './dto/payment.dto';
-import { Card, Payout, PayoutAccount } from './dto/payment.reply';
+import { Described, pageOf } from '../http/replies';
+import { GatewayTokenDto } from './dto/payment.dto';
+import { Card, PayoutAccount } from './dto/payment.reply';
 import { PaymentMethodsService } from './payment-methods.service';
-import { PayoutsService } from './payouts.service';
 
 @ApiTags('Payments')
 @Controller()
-@Dependencies(PaymentMethodsService, PayoutsService)
+@Dependencies(PaymentMethodsService)
 export class PaymentsController {
-  constructor(methods, payouts) {
+  constructor(methods) {
     this.methods = methods;
-    this.payouts = payouts;
-  }
-
-  @Get('payment-setup')
-  @Described("Get the gateway's page for a card or a payout account", Link)
-  @Bind(CurrentUser(), ValidQuery(PaymentSetupDto))
-  setupUrl(user, query) {
-    return this.methods.setupUrl(user, query);
   }
 
   @Post('payment-methods')
@@ -52,12 +43,5 @@ export class PaymentsController {
   @Bind(CurrentUser(), ValidBody(GatewayTokenDto))
   savePayoutAccount(user, body) {
     return this.methods.savePayoutAccount(user, body);
-  }
-
-  @Get('payouts')
-  @Described('List your payouts', pageOf(Payout))
-  @Bind(CurrentUser(), ValidQuery(PageQuery))
-  listPayouts(user, query) {
-    return this.payouts.list(user, query);
   }
 }

@@ -1,22 +1,28 @@
-import { Module } from '@nestjs/common';
+import { Global, Module } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
+import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { GatewayService, TEST_GATEWAY } from './gateway.service';
 import { PaymentMethodsService } from './payment-methods.service';
+import { PaymentSetupController } from './payment-setup.controller';
 import { PaymentsController } from './payments.controller';
-import { PayoutsService } from './payouts.service';
 
+@Global()
 @Module({
-  controllers: [PaymentsController],
+  controllers: [PaymentsController, PaymentSetupController],
   providers: [
     {
       provide: GatewayService,
-      inject: [ConfigService, DatabaseService, { token: TEST_GATEWAY, optional: true }],
+      inject: [
+        ConfigService,
+        DatabaseService,
+        ClockService,
+        { token: TEST_GATEWAY, optional: true },
+      ],
       useFactory: GatewayService.open,
     },
     PaymentMethodsService,
-    PayoutsService,
   ],
-  exports: [GatewayService],
+  exports: [GatewayService, PaymentMethodsService],
 })
 export class PaymentsModule {}

@@ -59,7 +59,12 @@ test('every reply still has its released fields and values, in every booking sta
   for (const { as, path: route, reply } of replies) {
     losses.push(...release.findLosses(reply, await bodyOf(clients[as].get(route)), route));
   }
-  expect(losses).toEqual([]);
+  // While a booking is ending, a renewal now waits until its first day is over.
+  expect(losses).toEqual(
+    [story.bookings.ending, story.bookings.sentBack].map(
+      (id) => `/bookings/${id}.nextCharge.date was "2090-03-20" and is "2090-03-21"`,
+    ),
+  );
   expect(replies.map(({ reply }) => reply.state)).toEqual(expect.arrayContaining(BOOKING_STATES));
   expect(await brokenInvariants(server)).toEqual([]);
 });

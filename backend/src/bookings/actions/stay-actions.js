@@ -1,13 +1,7 @@
-import {
-  noticeDateRange,
-  otherSide,
-  trimmedOrNull,
-  unpaidPayments,
-  validateNotice,
-} from '@storage/rules';
+import { noticeDateRange, otherSide, trimmedOrNull, validateNotice } from '@storage/rules';
 import { assertNoProblems } from '../../http/refusals';
 import { dropPlans, outdateProposal, recordTerms } from '../engine/agreements';
-import { billPeriod, orderCharge } from '../engine/money-moves';
+import { billPeriod } from '../engine/money-moves';
 import { NO_CHECK_UNDER_WAY } from './check-actions';
 import { declareValue } from './declare-value';
 
@@ -16,12 +10,6 @@ export const STAY_ACTIONS = {
     change.booking.hostAcceptedAt = change.at;
     recordTerms(change, 'tenant', 'host');
     billPeriod(change, null);
-  },
-
-  pay(change) {
-    for (const payment of unpaidPayments(change.booking)) {
-      orderCharge(change, payment, { scheduled: false });
-    }
   },
 
   // The refund follows from the process table, also for a charge that succeeds later.

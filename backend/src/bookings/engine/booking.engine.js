@@ -9,7 +9,7 @@ import { BookingChange } from './booking-change';
 import { BookingReader } from './booking.reader';
 import { BookingWriter } from './booking.writer';
 import { DEADLINE_MOVES } from './deadline-moves';
-import { recordAnswer } from './money-moves';
+import { recordAnswer } from './money-answers';
 
 const MAX_ATTEMPTS = 100;
 const FIRST_RECHECK_MS = 5000;

@@ -10,7 +10,10 @@ const listingOf = (id) =>
                   "suspendedAt"
            FROM "Listing" WHERE id = ${id}`);
 
-const hostOf = (id) => jsonRow(`SELECT ${PARTY}, "payoutAccountId" FROM "User" WHERE id = ${id}`);
+const hostOf = (id) =>
+  jsonRow(
+    `SELECT ${PARTY}, "payoutAccountId", "payoutAccountSavedAt" FROM "User" WHERE id = ${id}`,
+  );
 
 const tenantOf = (id) =>
   jsonRow(`SELECT ${PARTY},

@@ -1,25 +1,18 @@
-// Orders to the gateway, and what each of its answers does to the booking.
-import {
-  CLOSED_STATES,
-  MAX_SCHEDULED_FAILURES,
-  owedTransfers,
-  retryTimeAfter,
-  toIso,
-  transfersOf,
-} from '@storage/rules';
+// Orders to the gateway. Each is saved with its change, and sent only afterwards.
+import { hostShareOf, owedTransfers, priceOfMonth, transfersOf } from '@storage/rules';
 import { v5 as idFromName } from 'uuid';
 
-const ORDERS = {
-  charge: ({ tenant }, { amount }) => ({ userId: tenant.id, amount, target: tenant.cardRef }),
+const OWED_ORDERS = {
   refund: ({ tenant }, { amount, providerRef }) => ({
     userId: tenant.id,
     amount,
     target: providerRef,
   }),
-  payout: ({ host }, { amount, fee }) => ({
+  payout: ({ host }, payment) => ({
     userId: host.id,
-    amount: amount - fee,
+    amount: hostShareOf(payment),
     target: host.payoutAccountId,
+    chargeRef: payment.providerRef,
   }),
 };
 
@@ -29,12 +22,11 @@ function keyOfNextTry(booking, kind, payment) {
   return idFromName(`${kind} ${payment.period} ${tries}`, booking.id);
 }
 
-function orderTransfer(change, kind, payment, scheduled) {
+function orderTransfer(change, kind, payment, order) {
   change.add('Transfer', change.booking.transfers, {
-    ...ORDERS[kind](change.booking, payment),
+    ...order,
     key: keyOfNextTry(change.booking, kind, payment),
     kind,
-    scheduled,
     paymentId: payment.id,
     currency: payment.currency,
     createdAt: change.at,
@@ -43,15 +35,23 @@ function orderTransfer(change, kind, payment, scheduled) {
 
 export const updatePayment = (change, payment, fields) => change.update('Payment', payment, fields);
 
-export function orderCharge(change, payment, { scheduled }) {
+/** Without a `cardRef`, the tenant's newest card is charged. */
+export function orderCharge(change, payment, { scheduled, cardRef }) {
+  const { tenant } = change.booking;
   if (payment.period === 0) change.setArea({ holdsArea: true });
   updatePayment(change, payment, { status: 'pending' });
-  orderTransfer(change, 'charge', payment, scheduled);
+  orderTransfer(change, 'charge', payment, {
+    userId: tenant.id,
+    amount: payment.amount,
+    target: cardRef ?? tenant.cardRef,
+    scheduled,
+  });
 }
 
 /** Opens the next period's payment and orders its charge. */
 export function billPeriod(change, periodStart) {
-  const { payments, monthlyPrice, feeAmount, currency } = change.booking;
+  const { payments, currency } = change.booking;
+  const { monthlyPrice, feeAmount } = priceOfMonth(change.booking, periodStart);
   const payment = change.add('Payment', payments, {
     period: payments.length,
     periodStart,
@@ -61,73 +61,18 @@ export function billPeriod(change, periodStart) {
     providerRef: null,
     failures: 0,
     retryAt: null,
+    writtenOffAt: null,
   });
   orderCharge(change, payment, { scheduled: true });
 }
 
 export function orderOwed(change, kind) {
-  for (const { payment, dueAt } of owedTransfers(change.booking, kind, change.now)) {
-    if (dueAt <= change.now) orderTransfer(change, kind, payment, true);
+  const { booking, now } = change;
+  for (const { payment, dueAt } of owedTransfers(booking, kind, now)) {
+    const order = { ...OWED_ORDERS[kind](booking, payment), scheduled: true };
+    if (dueAt <= now) orderTransfer(change, kind, payment, order);
   }
 }
 
 export const giveUpFirstPayment = (change, note) =>
   change.move('first-payment-given-up', 'system', { note });
-
-function chargeSucceeded(change, { payment, amount, providerRef }) {
-  updatePayment(change, payment, { status: 'paid', providerRef, retryAt: null });
-  change.move('charge-paid', 'system', { amount });
-  if (change.booking.state !== 'requested') return;
-  change.move('first-payment-made', 'system');
-  change.booking.acceptedAt = change.at;
-}
-
-function chargeFailed(change, { payment, amount, scheduled }) {
-  const isFirstPayment = payment.period === 0;
-  updatePayment(change, payment, { status: 'failed' });
-  change.move('charge-failed', 'system', { amount });
-  if (isFirstPayment) change.setArea({ holdsArea: false });
-  if (!scheduled || (isFirstPayment && CLOSED_STATES.includes(change.booking.state))) return;
-
-  const failures = payment.failures + 1;
-  const willRetry = failures < MAX_SCHEDULED_FAILURES;
-  const retryAt = willRetry ? toIso(retryTimeAfter(change.now)) : null;
-  updatePayment(change, payment, { failures, retryAt });
-  if (willRetry) change.move('await-retry', 'system', { amount });
-  else if (isFirstPayment) giveUpFirstPayment(change, 'The first payment failed twice');
-  else change.move('flag', 'system', { amount });
-}
-
-const moveBy =
-  (action) =>
-  (change, { amount }) =>
-    change.move(action, 'system', { amount });
-
-// A failed refund or payout stays owed, so the process table orders it again.
-const OUTCOMES = {
-  charge: { succeeded: chargeSucceeded, failed: chargeFailed },
-  refund: {
-    succeeded(change, { payment, amount }) {
-      updatePayment(change, payment, { status: 'refunded' });
-      change.move('refund-made', 'system', { amount });
-    },
-    failed: moveBy('refund-failed'),
-  },
-  payout: { succeeded: moveBy('payout-made'), failed: moveBy('payout-failed') },
-};
-
-/** Records the gateway's answer. A second answer to the same order changes nothing. */
-export function recordAnswer(change, transferId, { succeeded, ref: providerRef = null }) {
-  const { transfers, payments } = change.booking;
-  const transfer = transfers.find(({ id }) => id === transferId);
-  if (transfer.result) return;
-  transfer.result = change.insert('TransferResult', {
-    id: transferId,
-    succeeded,
-    providerRef,
-    at: change.at,
-  });
-  const payment = payments.find(({ id }) => id === transfer.paymentId);
-  const apply = OUTCOMES[transfer.kind][succeeded ? 'succeeded' : 'failed'];
-  apply(change, { ...transfer, payment, providerRef });
-}

@@ -1,3 +1,4 @@
+import { FAILURE_REASONS } from '@storage/rules';
 import * as is from '../../http/replies';
 
 export const Card = is.defineReply('Card', {
@@ -9,7 +10,16 @@ export const Card = is.defineReply('Card', {
 
 export const PayoutAccount = is.shape({ payoutAccountId: is.text, payoutReady: is.flag });
 
-const periodFields = {
+export const PaymentLimits = is.shape(
+  {},
+  {
+    currencies: is.listOf(is.text),
+    minimumCharge: is.mapOf(is.amount),
+    minimumPayout: is.mapOf(is.amount),
+  },
+);
+
+export const periodFields = {
   id: is.id,
   bookingId: is.id,
   amount: is.amount,
@@ -18,17 +28,25 @@ const periodFields = {
   periodStart: is.orNull(is.date),
 };
 
+const failureReason = is.orNull(is.oneOf(FAILURE_REASONS));
+
+export const failureFields = { failureReason, nextTryAt: is.orNull(is.instant) };
+
+export const transferFields = {
+  status: is.oneOf(['pending', 'paid', 'failed']),
+  amount: is.amount,
+  ...failureFields,
+};
+
 export const Payment = is.defineReply('Payment', {
   ...periodFields,
   period: is.count,
   status: is.oneOf(['pending', 'paid', 'failed', 'refunded']),
   providerRef: is.orNull(is.text),
   retryAt: is.orNull(is.instant),
-});
-
-export const Payout = is.defineReply('Payout', {
-  ...periodFields,
-  listingTitle: is.text,
-  status: is.oneOf(['pending', 'paid', 'failed']),
-  createdAt: is.instant,
+  pendingSince: is.orNull(is.instant),
+  writtenOffAt: is.orNull(is.instant),
+  failureReason,
+  payout: { ...is.orNull(is.shape(transferFields)), description: 'Not shown to the tenant' },
+  refund: { ...is.orNull(is.shape(transferFields)), description: 'Not shown to the host' },
 });

@@ -1,0 +1,48 @@
+import {
+  amountDue,
+  findMove,
+  isFlagged,
+  nextCharge,
+  toIso,
+  transfersOf,
+  transferStatus,
+  unpaidPayments,
+} from '@storage/rules';
+
+export function presentTransfer(booking, kind, payment, now) {
+  const found = transferStatus(booking, kind, payment, now);
+  if (!found) return null;
+  const { status, amount, reason = null, nextTryAt } = found;
+  return { status, amount, failureReason: reason, nextTryAt: nextTryAt ? toIso(nextTryAt) : null };
+}
+
+/** Why a card or an account failed is for its owner and support to know. */
+function presentPayments(booking, role, now) {
+  const unpaid = unpaidPayments(booking);
+  return booking.payments.map((payment) => {
+    const { failures, providerRef, retryAt, ...shown } = payment;
+    const isUnpaid = unpaid.includes(payment);
+    const lastCharge = transfersOf(booking, 'charge', payment).at(-1);
+    return {
+      ...shown,
+      providerRef: role === 'tenant' ? providerRef : null,
+      retryAt: isUnpaid ? retryAt : null,
+      pendingSince: payment.status === 'pending' ? lastCharge.createdAt : null,
+      failureReason: isUnpaid && role !== 'host' ? lastCharge.result.reason : null,
+      payout: role === 'tenant' ? null : presentTransfer(booking, 'payout', payment, now),
+      refund: role === 'host' ? null : presentTransfer(booking, 'refund', payment, now),
+    };
+  });
+}
+
+/** A booking's fields about its payments. */
+export function presentMoney(booking, role, now) {
+  const due = amountDue(booking);
+  return {
+    payments: presentPayments(booking, role, now),
+    flagged: isFlagged(booking),
+    amountDue: due,
+    payBlocker: (due > 0 && findMove(booking, 'pay', 'tenant', now).blocker) || null,
+    nextCharge: nextCharge(booking, now),
+  };
+}
