@@ -6,6 +6,7 @@ import { AuthModule } from './auth/auth.module';
 import { ClockModule } from './clock/clock.module';
 import { DatabaseModule } from './database/database.module';
 import { ConnectionDrain } from './http/connection-drain';
+import { GeocodingModule } from './geocoding/geocoding.module';
 import { HealthModule } from './health/health.module';
 import { ChatModule } from './chat/chat.module';
 import { ItemsModule } from './items/items.module';
@@ -50,6 +51,7 @@ import { ReceiptsModule } from './receipts/receipts.module';
     AuditModule,
     MediaModule,
     ListingsModule,
+    GeocodingModule,
     ItemsModule,
     ChatModule,
   ],

@@ -1,5 +1,6 @@
 import { AREA_STEP_M2, MAX_AREA_M2 } from './area.js';
 import {
+  booleanCheck,
   choiceCheck,
   findProblems,
   isAbsent,
@@ -39,6 +40,27 @@ const timeCheck = (label) =>
       : problem('invalid', `${label} must be a time as HH:MM, such as 09:00`),
   );
 
+// People write the midnight that ends a day as 00:00 too.
+const closingTime = (time) => (time === '00:00' ? '24:00' : time);
+
+/** The same hours by weekday and time, with slots that overlap or touch made into one. */
+export function mergeAccessHours(slots) {
+  const merged = [];
+  const sorted = [...slots].sort((a, b) => a.weekday - b.weekday || (a.from < b.from ? -1 : 1));
+  for (const { weekday, from, to } of sorted) {
+    const last = merged[merged.length - 1];
+    const slot = { weekday, from, to: closingTime(to) };
+    if (last?.weekday !== weekday || last.to < from) merged.push(slot);
+    else if (last.to < slot.to) last.to = slot.to;
+  }
+  return merged;
+}
+
+const CLOSES_TOO_EARLY = problem(
+  'invalid',
+  'Closing time must be later than opening time. Hours after midnight go on the next day',
+);
+
 /** Weekday 0 is Sunday, as in JavaScript. */
 export const accessSlotCheck = refine(
   objectCheck('An access slot', {
@@ -46,8 +68,7 @@ export const accessSlotCheck = refine(
     from: timeCheck('Opening time'),
     to: timeCheck('Closing time'),
   }),
-  ({ from, to }) =>
-    from < to ? undefined : problem('invalid', 'Closing time must be later than opening time'),
+  ({ from, to }) => (from < closingTime(to) ? undefined : CLOSES_TOO_EARLY),
 );
 
 const totalAreaCheck = refine(
@@ -79,6 +100,7 @@ export const listingChecks = {
   type: choiceCheck('Type', SPACE_TYPES),
   address: textCheck('Address', { max: LISTING_LIMITS.address }),
   ...pointChecks,
+  isPinApproximate: optional(booleanCheck('Approximate pin')),
   totalAreaM2: totalAreaCheck,
   pricePerM2Month: amountCheck('Price', { max: LISTING_LIMITS.pricePerM2Month }),
   currency: currencyCheck,

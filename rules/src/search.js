@@ -26,4 +26,22 @@ export const searchChecks = {
   sort: optional(choiceCheck('Sort', LISTING_SORTS)),
 };
 
-export const geocodeChecks = { q: textCheck('Address', { max: 200 }) };
+/** A search's currency is the commonest among this many of the nearest spaces. */
+export const CURRENCY_SAMPLE = 15;
+
+/** `spaces` are nearest first, and so a tie goes to the nearer. Null if there are none. */
+export function commonestCurrency(spaces) {
+  const sample = spaces.slice(0, CURRENCY_SAMPLE).map(({ currency }) => currency);
+  const countOf = (currency) => sample.filter((each) => each === currency).length;
+  return sample.reduce((best, each) => (countOf(each) > countOf(best) ? each : best), null);
+}
+
+/** How much of a typed address was found, from the most to the least. */
+export const PRECISIONS = ['address', 'street', 'postcode', 'district', 'town'];
+
+/** `lat` and `lon` say where the user is. */
+export const geocodeChecks = {
+  q: textCheck('Address', { max: 200 }),
+  lat: optional(pointChecks.lat),
+  lon: optional(pointChecks.lon),
+};

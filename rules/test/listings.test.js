@@ -1,4 +1,5 @@
-import { findListingProblems, publishBlockers } from '../src/listings.js';
+import { findListingProblems, mergeAccessHours, publishBlockers } from '../src/listings.js';
+import { commonestCurrency, CURRENCY_SAMPLE } from '../src/search.js';
 
 const media = (count, extension) =>
   Array.from({ length: count }, (_, index) => `/media/0123456789abcdef${index}.${extension}`);
@@ -83,4 +84,29 @@ test('blockers name what the host and the listing lack', () => {
     'no_point',
     'no_photo',
   ]);
+});
+
+test('hours may end at 00:00, and those that overlap or touch become one slot', () => {
+  const typed = [
+    ...slot('20:00', '00:00'),
+    ...slot('10:00', '12:00', 2),
+    ...slot('09:00', '18:00'),
+    ...slot('10:00', '16:00'),
+    ...slot('18:00', '19:00'),
+  ];
+  expect(findListingProblems({ accessHours: typed })).toEqual({});
+  expect(mergeAccessHours(typed)).toEqual([
+    ...slot('09:00', '19:00'),
+    ...slot('20:00', '24:00'),
+    ...slot('10:00', '12:00', 2),
+  ]);
+});
+
+test.each([
+  [[], null],
+  [['EUR', 'GBP', 'GBP'], 'GBP'],
+  [['EUR', 'GBP', 'GBP', 'EUR'], 'EUR'],
+  [[...Array(CURRENCY_SAMPLE).fill('CHF'), ...Array(50).fill('EUR')], 'CHF'],
+])("a search's currency is the commonest among the nearest spaces (%#)", (codes, currency) => {
+  expect(commonestCurrency(codes.map((code) => ({ currency: code })))).toBe(currency);
 });

@@ -1,17 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import { OPEN_STATES } from '@storage/rules';
+import { mergeAccessHours, OPEN_STATES, RUNNING_STATES } from '@storage/rules';
 import { notify } from '../notifications/notify';
 
 // What a tenant relies on to reach their things, by the notification that tells of a change.
 const ACCESS_FACTS = {
-  address_changed: ({ address, lat, lon }) => [address, lat, lon],
-  access_hours_changed: ({ accessHours }) =>
-    new Set(accessHours.map(({ weekday, from, to }) => `${weekday} ${from} ${to}`)),
+  // A tenant who has only made a request can't see the address.
+  address_changed: { factOf: ({ address, lat, lon }) => [address, lat, lon], told: RUNNING_STATES },
+  access_hours_changed: {
+    factOf: ({ accessHours }) => mergeAccessHours(accessHours),
+    told: OPEN_STATES,
+  },
 };
 
 export async function notifyOfAccessChanges(tx, before, after, createdAt) {
   const types = Object.entries(ACCESS_FACTS)
-    .filter(([, factOf]) => !isDeepStrictEqual(factOf(before), factOf(after)))
+    .filter(([, { factOf }]) => !isDeepStrictEqual(factOf(before), factOf(after)))
     .map(([type]) => type);
   if (types.length === 0) return;
 
@@ -21,12 +24,14 @@ export async function notifyOfAccessChanges(tx, before, after, createdAt) {
       state: { in: OPEN_STATES },
       tenant: { status: { not: 'deleted' } },
     },
-    select: { id: true, tenantId: true },
+    select: { id: true, tenantId: true, state: true },
   });
   await notify(
     tx,
-    ...bookings.flatMap(({ id: bookingId, tenantId: userId }) =>
-      types.map((type) => ({ userId, type, subject: after.title, bookingId, createdAt })),
+    ...bookings.flatMap(({ id: bookingId, tenantId: userId, state }) =>
+      types
+        .filter((type) => ACCESS_FACTS[type].told.includes(state))
+        .map((type) => ({ userId, type, subject: after.title, bookingId, createdAt })),
     ),
   );
 }

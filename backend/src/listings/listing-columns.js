@@ -1,5 +1,5 @@
 import tzLookup from '@photostructure/tz-lookup';
-import { snapPoint } from '@storage/rules';
+import { isAbsent, snapPoint } from '@storage/rules';
 import { cellOf, stripOf } from './search/grid';
 import { traitsOf } from './search/traits';
 
@@ -15,6 +15,11 @@ function placeColumns(point, gazetteer) {
   };
 }
 
+/** A large town's centre never passes as exact, whatever the caller says. */
+const isPinApproximate = (changes, point, gazetteer) =>
+  Boolean(changes.isPinApproximate) ||
+  (!isAbsent(point.lat) && gazetteer.isCentreOfLargeTown(point));
+
 /** The columns to write for checked `changes`, with those that follow from them. */
 export function columnsFor(changes, listing, gazetteer) {
   const columns = { ...changes };
@@ -23,6 +28,9 @@ export function columnsFor(changes, listing, gazetteer) {
   }
   for (const field of ['facilities', 'mediaUrls']) {
     if (field in changes) columns[field] = [...new Set(changes[field])];
+  }
+  if ('lat' in changes || 'isPinApproximate' in changes) {
+    columns.isPinApproximate = isPinApproximate(changes, { ...listing, ...changes }, gazetteer);
   }
   return {
     ...columns,

@@ -7,7 +7,7 @@ export const LISTING_COLUMNS = `
   listing."timeZone", listing."totalAreaM2", listing."takenAreaM2", listing."pricePerM2Month",
   listing.currency, listing.state, listing."suspendedAt", listing."ratingSum",
   listing."ratingCount", listing."createdAt", listing."accessHours", listing.facilities,
-  listing."mediaUrls",
+  listing."mediaUrls", listing."isPinApproximate",
   json_build_object(
     'id', host.id, 'displayName', host."displayName", 'photoUrl', host."photoUrl",
     'idStatus', host."idStatus", 'payoutReady', host."payoutReady",

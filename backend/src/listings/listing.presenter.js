@@ -13,6 +13,7 @@ export const presentPublicListing = (listing) => ({
   lat: listing.publicLat,
   lon: listing.publicLon,
   isExactLocation: false,
+  isPinApproximate: listing.isPinApproximate,
   timeZone: listing.timeZone,
   totalAreaM2: listing.totalAreaM2,
   freeAreaM2: listing.totalAreaM2 === null ? null : freeArea(listing),

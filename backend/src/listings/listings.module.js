@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { PlacesModule } from '../places/places.module';
+import { EarlierPins } from './earlier-pins';
 import { ListingsController } from './listings.controller';
 import { ListingsService } from './listings.service';
 import { SearchService } from './search/search.service';
@@ -9,7 +10,7 @@ import { SupportListingsService } from './support-listings.service';
 @Module({
   imports: [PlacesModule],
   controllers: [ListingsController, SupportListingsController],
-  providers: [ListingsService, SearchService, SupportListingsService],
-  exports: [ListingsService],
+  providers: [ListingsService, SearchService, SupportListingsService, EarlierPins],
+  exports: [ListingsService, SearchService],
 })
 export class ListingsModule {}

@@ -1,30 +1,27 @@
 import { Injectable } from '@nestjs/common';
 import { distanceKm, KM_PER_DEGREE } from '@storage/rules';
-import { TownMatcher } from './town-matcher';
+import { isSameRegion } from './town-score';
+import { extentKm, radiusKm } from './town-size';
 import { TownTable } from './town-table';
 
-// The data has only a town's centre. This guess is 0.6 km for 1,000 people, 16 km for 3 million.
-const extentKm = (population) => 0.04 * Math.max(population, 1000) ** 0.4;
+const LARGE_TOWN_POPULATION = 15_000;
+const CITY_POPULATION = 100_000;
+const SAME_POINT_KM = 0.01;
 
 // Remoteness runs from 0 at a town's centre to 1 at its edge, and then adds 1 for each kilometre.
 const remotenessAt = (km, extent) => (km < extent ? km / extent : 1 + km - extent);
 const kmAt = (remoteness, extent) =>
   remoteness < 1 ? remoteness * extent : extent + remoteness - 1;
 
-/** The bundled towns, loaded on first use. */
+/** The bundled towns by where they lie, loaded on first use. */
 @Injectable()
 export class Gazetteer {
   get table() {
     return (this.loadedTable ??= new TownTable());
   }
 
-  async find(address) {
-    this.matcher ??= TownMatcher.of(this.table);
-    return (await this.matcher).find(address);
-  }
-
-  /** The least remote town. The nearest centre would cost a city its outer districts. */
-  townAt(point) {
+  /** The least remote town that `fits`. The nearest centre would cost a city its outer districts. */
+  townAt(point, fits = () => true) {
     const { size, lats, lons, populations, isTown } = this.table;
     this.extents ??= Float32Array.from(populations, extentKm);
     let best = { remoteness: Infinity };
@@ -32,8 +29,52 @@ export class Gazetteer {
       const kmToBeat = kmAt(best.remoteness, this.extents[index]);
       if (!isTown[index] || Math.abs(lats[index] - point.lat) * KM_PER_DEGREE > kmToBeat) continue;
       const km = distanceKm(point, { lat: lats[index], lon: lons[index] });
-      if (km < kmToBeat) best = { index, remoteness: remotenessAt(km, this.extents[index]) };
+      if (km < kmToBeat && fits(this.table.outlineAt(index))) {
+        best = { index, remoteness: remotenessAt(km, this.extents[index]) };
+      }
     }
-    return this.table.at(best.index);
+    return best.index === undefined ? undefined : this.table.at(best.index);
+  }
+
+  townAround(district) {
+    const isLarger = ({ country, population }) =>
+      country === district.country && population > Math.max(district.population, CITY_POPULATION);
+    const [city] = this.within(district, 50)
+      .filter((town) => !town.isDistrict && isLarger(town))
+      .filter((town) => distanceKm(town, district) <= radiusKm(town))
+      .sort((a, b) => b.population - a.population);
+    return city;
+  }
+
+  cityNear(place) {
+    return this.townAt(
+      place,
+      ({ country, population }) => country === place.country && population >= CITY_POPULATION,
+    );
+  }
+
+  /** The data marks many districts as towns of their own, so those well inside count too. */
+  districtsOf(town) {
+    if (town.population < CITY_POPULATION) return [];
+    return this.within(town, radiusKm(town))
+      .filter((place) => isSameRegion(place, town) && place.population < town.population)
+      .filter((place) => place.isDistrict || distanceKm(place, town) < extentKm(town.population));
+  }
+
+  /** Such a point comes from a look-up that found only the town. */
+  isCentreOfLargeTown(point) {
+    const places = this.within(point, SAME_POINT_KM);
+    return places.some(({ population }) => population >= LARGE_TOWN_POPULATION);
+  }
+
+  within(point, km) {
+    const { size, lats, lons } = this.table;
+    const places = [];
+    for (let index = 0; index < size; index += 1) {
+      if (Math.abs(lats[index] - point.lat) * KM_PER_DEGREE > km) continue;
+      const isNear = distanceKm(point, { lat: lats[index], lon: lons[index] }) <= km;
+      if (isNear) places.push(this.table.at(index));
+    }
+    return places;
   }
 }

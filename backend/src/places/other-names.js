@@ -26,6 +26,11 @@ export const OTHER_NAMES = {
   DK: { Copenhagen: 'København', Århus: 'Aarhus' },
   EG: { Cairo: 'القاهرة' },
   ES: { 'A Coruña': 'La Coruña', Sevilla: 'Seville', 'Las Palmas de Gran Canaria': 'Las Palmas' },
+  GB: {
+    'Camden Town': 'Camden',
+    'City of Westminster': 'Westminster',
+    'Kingston upon Hull': 'Hull',
+  },
   GR: { Athens: 'Athina, Αθήνα', Thessaloníki: 'Θεσσαλονίκη' },
   HK: { 'Hong Kong': '香港' },
   IL: { 'Tel Aviv': 'תל אביב' },

@@ -43,8 +43,10 @@ export const toKey = (text) => toWords(text).join(' ');
 
 /** The ways in which people type a town's name. */
 export function keysOfTown({ name, country, population }) {
+  // Many towns have one plain word for a name, and indexing them all takes long enough.
+  if (/^[A-Z][a-z]{6,}$/.test(name) && !OTHER_NAMES[country]?.[name]) return [name.toLowerCase()];
   const names = [...name.split(' / '), ...(OTHER_NAMES[country]?.[name]?.split(', ') ?? [])];
   const spellings = new Set(names.flatMap((each) => [each, each.replace(/[äöü]/gi, '$&e')]));
   if (population >= LONG_NAME_POPULATION) spellings.add(name.replace(LONG_NAME_ENDING, ''));
-  return [...spellings].map(toKey);
+  return new Set([...spellings].map(toKey));
 }

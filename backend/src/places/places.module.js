@@ -1,11 +1,6 @@
 import { Module } from '@nestjs/common';
 import { Gazetteer } from './gazetteer';
-import { PlacesController } from './places.controller';
-import { PlacesService } from './places.service';
+import { LocalGeocoder } from './local-geocoder';
 
-@Module({
-  controllers: [PlacesController],
-  providers: [Gazetteer, PlacesService],
-  exports: [Gazetteer],
-})
+@Module({ providers: [Gazetteer, LocalGeocoder], exports: [Gazetteer, LocalGeocoder] })
 export class PlacesModule {}

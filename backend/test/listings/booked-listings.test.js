@@ -81,17 +81,17 @@ describe("a host's edit", () => {
     (await notificationTypes(deal.tenant, deal.id)).filter((type) => type.endsWith('_changed'));
 
   test.each([
-    [{ address: 'Torstraße 9, Berlin' }, 'address_changed'],
-    [{ lat: 52.53, lon: 13.405 }, 'address_changed'],
-    [{ accessHours: [MONDAY] }, 'access_hours_changed'],
-  ])('of %j is told to the tenant of each open booking', async (changes, type) => {
+    [{ address: 'Torstraße 9, Berlin' }, 'address_changed', []],
+    [{ lat: 52.53, lon: 13.405 }, 'address_changed', []],
+    [{ accessHours: [MONDAY] }, 'access_hours_changed', ['access_hours_changed']],
+  ])('of %j is told to each tenant who can see it', async (changes, type, toRequester) => {
     const deals = [];
     for (const state of ['requested', 'active', 'cancelled']) {
       deals.push(await dealIn(server, state, { host, listing }));
     }
     deals.push(await dealIn(server, 'accepted', { host }));
     await host.patch(path, changes).expect(200);
-    expect(await Promise.all(deals.map(changesToldIn))).toEqual([[type], [type], [], []]);
+    expect(await Promise.all(deals.map(changesToldIn))).toEqual([toRequester, [type], [], []]);
   });
 
   test('tells nobody if it is refused, or leaves the address and hours as they were', async () => {

@@ -1,5 +1,6 @@
 import {
   bestValueScore,
+  commonestCurrency,
   distanceKm,
   FACILITIES,
   LISTING_SORTS,
@@ -83,7 +84,7 @@ const orderedBy = (spaces, keysOf) =>
 function bruteForce(spaces, { point, radiusKm, sort, maxPrice, minArea, type, facilities }) {
   const measured = spaces.map((space) => ({ ...space, km: distanceKm(point, snapPoint(space)) }));
   const nearby = orderedBy(measured, () => []).filter(({ km }) => km <= radiusKm);
-  const currency = nearby[0]?.currency ?? null;
+  const currency = commonestCurrency(nearby);
   const matches = nearby.filter(
     (space) =>
       (!maxPrice || (space.currency === currency && space.pricePerM2Month <= maxPrice)) &&

@@ -14,6 +14,7 @@ const listingFields = {
   lat: is.orNull(is.number),
   lon: is.orNull(is.number),
   isExactLocation: { ...is.flag, description: 'If not, the town and a snapped point stand in' },
+  isPinApproximate: { ...is.flag, description: 'The point is only somewhere near the space' },
   timeZone: is.orNull(is.text),
   totalAreaM2: is.orNull(is.number),
   freeAreaM2: is.orNull(is.number),
@@ -39,5 +40,8 @@ export const Listing = is.defineReply('Listing', listingFields, {
 });
 
 export const SearchResults = is.pageOf(Listing, {
-  currency: { ...is.orNull(is.text), description: 'Of the nearest space, and so of maxPrice' },
+  currency: {
+    ...is.orNull(is.text),
+    description: 'The commonest among the nearest spaces, and so that of maxPrice',
+  },
 });

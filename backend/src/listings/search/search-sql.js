@@ -129,6 +129,10 @@ export function nextCurrency(search, previous, except) {
     FROM ${cellsOf(search)}`;
 }
 
+export const cellsWithSpaces = (cells) => sql`
+  SELECT cell FROM unnest(${given('int[]')(cells)}) AS near (cell),
+    LATERAL (SELECT FROM "Listing" WHERE cell = near.cell AND ${SEARCHABLE} LIMIT 1) space`;
+
 /** Adds what the presenter needs to the rows of `hits`. */
 export const withListings = (hits) => sql`
   SELECT hit.rank, hit.distance, found.*

@@ -1,6 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import {
   BEST_VALUE_DOUBLING_KM,
+  commonestCurrency,
+  CURRENCY_SAMPLE,
   DEFAULT_RADIUS_KM,
   DEFAULT_SORT,
   LISTING_LIMITS,
@@ -8,8 +10,9 @@ import {
 import { DatabaseService } from '../../database/database.service';
 import { pageLimit } from '../../http/paging';
 import { presentPublicListing } from '../listing.presenter';
+import { cellsAround } from './grid';
 import { readCursor, START, writeCursor } from './search-cursor';
-import { closest, lowestRanked, nextCurrency, withListings } from './search-sql';
+import { cellsWithSpaces, closest, lowestRanked, nextCurrency, withListings } from './search-sql';
 import { traitsOf } from './traits';
 
 const DOUBLING_KM = { cheapest: Infinity, best_value: BEST_VALUE_DOUBLING_KM };
@@ -50,11 +53,12 @@ export class SearchService {
 
   async find(search, sort, knownCurrency) {
     const isFiltered = search.traits > 0 || search.minArea > 0 || search.hasMaxPrice;
-    if (sort === 'closest' && !isFiltered) {
+    // Such a page starts with the nearest spaces, which saves asking for them.
+    if (sort === 'closest' && !isFiltered && search.count >= CURRENCY_SAMPLE) {
       const rows = await this.run(withListings(closest(search)));
-      return { rows, currency: knownCurrency ?? rows[0]?.currency ?? null };
+      return { rows, currency: knownCurrency ?? commonestCurrency(rows) };
     }
-    const currency = knownCurrency ?? (await this.nearestCurrency(search));
+    const currency = knownCurrency ?? (await this.localCurrency(search));
     if (!currency) return { rows: [], currency: null };
     if (sort !== 'closest') {
       return { currency, rows: await this.rankByPrice(search, DOUBLING_KM[sort], currency) };
@@ -64,9 +68,17 @@ export class SearchService {
   }
 
   /** Filters play no part, so that changing one never changes what the max price means. */
-  async nearestCurrency(search) {
-    const [nearest] = await this.run(closest({ ...search, traits: 0, minArea: 0, count: 1 }));
-    return nearest?.currency;
+  async localCurrency(search) {
+    const nearest = closest({ ...search, traits: 0, minArea: 0, count: CURRENCY_SAMPLE });
+    return commonestCurrency(await this.run(nearest));
+  }
+
+  /** The points that have a space within roughly the default radius. */
+  async keepNearSpaces(points) {
+    const cellsOf = (point) => cellsAround(point, DEFAULT_RADIUS_KM).map(({ cell }) => cell);
+    const rows = await this.run(cellsWithSpaces(points.flatMap(cellsOf)));
+    const found = new Set(rows.map(({ cell }) => cell));
+    return points.filter((point) => cellsOf(point).some((cell) => found.has(cell)));
   }
 
   /** Ranks one currency at a time: the main one, then the others by their codes. */
