@@ -12,6 +12,7 @@ model User {
   idStatus             String   @default("none")
   paymentCustomerId    String?
   payoutAccountId      String?
+  payoutAccountSavedAt DateTime? @db.Timestamptz(3)
   payoutReady          Boolean  @default(false)
   ratingSum            Int      @default(0)
   ratingCount          Int      @default(0)
@@ -56,6 +57,7 @@ model MailedLink {
   tokenHash String   @id
   userId    String   @db.Uuid
   purpose   String
+  createdAt DateTime @db.Timestamptz(3)
   expiresAt DateTime @db.Timestamptz(3)
 
   user User @relation(fields: [userId], references: [id])
@@ -80,6 +82,7 @@ model SocialSignIn {
   /// Of the `state` until the provider has answered, then of the code that the app is given.
   tokenHash    String   @id
   provider     String
+  redirectUri  String
   returnUrl    String
   /// From the app, which alone knows what it is the hash of.
   challenge    String
@@ -122,6 +125,7 @@ model Device {
   token    String @id
   userId   String @db.Uuid
   platform String
+  seenAt   DateTime @default(now()) @db.Timestamptz(3)
 
   user User @relation(fields: [userId], references: [id])
 

@@ -8,6 +8,9 @@ export const NOTIFICATION_TOPICS = ['bookings', 'payments', 'insurance', 'messag
 /** `todo` waits for the reader. */
 export const NOTIFICATION_TONES = ['good', 'bad', 'todo', 'neutral'];
 
+/** Ids in one call. */
+export const MAX_MARKED_READ = 1000;
+
 const OTHER_NEWS = [
   ['bookings', 'address_changed', 'The host changed the address or map pin', 'neutral'],
   ['bookings', 'access_hours_changed', 'The host changed the access hours', 'neutral'],
@@ -35,7 +38,7 @@ export const NEWS_OF_RENT = ['booking_requested', 'booking_reminder', 'booking_a
 export const SECURITY_NEWS = ['password_changed', 'email_changed', 'payout_account_changed'];
 
 // They ask nothing of the reader, or come together with a check's confirmation.
-const NEVER_MAILED = ['rating_received', 'coverage_started', 'coverage_ended'];
+const NEVER_MAILED = ['rating_received', 'coverage_started', 'coverage_ended', 'inventory_changed'];
 
 /** How long a notification waits before it is mailed, or null if it never is. */
 export function mailDelayMs(type) {
@@ -47,5 +50,5 @@ export const isNewsWanted = ({ type, topic }, settings) =>
   SECURITY_NEWS.includes(type) || settings[topic] !== false;
 
 /** The line under a notification's title: "Ana · €30.00 · Dry garage". */
-export const describeNews = ({ personName, amount, currency, subject }) =>
-  [personName, amount && formatMoney(amount, currency), subject].filter(Boolean).join(' · ');
+export const describeNews = ({ personName, amount, currency, subject }, showMoney = formatMoney) =>
+  [personName, amount && showMoney(amount, currency), subject].filter(Boolean).join(' · ');

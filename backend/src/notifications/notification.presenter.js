@@ -5,8 +5,7 @@ import { NOTIFICATION_TYPES } from '@storage/rules';
  * or thread. Their name is never copied, so it goes when their account does.
  */
 export const withPersonAndCurrency = (select) => `
-  WITH n AS (${select})
-  SELECT n.*, b.currency, person."displayName" AS "personName" FROM n
+  SELECT n.*, b.currency, person."displayName" AS "personName" FROM (${select}) n
   LEFT JOIN "Booking" b ON b.id = n."bookingId"
   LEFT JOIN "Thread" t ON t.id = n."threadId"
   LEFT JOIN "User" person ON person.id =

@@ -31,11 +31,11 @@ export class NotificationsController {
   }
 
   @Post('notifications/read')
-  @Described('Mark one notification as read, or with no id all but those of messages', MarkedRead)
+  @Described('Mark `id` or `ids` as read, or with neither all but those of messages', MarkedRead)
   @HttpCode(200)
   @Bind(CurrentUser(), ValidBody(ReadingDto))
-  markRead(user, { id }) {
-    return this.notifications.markRead(user.id, id);
+  markRead(user, { id, ids }) {
+    return this.notifications.markRead(user.id, id ? [id, ...(ids ?? [])] : ids);
   }
 
   @Post('devices')

@@ -5,6 +5,12 @@ import { DatabaseService } from '../database/database.service';
 import { pageLimit, toPage } from '../http/paging';
 import { presentNotification, withPersonAndCurrency } from './notification.presenter';
 
+const MAX_DEVICES = 50;
+
+const FORGET_OLDEST_DEVICES = `
+  DELETE FROM "Device" WHERE token IN (
+    SELECT token FROM "Device" WHERE "userId" = $1 ORDER BY "seenAt" DESC OFFSET ${MAX_DEVICES})`;
+
 const PAGE = withPersonAndCurrency(`
   SELECT * FROM "Notification" WHERE "userId" = $1 AND id < $2 ORDER BY id DESC LIMIT $3`);
 
@@ -36,22 +42,24 @@ export class NotificationsService {
   }
 
   /** Returns `{ count }` of those that were unread. Seeing the list doesn't read a message. */
-  markRead(userId, id) {
+  markRead(userId, ids) {
     return this.prisma.notification.updateMany({
-      where: { userId, readAt: null, ...(id ? { id } : { threadId: null }) },
+      where: { userId, readAt: null, ...(ids ? { id: { in: ids } } : { threadId: null }) },
       data: { readAt: this.clock.now() },
     });
   }
 
-  /** A device belongs to whoever signed in on it last. */
-  registerDevice(userId, device) {
+  /** A device belongs to whoever signed in on it last. A new one is never refused. */
+  async registerDevice(userId, device) {
     const token = device.token.trim();
-    const owner = { userId, platform: device.platform ?? 'unknown' };
-    return this.prisma.device.upsert({
+    const owner = { userId, platform: device.platform ?? 'unknown', seenAt: new Date() };
+    const saved = await this.prisma.device.upsert({
       where: { token },
       create: { token, ...owner },
       update: owner,
-      omit: { userId: true },
+      select: { token: true, platform: true },
     });
+    await this.database.query(FORGET_OLDEST_DEVICES, [userId]);
+    return saved;
   }
 }

@@ -1,4 +1,5 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
+import { isIPv6 } from 'node:net';
 import path from 'node:path';
 import { StartupError } from '../startup-error';
 import * as parse from './parsers';
@@ -13,6 +14,7 @@ const NEEDED_IN_PRODUCTION = [
   'PUBLIC_URL',
   'SUPPORT_EMAIL',
 ];
+const WILDCARD_HOSTS = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 
 /** name → [parser, default]. */
 const VARIABLES = {
@@ -70,6 +72,11 @@ export function parseSettings(env) {
     throw new StartupError(['These settings need attention:', ...faults].join('\n  - '));
   }
   return { ...settings, RATE_LIMITS: settings.RATE_LIMITS || !settings.SANDBOX };
+}
+
+export function publicUrlOf({ PUBLIC_URL, HOST, PORT }) {
+  const host = WILDCARD_HOSTS[HOST] ?? HOST;
+  return PUBLIC_URL ?? `http://${isIPv6(host) ? `[${host}]` : host}:${PORT}`;
 }
 
 /** Who runs the service, for the app and for documents. What is not set is null. */

@@ -1,16 +1,9 @@
 import { existsSync } from 'node:fs';
-import { isIPv6 } from 'node:net';
 import { MAX_PAGE_SIZE } from '@storage/rules';
 import { readSecret, secretFile } from '../../settings/secrets';
+import { publicUrlOf } from '../../settings/settings';
 
 const TIMEOUT_MS = 60_000;
-
-const WILDCARD_HOSTS = { '0.0.0.0': '127.0.0.1', '::': '::1' };
-
-function localUrl({ HOST, PORT }) {
-  const host = WILDCARD_HOSTS[HOST] ?? HOST;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${PORT}`;
-}
 
 function tokenOf({ SUPPORT_TOKEN, DATA_DIR }) {
   if (SUPPORT_TOKEN) return SUPPORT_TOKEN;
@@ -29,7 +22,7 @@ async function describeRefusal(response) {
 export class SupportApi {
   constructor(settings) {
     this.settings = settings;
-    this.url = settings.PUBLIC_URL ?? localUrl(settings);
+    this.url = publicUrlOf(settings);
   }
 
   async get(path, query = {}) {
