@@ -32,7 +32,7 @@ export async function createApp() {
   app.disable('x-powered-by');
 
   app.use(logRequests);
-  app.use(securityHeaders(settings.OIDC_PROVIDERS));
+  app.use(securityHeaders());
   app.use(stampServerTime(app.get(ClockService)));
   if (settings.CORS_ORIGINS.length > 0) {
     app.enableCors({

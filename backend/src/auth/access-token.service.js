@@ -7,9 +7,12 @@ import { DatabaseService } from '../database/database.service';
 const LIFETIME = '15m';
 const ALGORITHM = 'HS256';
 
+// A token from before tokens named their session could belong to any that has ended since.
 const FIND_USER = `
   SELECT id, "displayName", status, "idStatus", "payoutReady", roles
-  FROM "User" WHERE id = $1 AND status <> 'deleted'`;
+  FROM "User" WHERE id = $1 AND status <> 'deleted' AND CASE
+    WHEN $2::uuid IS NULL THEN NOT "hasEndedSession"
+    ELSE EXISTS (SELECT FROM "RefreshToken" WHERE "userId" = $1 AND "sessionId" = $2) END`;
 
 @Injectable()
 @Dependencies(ConfigService, DatabaseService)
@@ -27,19 +30,18 @@ export class AccessTokenService {
     });
   }
 
-  issue(userId) {
-    return this.jwt.sign({ sub: userId });
+  issue({ userId, sessionId }) {
+    return this.jwt.sign({ sub: userId, sid: sessionId });
   }
 
-  /** For sockets, which pass no guard. Undefined for a bad or expired token or a deleted user. */
-  async findUser(token) {
-    const claims = await this.jwt.verifyAsync(token).catch(() => undefined);
-    return claims && this.findSubject(claims);
+  /** Undefined for a bad or expired token. */
+  readClaims(token) {
+    return this.jwt.verifyAsync(token).catch(() => undefined);
   }
 
-  /** Read on every request, so that a suspension or deletion takes effect at once. */
-  async findSubject({ sub }) {
-    const [user] = await this.database.query(FIND_USER, [sub]);
-    return user;
+  /** Read on every request, so that a sign-out, suspension or deletion takes effect at once. */
+  async findSubject({ sub, sid }) {
+    const [user] = await this.database.query(FIND_USER, [sub, sid]);
+    return user && Object.assign(user, { sessionId: sid });
   }
 }

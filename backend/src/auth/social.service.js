@@ -1,53 +1,88 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { problem } from '@storage/rules';
-import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
-import { badFields, unauthorized, unavailable } from '../http/refusals';
-import { logger } from '../logging/logger';
+import { badFields, Refusal, unauthorized } from '../http/refusals';
+import { findReturnUrlProblem, serverUrlFor } from '../http/return-url';
+import { OidcProvider } from './oidc-provider';
+import { hashToken, newSecretToken } from './secret-token';
 
-const DISCOVERY_TIMEOUT_MS = 5000;
-const CLOCK_TOLERANCE = '1 minute';
+const STEP_LIFETIME_MS = 15 * 60_000;
+// The standard's word, and Apple's.
+const BACKED_OUT = ['access_denied', 'user_cancelled_authorize'];
 
-// jose throws these when it can't get the issuer's keys, and other JOSEErrors for a bad token.
-const KEY_FETCH_FAILURES = [
-  errors.JOSEError.code,
-  errors.JWKSTimeout.code,
-  errors.JWKSInvalid.code,
-];
-const isBadToken = (error) =>
-  error instanceof errors.JOSEError && !KEY_FETCH_FAILURES.includes(error.code);
+const TAKE_FLOW =
+  'DELETE FROM "SocialSignIn" WHERE "tokenHash" = $1 AND "expiresAt" > $2 RETURNING *';
 
-async function discoverKeys(issuer) {
-  const response = await fetch(`${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`, {
-    signal: AbortSignal.timeout(DISCOVERY_TIMEOUT_MS),
-  });
-  return createRemoteJWKSet(new URL((await response.json()).jwks_uri));
-}
+const signInExpired = () =>
+  unauthorized('sign_in_expired', 'This sign-in was used or has expired. Start again from the app');
 
+/**
+ * The app starts a flow, the provider answers to the server, and the app finishes with a code that
+ * is worth nothing without the verifier which only that app holds.
+ */
 @Injectable()
 @Dependencies(ConfigService, DatabaseService, ClockService)
 export class SocialService {
-  keysByIssuer = new Map();
-
   constructor(config, database, clock) {
-    this.providers = config.get('OIDC_PROVIDERS');
+    this.config = config;
+    this.providers = config.get('OIDC_PROVIDERS').map((setting) => new OidcProvider(setting));
+    this.database = database;
     this.prisma = database.prisma;
     this.clock = clock;
   }
 
-  /**
-   * Returns the token's user, created on the first visit. It is never matched by email: a
-   * password account's email is unconfirmed, so whoever registered it first would get in too.
-   */
-  async identify({ provider: providerId, idToken }) {
-    const provider = this.providers.find(({ id }) => id === providerId);
-    if (!provider) {
-      throw badFields({ provider: problem('unknown', 'This way to sign in is not offered') });
+  /** → the provider's page. */
+  async start({ provider: id, returnUrl, challenge }, request) {
+    const provider = this.providerOf(id);
+    const foreign = findReturnUrlProblem(returnUrl, this.config, request);
+    if (foreign) throw badFields({ returnUrl: foreign });
+
+    const redirectUri = `${serverUrlFor(request, this.config)}/auth/social/${encodeURIComponent(id)}/return`;
+    const flow = { redirectUri, nonce: newSecretToken(), codeVerifier: newSecretToken() };
+    await this.prisma.socialSignIn.deleteMany({ where: { expiresAt: { lt: new Date() } } });
+    const state = await this.keep({ ...flow, provider: id, returnUrl, challenge });
+    return provider.authorizationUrl(state, flow);
+  }
+
+  /** → the app's address, with a `code`, or an `error` of `cancelled` or `failed`. */
+  async receiveAnswer(providerId, answer) {
+    const flow = await this.take(answer.state);
+    if (flow?.provider !== providerId || flow.authId) throw signInExpired();
+    const url = new URL(flow.returnUrl);
+    url.searchParams.set(...(await this.outcomeOf(flow, answer)));
+    return url.href;
+  }
+
+  async outcomeOf(flow, { code, error }) {
+    if (!code) return ['error', BACKED_OUT.includes(error) ? 'cancelled' : 'failed'];
+    try {
+      const authId = await this.providerOf(flow.provider).redeem(code, flow);
+      return ['code', await this.keep({ ...flow, authId })];
+    } catch (failure) {
+      if (failure instanceof Refusal) return ['error', 'failed'];
+      throw failure;
     }
-    const { sub } = await this.verify(provider, idToken);
-    const authId = `${provider.issuer}|${sub}`;
+  }
+
+  /** → the user. */
+  async finish({ code, verifier }) {
+    const flow = await this.take(code);
+    if (!flow?.authId || flow.challenge !== hashToken(verifier)) throw signInExpired();
+    return this.userOf(flow.authId);
+  }
+
+  /** → the user, for a client that got an ID token by itself. */
+  async identify({ provider, idToken }) {
+    return this.userOf(await this.providerOf(provider).verify(idToken));
+  }
+
+  /**
+   * Created on the first visit, and never matched by email: a password account's may be
+   * unconfirmed, so whoever registered it first would get in too.
+   */
+  async userOf(authId) {
     await this.prisma.user.createMany({
       data: { authId, createdAt: this.clock.now() },
       skipDuplicates: true,
@@ -55,22 +90,24 @@ export class SocialService {
     return this.prisma.user.findUniqueOrThrow({ where: { authId } });
   }
 
-  async verify({ name, issuer, clientId }, idToken) {
-    try {
-      if (!this.keysByIssuer.has(issuer)) this.keysByIssuer.set(issuer, await discoverKeys(issuer));
-      const { payload } = await jwtVerify(idToken, this.keysByIssuer.get(issuer), {
-        issuer,
-        audience: clientId,
-        requiredClaims: ['sub', 'exp'],
-        clockTolerance: CLOCK_TOLERANCE,
-      });
-      return payload;
-    } catch (err) {
-      if (isBadToken(err)) {
-        throw unauthorized('bad_id_token', `Signing in with ${name} failed. Try again`);
-      }
-      logger.warn({ err, issuer }, 'Could not reach the sign-in provider');
-      throw unavailable('provider_unavailable', `${name} is not answering. Try again later`);
-    }
+  providerOf(id) {
+    const provider = this.providers.find((each) => each.id === id);
+    if (provider) return provider;
+    throw badFields({ provider: problem('unknown', 'This way to sign in is not offered') });
+  }
+
+  /** → the token that takes the flow up again, once. */
+  async keep(flow) {
+    const token = newSecretToken();
+    const expiresAt = new Date(Date.now() + STEP_LIFETIME_MS);
+    await this.prisma.socialSignIn.create({
+      data: { ...flow, tokenHash: hashToken(token), expiresAt },
+    });
+    return token;
+  }
+
+  async take(token) {
+    const [flow] = await this.database.query(TAKE_FLOW, [hashToken(token), new Date()]);
+    return flow;
   }
 }

@@ -3,9 +3,9 @@ import { ConfigService } from '@nestjs/config';
 import { ThrottlerStorageService } from '@nestjs/throttler';
 import { WebSocketGateway } from '@nestjs/websockets';
 import { CHAT_LIMITS, messageChecks } from '@storage/rules';
-import { AccessTokenService } from '../auth/access-token.service';
+import { SocketSessions } from '../auth/socket-sessions';
 import { readDto } from '../http/dto';
-import { assertNotSuspended, notSignedIn, Refusal } from '../http/refusals';
+import { assertNotSuspended, Refusal } from '../http/refusals';
 import { ChatRooms } from './chat-rooms';
 import { FrameSocket } from '../http/frame-socket';
 import { NewMessageDto } from './dto/chat.dto';
@@ -24,16 +24,16 @@ const MESSAGE_REFUSALS = [400, 409];
 @WebSocketGateway({ path: '/ws', maxPayload: frameBytes })
 @Dependencies(
   ConfigService,
-  AccessTokenService,
+  SocketSessions,
   ThreadsService,
   MessagesService,
   ChatRooms,
   ThrottlerStorageService,
 )
 export class ChatGateway {
-  constructor(config, tokens, threads, messages, rooms, frameCounts) {
+  constructor(config, sessions, threads, messages, rooms, frameCounts) {
     this.isRateLimited = config.get('RATE_LIMITS');
-    this.tokens = tokens;
+    this.sessions = sessions;
     this.threads = threads;
     this.messages = messages;
     this.rooms = rooms;
@@ -43,16 +43,14 @@ export class ChatGateway {
   async handleConnection(webSocket, request) {
     const socket = new FrameSocket(webSocket);
     const threadId = new URLSearchParams(request.url.split('?')[1]).get('thread');
-    await socket.serve({
-      admit: (frame) => this.admit(socket, threadId, frame),
+    await this.sessions.serve(socket, {
+      admit: (user, data) => this.admit(socket, threadId, user, data),
       receive: (frame) => this.receive(socket, frame),
     });
     this.rooms.leave(socket);
   }
 
-  async admit(socket, threadId, { event, data }) {
-    const user = event === 'auth' && (await this.tokens.findUser(data.token));
-    if (!user) throw notSignedIn();
+  async admit(socket, threadId, user, data) {
     assertNotSuspended(user);
     await this.assertNotTooFast(user);
     const thread = await this.threads.findOwn(user, threadId);

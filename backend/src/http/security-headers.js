@@ -2,8 +2,7 @@ import helmet from 'helmet';
 
 const MAPBOX = ['https://api.mapbox.com', 'https://*.tiles.mapbox.com'];
 
-export function securityHeaders(oidcProviders) {
-  const issuers = oidcProviders.map(({ issuer }) => new URL(issuer).origin);
+export function securityHeaders() {
   return helmet({
     contentSecurityPolicy: {
       useDefaults: false,
@@ -19,7 +18,7 @@ export function securityHeaders(oidcProviders) {
         imgSrc: ["'self'", 'data:', 'blob:', ...MAPBOX],
         mediaSrc: ["'self'", 'data:', 'blob:'],
         workerSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:', ...MAPBOX, ...issuers],
+        connectSrc: ["'self'", 'data:', 'blob:', ...MAPBOX],
       },
     },
     // Social sign-in and the gateway's page answer from a pop-up, which needs its opener.

@@ -2,23 +2,23 @@ import { Dependencies } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { WebSocketGateway } from '@nestjs/websockets';
 import { LIVE_LIMITS } from '@storage/rules';
-import { AccessTokenService } from '../auth/access-token.service';
+import { SocketSessions } from '../auth/socket-sessions';
 import { ChangeFeed, EVERYONE } from '../database/change-feed';
 import { DatabaseService } from '../database/database.service';
 import { FrameSocket, SocketGroups } from '../http/frame-socket';
-import { notSignedIn, Refusal } from '../http/refusals';
+import { Refusal } from '../http/refusals';
 
 /**
  * Tells a signed-in app what to load again. In: `auth` { token }. Out: `ready` (anything may have
  * changed before this), `changed` { topic }, and `beat`, by which a client can tell a dead line.
  */
 @WebSocketGateway({ path: '/live', maxPayload: LIVE_LIMITS.frameBytes })
-@Dependencies(AccessTokenService, ChangeFeed, DatabaseService)
+@Dependencies(SocketSessions, ChangeFeed, DatabaseService)
 export class LiveGateway {
   byUser = new SocketGroups();
 
-  constructor(tokens, feed, database) {
-    this.tokens = tokens;
+  constructor(sessions, feed, database) {
+    this.sessions = sessions;
     this.feed = feed;
     this.database = database;
   }
@@ -30,8 +30,8 @@ export class LiveGateway {
 
   async handleConnection(webSocket) {
     const socket = new FrameSocket(webSocket);
-    await socket.serve({
-      admit: (frame) => this.admit(socket, frame),
+    await this.sessions.serve(socket, {
+      admit: (user) => this.admit(socket, user),
       async receive() {
         throw new Refusal(400, 'unknown_event', 'This socket takes nothing after auth');
       },
@@ -39,9 +39,7 @@ export class LiveGateway {
     this.byUser.remove(socket.user?.id, socket);
   }
 
-  async admit(socket, { event, data }) {
-    const user = event === 'auth' && (await this.tokens.findUser(data.token));
-    if (!user) throw notSignedIn();
+  admit(socket, user) {
     if (this.byUser.members(user.id).length >= LIVE_LIMITS.socketsPerUser) {
       throw new Refusal(429, 'too_many_sockets', 'The app is open in too many places. Close one');
     }

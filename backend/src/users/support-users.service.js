@@ -3,10 +3,11 @@ import { normalizeEmail, problem } from '@storage/rules';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
-import { badFields, conflict, notFound } from '../http/refusals';
+import { badFields, notFound } from '../http/refusals';
 import { supportAction } from '../support/support-log';
 import { recordIdStatus } from './id-decision';
 import { announceBlocked } from './blocked-users';
+import { lockUserForSupport } from './lock-user';
 import { presentUserForSupport } from './user.presenter';
 
 @Injectable()
@@ -36,11 +37,7 @@ export class SupportUsersService {
     }
     const at = this.clock.now();
     return this.prisma.$transaction(async (tx) => {
-      const [user] = await tx.$queryRaw`
-        SELECT status FROM "User" WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
-      if (!user) throw notFound('User');
-      if (user.status === 'deleted') throw conflict('user_deleted', 'This account was deleted');
-
+      await lockUserForSupport(tx, id);
       if (status) await tx.user.update({ where: { id }, data: { status } });
       if (status === 'suspended') await announceBlocked(tx, id);
       if (idStatus) await recordIdStatus(tx, id, idStatus, at);

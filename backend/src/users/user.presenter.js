@@ -26,6 +26,8 @@ export const presentUserForSupport = (user) => ({
 export const presentOwnUser = (user) => ({
   ...presentUserForSupport(user),
   authId: user.authId,
+  emailConfirmed: user.emailConfirmed,
+  hasPassword: Boolean(user.passwordHash),
   paymentCustomerId: user.paymentCustomerId,
   payoutAccountId: user.payoutAccountId,
   hasCard: user.cards.length > 0,

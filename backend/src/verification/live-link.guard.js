@@ -10,8 +10,7 @@ export class LiveLinkGuard {
   }
 
   async canActivate(context) {
-    const [request, response] = context.getArgs();
-    response.set('Cache-Control', 'no-store');
+    const [request] = context.getArgs();
     await this.verification.userIdOf(request.params.token);
     return true;
   }

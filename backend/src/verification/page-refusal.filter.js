@@ -1,24 +1,19 @@
 import { Catch, Dependencies } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { RefusalFilter, toRefusal } from '../http/refusal.filter';
+import { RefusalPageFilter } from '../http/page';
 import { expiredPage, formPage } from './verification-page';
 
-/** A browser gets the page again with the reason on it. Other clients get the usual JSON. */
+/** Shows the form again, with the reason on it. */
 @Catch()
 @Dependencies(ConfigService)
-export class PageRefusalFilter extends RefusalFilter {
+export class PageRefusalFilter extends RefusalPageFilter {
   constructor(config) {
     super();
     this.sandbox = config.get('SANDBOX');
   }
 
-  catch(error, host) {
-    const [request, response] = host.getArgs();
-    if (request.accepts('json', 'html') !== 'html') return super.catch(error, host);
-
-    const refusal = toRefusal(error);
-    const form = { token: request.params.token, sandbox: this.sandbox, error: refusal.message };
-    response.status(refusal.getStatus());
-    response.send(refusal.getStatus() === 404 ? expiredPage() : formPage(form));
+  pageFor(refusal, request) {
+    if (refusal.getStatus() === 404) return expiredPage();
+    return formPage({ token: request.params.token, sandbox: this.sandbox, error: refusal.message });
   }
 }

@@ -6,15 +6,14 @@ import {
   HttpCode,
   Post,
   UploadedFile,
-  UseFilters,
   UseGuards,
 } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { ApiProduces, ApiTags } from '@nestjs/swagger';
+import { ApiTags } from '@nestjs/swagger';
 import { MEDIA_LIMITS, PHOTO_TOO_LARGE } from '@storage/rules';
 import { SECRET_TOKEN } from '../auth/secret-token';
-import { Public } from '../http/access';
 import { PatternParam } from '../http/input';
+import { BrowserPages } from '../http/page';
 import { notFound } from '../http/refusals';
 import { Described } from '../http/replies';
 import { FileUpload } from '../media/file-upload';
@@ -27,11 +26,9 @@ const LinkToken = () => PatternParam('token', SECRET_TOKEN, 'Link');
 
 /** Public, because a browser opens it. The link's token stands for the user. */
 @ApiTags('Verification')
-@Public()
 @Controller('verification/:token')
-@ApiProduces('text/html')
 @UseGuards(LiveLinkGuard)
-@UseFilters(PageRefusalFilter)
+@BrowserPages(PageRefusalFilter)
 @Dependencies(VerificationService, ConfigService)
 export class VerificationPageController {
   constructor(verification, config) {

@@ -3,6 +3,7 @@ import { ConfigService } from '@nestjs/config';
 import { ApiTags } from '@nestjs/swagger';
 import { CurrentUser } from '../http/access';
 import { Described, Link } from '../http/replies';
+import { serverUrlFor } from '../http/return-url';
 import { VerificationService } from './verification.service';
 
 @ApiTags('Verification')
@@ -11,7 +12,7 @@ import { VerificationService } from './verification.service';
 export class VerificationController {
   constructor(verification, config) {
     this.verification = verification;
-    this.publicUrl = config.get('PUBLIC_URL');
+    this.config = config;
   }
 
   @Post('start')
@@ -19,7 +20,7 @@ export class VerificationController {
   @HttpCode(200)
   @Bind(CurrentUser(), Req())
   async start(user, request) {
-    const origin = this.publicUrl ?? `${request.protocol}://${request.host}`;
+    const origin = serverUrlFor(request, this.config);
     return { url: `${origin}/verification/${await this.verification.start(user)}` };
   }
 }

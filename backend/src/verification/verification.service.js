@@ -7,6 +7,7 @@ import { conflict, Refusal } from '../http/refusals';
 import { unusableFile } from '../media/file-refusal';
 import { convertPhoto, PHOTO_MIME_TYPES } from '../media/photo-converter';
 import { recordIdStatus } from '../users/id-decision';
+import { lockUser } from '../users/lock-user';
 
 const LINK_LIFETIME_MS = 30 * 60 * 1000;
 const EXPIRED = new Date(0);
@@ -62,7 +63,7 @@ export class VerificationService {
     const userId = await this.userIdOf(token);
     await this.prisma.$transaction(async (tx) => {
       // The user is locked before the check, in the same order as when support decides.
-      await tx.$executeRaw`SELECT FROM "User" WHERE id = ${userId}::uuid FOR NO KEY UPDATE`;
+      await lockUser(tx, userId);
       const data = { ...changes, linkExpiresAt: EXPIRED };
       const { count } = await tx.idCheck.updateMany({ where: byLink(token), data });
       if (count === 0) throw linkExpired();

@@ -1,5 +1,6 @@
 import { JwtService } from '@nestjs/jwt';
 import { PASSWORD, signUp, updateAsSupport } from '../support/actors';
+import { joinLive, joinThread, startThread } from '../support/chat';
 import { bodyOf, clientFor } from '../support/client';
 import { startServer } from '../support/server';
 
@@ -66,7 +67,8 @@ describe('email and password', () => {
 
     await client.delete('/me').expect(200);
     await signIn(client.user.email).expect(401);
-    await refresh(client.refreshToken).expect(401);
+    const { body } = await refresh(client.refreshToken).expect(401);
+    expect(body.code).toBe('account_deleted');
     await client.get('/me').expect(401);
   });
 });
@@ -124,6 +126,26 @@ describe('refresh tokens', () => {
     await refresh(refreshToken).expect(401);
     await refresh(first).expect(401);
     await refresh(otherDevice.refreshToken).expect(200);
+  });
+
+  test("signing out ends that session's access token and sockets, and no others", async () => {
+    const { tenant, thread } = await startThread(server);
+    const otherDevice = clientFor(server, (await bodyOf(signIn(tenant.user.email))).accessToken);
+    const ended = [await joinThread(tenant, thread.id), await joinLive(tenant)];
+    const kept = await joinThread(otherDevice, thread.id);
+
+    await nobody.post('/auth/logout', { refreshToken: tenant.refreshToken }).expect(200);
+    await tenant.post('/payout-account', { token: 'sandbox_ok' }).expect(401);
+    expect(await Promise.all(ended.map(({ closed }) => closed))).toEqual([4401, 4401]);
+    expect(await kept.say({ text: 'Still here' })).toMatchObject({ text: 'Still here' });
+    kept.socket.close();
+  });
+
+  test('signing out also ends an access token that names no session', async () => {
+    const { user, refreshToken } = await signUp(server);
+    const token = new JwtService().sign({ sub: user.id }, { secret: JWT_SECRET, expiresIn: 60 });
+    await nobody.post('/auth/logout', { refreshToken }).expect(200);
+    await clientFor(server, token).get('/me').expect(401);
   });
 
   test('neither kind of token stands in for the other', async () => {

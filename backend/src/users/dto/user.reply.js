@@ -27,6 +27,8 @@ export const UserForSupport = is.defineReply('UserForSupport', supportFields);
 export const User = is.defineReply('User', {
   ...supportFields,
   authId: is.text,
+  emailConfirmed: is.flag,
+  hasPassword: is.flag,
   paymentCustomerId: is.orNull(is.text),
   payoutAccountId: is.orNull(is.text),
   hasCard: is.flag,

@@ -20,7 +20,9 @@ const describeUser = (user) => ({
 });
 
 export function addUserCommands(program, api) {
-  const users = program.command('users').description('find users, decide ID checks, suspend');
+  const users = program
+    .command('users')
+    .description('find users, decide ID checks, suspend, reset passwords');
 
   users
     .command('list')
@@ -50,6 +52,17 @@ export function addUserCommands(program, api) {
       const photo = await api.download(`/support/users/${id}/document`);
       await writeFile(file, photo, { mode: 0o600, flag: 'wx' });
       printLine(`Saved ${file}. Delete it once you have decided.`);
+    });
+
+  users
+    .command('reset-password')
+    .description('print a link that sets a new password, once and within an hour')
+    .addArgument(idArgument('user'))
+    .addOption(agentOption())
+    .action(async (id, { agent }) => {
+      const { url } = await api.post(`/support/users/${id}/password-reset`, { agent });
+      printLine(url);
+      printLine('Whoever opens this link gets the account. Be sure who you give it to.');
     });
 
   for (const [name, [description, changes]] of Object.entries(DECISIONS)) {
