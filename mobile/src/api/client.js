@@ -26,9 +26,21 @@ async function send(config, accessToken) {
   } catch (failure) {
     const error = toApiError(failure);
     if (error.isNetwork && !axios.isCancel(failure)) recheckConnection();
-    if (error.status === 403 && error.code === 'suspended') showError(error);
     throw error;
   }
+}
+
+let forgetUser;
+
+/** Names what erases this device's data, once it proves to belong to nobody who can come back. */
+export function onUserGone(handler) {
+  forgetUser = handler;
+}
+
+async function abandonSession(reason) {
+  await forgetUser();
+  showToast(reason, { tone: 'info' });
+  return signedOutError();
 }
 
 async function expireSession() {
@@ -44,18 +56,26 @@ async function exchangeRefreshToken(staleAccessToken) {
   // Another browser tab may have refreshed already.
   const tokens = await loadTokens();
   if (!tokens) throw await expireSession();
+  if (tokens.userId && tokens.userId !== useSession.getState().userId) {
+    throw await abandonSession('Someone else signed in on this device');
+  }
   if (tokens.accessToken !== staleAccessToken) return tokens.accessToken;
 
   const data = { refreshToken: tokens.refreshToken };
   const headers = { 'Idempotency-Key': tokens.refreshKey };
+  const assertStillCurrent = () => {
+    if (currentTokens()?.refreshToken !== tokens.refreshToken) throw signedOutError();
+  };
   const renewed = await send({ method: 'post', url: '/auth/refresh', data, headers }).catch(
     async (error) => {
+      assertStillCurrent();
+      if (error.code === 'account_deleted') throw await abandonSession('Your account is deleted');
       // Only a refusal ends the session. No answer, or a busy server, does not.
       throw error.status === 401 ? await expireSession() : error;
     },
   );
-  if (currentTokens()?.refreshToken !== tokens.refreshToken) throw signedOutError();
-  await saveTokens(renewed);
+  assertStillCurrent();
+  await saveTokens(renewed, useSession.getState().userId);
   return renewed.accessToken;
 }
 
@@ -67,15 +87,25 @@ export function renewAccessToken(staleAccessToken) {
   return renewal;
 }
 
+function showIfSuspended(error) {
+  if (error.status === 403 && error.code === 'suspended') showError(error);
+  throw error;
+}
+
 async function request(config) {
   const accessToken = currentTokens()?.accessToken;
   const { userId } = useSession.getState();
+  // Whatever comes back after its user has left must neither show nor be tried again.
+  const assertSameUser = () => {
+    if (useSession.getState().userId !== userId) throw signedOutError();
+  };
+  const sendWith = (token) => send(config, token).finally(assertSameUser).catch(showIfSuspended);
   try {
-    return await send(config, accessToken);
+    return await sendWith(accessToken);
   } catch (error) {
-    const isSameUser = useSession.getState().userId === userId;
-    if (error.status !== 401 || !accessToken || !isSameUser) throw error;
-    return send(config, await renewAccessToken(accessToken));
+    assertSameUser();
+    if (error.status !== 401 || !accessToken) throw error;
+    return sendWith(await renewAccessToken(accessToken).finally(assertSameUser));
   }
 }
 
@@ -87,6 +117,10 @@ export const http = {
   put: (url, data, config) => request({ method: 'put', url, data, ...config }),
   patch: (url, data, config) => request({ method: 'patch', url, data, ...config }),
 };
+
+/** Finding it gone is success too: an earlier try may have lost its reply. Then this gives null. */
+export const ensureDeleted = (url) =>
+  http.delete(url).catch((error) => (error.status === 404 ? null : Promise.reject(error)));
 
 /** For the sign-in routes, where a 401 means wrong details and not a stale token. */
 export const postSignedOut = (url, data) => send({ method: 'post', url, data });

@@ -12,9 +12,9 @@ export async function loadTokens() {
   return tokens;
 }
 
-export async function saveTokens({ accessToken, refreshToken }) {
+export async function saveTokens({ accessToken, refreshToken }, userId) {
   // The key lets this device, and no other, repeat a refresh whose reply was lost.
-  tokens = { accessToken, refreshToken, refreshKey: randomUUID() };
+  tokens = { accessToken, refreshToken, userId, refreshKey: randomUUID() };
   await writeSecret(KEY, JSON.stringify(tokens));
 }
 

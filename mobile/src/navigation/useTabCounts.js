@@ -6,5 +6,6 @@ import { NEEDS_YOU, useBookingGroups } from '../hooks/bookings';
 export function useTabCounts() {
   const { groups } = useBookingGroups(useActiveRole());
   const tasks = groups.find(({ key }) => key === NEEDS_YOU)?.bookings.length;
-  return { Bookings: tasks, Requests: tasks, Chat: useUnread().threadIds.length };
+  const { count, threadIds } = useUnread();
+  return { Bookings: tasks, Requests: tasks, Chat: threadIds.length, Profile: count };
 }

@@ -1,36 +1,30 @@
 // Steps that happen on a web page: sign-in providers, the payment gateway and the ID check.
-import {
-  AuthRequest,
-  exchangeCodeAsync,
-  fetchDiscoveryAsync,
-  makeRedirectUri,
-} from 'expo-auth-session';
+import { makeRedirectUri } from 'expo-auth-session';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import * as WebBrowser from 'expo-web-browser';
-import { startVerification } from '../api/account';
+import { startSocialSignIn, startVerification } from '../api/account';
 import { fetchSetupPage } from '../api/payments';
 import { SERVER_URL } from '../device/serverUrl';
 
 // In a browser, those pages return to a pop-up that runs this app. This hands the result back.
 WebBrowser.maybeCompleteAuthSession();
 
-async function askProvider({ issuer, clientId }) {
-  const discovery = await fetchDiscoveryAsync(issuer);
-  const redirectUri = makeRedirectUri();
-  const request = new AuthRequest({ clientId, redirectUri, scopes: ['openid'] });
-  const result = await request.promptAsync(discovery);
-  if (result.type === 'error' && result.error?.code !== 'access_denied') throw result.error;
+/**
+ * Resolves to `{ code, verifier }`, or to nothing if the user backs out. The verifier is in no URL,
+ * so another app that catches the return address can't use the code.
+ */
+export async function obtainSignInProof({ id, name }) {
+  const [verifier, returnUrl] = [randomUUID(), makeRedirectUri()];
+  const challenge = await digestStringAsync(CryptoDigestAlgorithm.SHA256, verifier);
+  const { url } = await startSocialSignIn({ provider: id, returnUrl, challenge });
+  const result = await WebBrowser.openAuthSessionAsync(url, returnUrl);
   if (result.type !== 'success') return undefined;
 
-  const extraParams = { code_verifier: request.codeVerifier };
-  const exchange = { clientId, redirectUri, code: result.params.code, extraParams };
-  return (await exchangeCodeAsync(exchange, discovery)).idToken;
+  const answer = new URL(result.url).searchParams;
+  if (answer.has('code')) return { code: answer.get('code'), verifier };
+  if (answer.get('error') === 'cancelled') return undefined;
+  throw new Error(`Signing in with ${name} didn't work. Try again.`);
 }
-
-/** OpenID Connect's code flow with PKCE. Resolves to nothing if the user backs out. */
-export const obtainIdToken = (provider) =>
-  askProvider(provider).catch((cause) => {
-    throw new Error(`Signing in with ${provider.name} didn't work. Try again.`, { cause });
-  });
 
 /** Card and bank numbers are typed on the gateway's page, which hands back a token. */
 export async function obtainGatewayToken(kind) {

@@ -1,16 +1,18 @@
 import { logOut } from '../api/account';
+import { onUserGone } from '../api/client';
 import { persistOptions, queryClient } from '../api/queryClient';
 import { emptyUserStores, storesRestored } from '../stores/persistedStore';
 import { useSession } from '../stores/session';
-import { deleteAllDraftFiles } from './media/draftFiles';
+import { forgetAllMedia } from './media';
 import { hideToast } from '../device/toast';
 import { currentTokens, dropTokens, loadTokens, saveTokens } from '../device/tokens';
 
 export async function restoreSession() {
   // A keychain that can't be read, as after a restore from backup, means signing in again.
   const [tokens] = await Promise.all([loadTokens().catch(() => null), storesRestored()]);
-  // The iOS keychain outlives the app, so a new install can find the last one's tokens.
-  const isLeftOver = tokens && !useSession.getState().userId;
+  // The iOS keychain outlives the app, and browser tabs share storage, so the tokens may be another's.
+  const { userId } = useSession.getState();
+  const isLeftOver = tokens && (!userId || (tokens.userId ?? userId) !== userId);
   if (isLeftOver) await dropTokens();
   useSession.setState({ isSignedIn: Boolean(currentTokens()) });
 }
@@ -18,14 +20,16 @@ export async function restoreSession() {
 async function eraseUserData() {
   useSession.setState({ userId: null, chosenRole: null });
   emptyUserStores();
+  // A change that waits its turn would go out in the next user's name.
+  queryClient.getMutationCache().clear();
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'config' });
-  await Promise.all([persistOptions.persister.removeClient(), deleteAllDraftFiles()]);
+  await Promise.all([persistOptions.persister.removeClient(), forgetAllMedia()]);
 }
 
 /** Drafts left by an expired session are kept for the same user, and only for them. */
 export async function beginSession({ user, ...tokens }) {
   if (useSession.getState().userId !== user.id) await eraseUserData();
-  await saveTokens(tokens);
+  await saveTokens(tokens, user.id);
   queryClient.setQueryData(['me'], user);
   useSession.setState({ isSignedIn: true, userId: user.id });
 }
@@ -40,3 +44,5 @@ export async function signOut() {
   // Signing out works offline too. The server's copy of the token then expires by itself.
   if (tokens) logOut(tokens.refreshToken).catch(() => {});
 }
+
+onUserGone(signOut);

@@ -7,7 +7,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { GUTTER } from '../../theme';
 import { Column } from '../ui';
-import { Loading, QueryPlaceholder, StaleBanner } from './QueryView';
+import { isGone, Loading, QueryPlaceholder, StaleBanner } from './QueryView';
 
 const idOf = (item) => item.id;
 
@@ -18,11 +18,20 @@ function useBottomSpace() {
   return isInTab ? clearance : bottom + GUTTER;
 }
 
-export function PagedList({ query, items = query.items, header, empty, gap = 12, ...listProps }) {
+export function PagedList({
+  query,
+  items = query.items,
+  header,
+  empty,
+  gone,
+  gap = 12,
+  ...listProps
+}) {
   const paddingBottom = useBottomSpace();
   const refreshControl = usePullToRefresh(query.refetch);
   useRefetchOnFocus(query);
-  const hasData = query.data !== undefined;
+  const hasData = query.data !== undefined && !isGone(query);
+  const shown = isGone(query) ? [] : items;
 
   function loadMore() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) query.fetchNextPage();
@@ -31,7 +40,7 @@ export function PagedList({ query, items = query.items, header, empty, gap = 12,
   return (
     <FlatList
       tabIndex={0}
-      data={items}
+      data={shown}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
@@ -39,11 +48,11 @@ export function PagedList({ query, items = query.items, header, empty, gap = 12,
       onEndReachedThreshold={1}
       ListHeaderComponent={
         <Column>
-          {(hasData || items.length > 0) && <StaleBanner query={query} />}
+          {(hasData || shown.length > 0) && <StaleBanner query={query} />}
           {header}
         </Column>
       }
-      ListEmptyComponent={hasData ? empty : <QueryPlaceholder query={query} />}
+      ListEmptyComponent={hasData ? empty : <QueryPlaceholder query={query} gone={gone} />}
       ListFooterComponent={query.isFetchingNextPage ? <Loading /> : null}
       contentContainerStyle={[styles.content, { gap, paddingBottom }]}
       {...listProps}

@@ -7,6 +7,8 @@ import { EmptyState } from './EmptyState';
 
 const retryAction = (query) => ({ title: 'Try again', onPress: () => query.refetch() });
 
+export const isGone = (query) => query.error?.status === 404;
+
 export function Loading() {
   const { colors } = useTheme();
   return (
@@ -18,9 +20,21 @@ export function Loading() {
   );
 }
 
-/** Stands in for a query that has no data to show. */
-export function QueryPlaceholder({ query }) {
-  if (!useOnline()) {
+/** Stands in for a query that has no data to show. `gone` words the empty state of a 404. */
+export function QueryPlaceholder({ query, gone }) {
+  const isOnline = useOnline();
+  if (isGone(query)) {
+    return (
+      <EmptyState
+        tone="neutral"
+        icon="eye-off-outline"
+        title="This is no longer available"
+        message="It was deleted or taken down."
+        {...gone}
+      />
+    );
+  }
+  if (!isOnline) {
     return (
       <EmptyState
         tone="warning"
@@ -53,10 +67,10 @@ export function StaleBanner({ query, style }) {
   return <Notice tone="warning" message={message} action={retryAction(query)} style={style} />;
 }
 
-export function QueryView({ query, children }) {
+export function QueryView({ query, gone, children }) {
   useRefetchOnFocus(query);
-  const isGone = query.error?.status === 404;
-  if (query.data === undefined || isGone) return <QueryPlaceholder query={query} />;
+  if (query.data === undefined || isGone(query))
+    return <QueryPlaceholder query={query} gone={gone} />;
   return (
     <>
       <StaleBanner query={query} />

@@ -1,13 +1,19 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { deleteMe, updateMe } from '../../api/account';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import {
+  askToConfirmEmail,
+  changeEmail,
+  changePassword,
+  deleteMe,
+  updateMe,
+} from '../../api/account';
 import { signOut } from '../../services/session';
 import { useSession } from '../../stores/session';
 import { useMe } from './useMe';
 
-export function useUpdateMe() {
+function useChangeOfMe(options) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: updateMe,
+    ...options,
     // One at a time, so that replies can't arrive out of order.
     scope: { id: 'me' },
     onSuccess: async (me) => {
@@ -15,6 +21,23 @@ export function useUpdateMe() {
       queryClient.setQueryData(['me'], me);
     },
   });
+}
+
+export const useUpdateMe = () => useChangeOfMe({ mutationKey: ['me'], mutationFn: updateMe });
+
+// The variables of these two hold a password.
+export const useChangeEmail = () => useChangeOfMe({ mutationFn: changeEmail, gcTime: 0 });
+export const useChangePassword = () => useMutation({ mutationFn: changePassword, gcTime: 0 });
+
+export const useAskToConfirmEmail = () => useMutation({ mutationFn: askToConfirmEmail });
+
+/** As they will be once the changes under way are saved. */
+export function useNotificationSettings() {
+  const underWay = useMutationState({
+    filters: { mutationKey: ['me'], status: 'pending' },
+    select: ({ state }) => state.variables.notificationSettings,
+  });
+  return Object.assign({}, useMe().notificationSettings, ...underWay);
 }
 
 /** The first switch to a role adds it to the account. Later ones work offline. */

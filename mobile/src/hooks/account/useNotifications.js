@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { fetchNotifications, fetchUnread } from '../../api/notifications';
 import { markRead } from '../../services/push/markRead';
 import { useSession } from '../../stores/session';
@@ -20,11 +20,19 @@ export function useUnread() {
   return query.data ?? NOTHING_UNREAD;
 }
 
-/** On leaving, so that what is new stays marked while the user reads. */
-export function useMarkReadOnLeave() {
+/** On leaving, so that what is new stays marked while the user reads. A message is read in its chat. */
+export function useMarkReadOnLeave(notifications) {
+  const unreadIds = useRef([]);
+  useEffect(() => {
+    unreadIds.current = notifications
+      .filter(({ readAt, threadId }) => !readAt && !threadId)
+      .map(({ id }) => id);
+  }, [notifications]);
+
   useEffect(
     () => () => {
-      if (useSession.getState().isSignedIn) markRead();
+      if (unreadIds.current.length > 0 && useSession.getState().isSignedIn)
+        markRead(unreadIds.current);
     },
     [],
   );

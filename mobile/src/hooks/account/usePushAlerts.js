@@ -1,3 +1,4 @@
+import { describeNews, isNewsWanted } from '@storage/rules';
 import { useEffect } from 'react';
 import { queryClient } from '../../api/queryClient';
 import { isAlreadyOnScreen, openNotification } from '../../services/push/openNotification';
@@ -9,15 +10,20 @@ import {
   showSystemNotification,
 } from '../../services/push/systemNotifications';
 import { showToast } from '../../device/toast';
+import { showMoney } from '../../utils/format';
 import { useOnline } from '../useOnline';
 
+const TOAST_TONES = { good: 'success', bad: 'warning', todo: 'info', neutral: 'info' };
+
 function receive(notification) {
-  const isWanted = queryClient.getQueryData(['me'])?.notificationSettings[notification.topic];
+  const me = queryClient.getQueryData(['me']);
+  const isWanted = me && isNewsWanted(notification, me.notificationSettings);
   if (!isWanted || isAlreadyOnScreen(notification)) return;
-  showSystemNotification(notification);
+  const message = describeNews(notification, showMoney);
+  showSystemNotification({ ...notification, subject: message });
   showToast(notification.title, {
-    message: notification.subject,
-    tone: 'info',
+    message,
+    tone: TOAST_TONES[notification.tone],
     onPress: () => openNotification(notification),
   });
 }

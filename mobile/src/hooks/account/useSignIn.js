@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { logIn, logInWithProvider, register } from '../../api/account';
-import { obtainIdToken } from '../../services/browserFlows';
+import { askForReset, finishSocialSignIn, logIn, register } from '../../api/account';
+import { obtainSignInProof } from '../../services/browserFlows';
 import { beginSession } from '../../services/session';
 
 export const useSignIn = () =>
@@ -16,7 +16,9 @@ export const useSignIn = () =>
 export const useSocialSignIn = () =>
   useMutation({
     mutationFn: async (provider) => {
-      const idToken = await obtainIdToken(provider);
-      if (idToken) await beginSession(await logInWithProvider({ provider: provider.id, idToken }));
+      const proof = await obtainSignInProof(provider);
+      if (proof) await beginSession(await finishSocialSignIn(proof));
     },
   });
+
+export const useAskForReset = () => useMutation({ mutationFn: askForReset });

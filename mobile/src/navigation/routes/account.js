@@ -2,8 +2,10 @@ import { useNotifications } from '../../hooks/account/useNotifications';
 import { usePushAlerts } from '../../hooks/account/usePushAlerts';
 import { EarningsScreen } from '../../screens/EarningsScreen';
 import { EditProfileScreen } from '../../screens/EditProfileScreen';
+import { EmailScreen } from '../../screens/EmailScreen';
 import { NotificationSettingsScreen } from '../../screens/NotificationSettingsScreen';
 import { NotificationsScreen } from '../../screens/NotificationsScreen';
+import { PasswordScreen } from '../../screens/PasswordScreen';
 import { PaymentMethodsScreen } from '../../screens/PaymentMethodsScreen';
 import { PayoutAccountScreen } from '../../screens/PayoutAccountScreen';
 import { ProfileScreen } from '../../screens/ProfileScreen';
@@ -17,6 +19,8 @@ export const tabs = [
 
 export const screens = [
   { name: 'EditProfile', component: EditProfileScreen, modal: true },
+  { name: 'Email', component: EmailScreen },
+  { name: 'Password', component: PasswordScreen, modal: true },
   { name: 'Verification', component: VerificationScreen },
   { name: 'PaymentMethods', component: PaymentMethodsScreen },
   { name: 'PayoutAccount', component: PayoutAccountScreen },

@@ -16,10 +16,11 @@ export function EditProfileScreen({ navigation }) {
   const me = useMe();
   const update = useUpdateMe();
   const offlineReason = useOfflineReason();
-  const form = useForm(CHECKS, {
+  const [opened] = useState({
     displayName: me.displayName,
     photos: me.photoUrl ? [me.photoUrl] : [],
   });
+  const form = useForm(CHECKS, opened);
   const { displayName, photos } = form.values;
   const [isAsking, setIsAsking] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
@@ -37,8 +38,12 @@ export function EditProfileScreen({ navigation }) {
 
   const save = () =>
     form.submit(async () => {
-      const [photoUrl = null] = await ensureAllUploaded(photos);
-      await update.mutateAsync({ displayName, photoUrl });
+      // Another device may have changed the rest meanwhile.
+      const touched = {};
+      if (displayName.trim() !== opened.displayName) touched.displayName = displayName;
+      if (photos[0] !== opened.photos[0])
+        touched.photoUrl = (await ensureAllUploaded(photos))[0] ?? null;
+      if (Object.keys(touched).length > 0) await update.mutateAsync(touched);
       finish();
     });
 

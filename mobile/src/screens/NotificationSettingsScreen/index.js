@@ -2,20 +2,19 @@ import { NOTIFICATION_TOPICS } from '@storage/rules';
 import { TOPIC_LOOKS } from '../../components/account/topicLooks';
 import { Screen } from '../../components/layout';
 import { MenuCard, Notice, SwitchRow, Text } from '../../components/ui';
-import { useUpdateMe } from '../../hooks/account/useAccount';
-import { useMe } from '../../hooks/account/useMe';
+import { useNotificationSettings, useUpdateMe } from '../../hooks/account/useAccount';
+import { useConfig } from '../../hooks/account/useConfig';
 
 export function NotificationSettingsScreen() {
-  const me = useMe();
   const update = useUpdateMe();
-  const settings = update.isPending
-    ? update.variables.notificationSettings
-    : me.notificationSettings;
+  const settings = useNotificationSettings();
+  const { hasMailServer } = useConfig();
 
   return (
     <Screen title="Notification settings">
       <Text variant="small" tone="muted">
-        Choose what alerts you while the app is running. The Notifications list keeps everything.
+        Choose what alerts you in the app{hasMailServer && ' and by mail'}. The Notifications list
+        keeps everything, and you always hear of a new password, email or payout account.
       </Text>
       <MenuCard>
         {NOTIFICATION_TOPICS.map((topic) => (
@@ -23,9 +22,7 @@ export function NotificationSettingsScreen() {
             key={topic}
             {...TOPIC_LOOKS[topic]}
             value={settings[topic]}
-            onChange={(isOn) =>
-              update.mutate({ notificationSettings: { ...settings, [topic]: isOn } })
-            }
+            onChange={(isOn) => update.mutate({ notificationSettings: { [topic]: isOn } })}
           />
         ))}
       </MenuCard>

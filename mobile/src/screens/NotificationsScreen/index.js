@@ -5,7 +5,7 @@ import { NotificationCard } from './components/NotificationCard';
 
 export function NotificationsScreen() {
   const notifications = useNotifications();
-  useMarkReadOnLeave();
+  useMarkReadOnLeave(notifications.items);
   return (
     <Screen title="Notifications" scroll={false}>
       <PagedList

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native';
 import { ID_STATUS_LOOKS } from '../../components/account/idStatusLooks';
+import { DataCredits, OperatorLinks } from '../../components/account/OperatorLinks';
 import { QueryView } from '../../components/data';
 import { TabScreen } from '../../components/layout';
 import { IconButton, MenuCard, MenuRow, Notice } from '../../components/ui';
@@ -47,6 +48,8 @@ function AccountMenu({ me, navigation }) {
         title="Notification settings"
         onPress={opens('NotificationSettings')}
       />
+      <MenuRow icon="at" title="Email" subtitle={me.email} onPress={opens('Email')} />
+      {me.hasPassword && <MenuRow icon="key" title="Change password" onPress={opens('Password')} />}
       {Boolean(supportEmail) && (
         <MenuRow
           icon="mail"
@@ -61,6 +64,7 @@ function AccountMenu({ me, navigation }) {
 
 export function ProfileScreen({ navigation }) {
   const query = useMeQuery();
+  const { hasMailServer } = useConfig();
   const edit = (
     <IconButton
       icon="create-outline"
@@ -83,10 +87,23 @@ export function ProfileScreen({ navigation }) {
               />
             )}
             <Identity me={me} />
+            {hasMailServer && !me.emailConfirmed && (
+              <Notice
+                tone="warning"
+                icon="mail-unread"
+                message="Without a confirmed email, you hear of requests and payments only while the app is open."
+                action={{
+                  title: 'Confirm your email',
+                  onPress: () => navigation.navigate('Email'),
+                }}
+              />
+            )}
             <RoleSwitch />
             <AccountMenu me={me} navigation={navigation} />
             <ThemeChoice />
             <LeaveCard />
+            <OperatorLinks />
+            <DataCredits />
           </>
         )}
       </QueryView>

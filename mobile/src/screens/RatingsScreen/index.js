@@ -31,6 +31,7 @@ export function RatingsScreen({ route }) {
       <PagedList
         query={ratings}
         renderItem={({ item }) => <RatingCard rating={item} />}
+        gone={{ title: 'This account was deleted', message: 'Its ratings went with it.' }}
         empty={
           <EmptyState
             icon="star-outline"

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OperatorLinks } from '../../components/account/OperatorLinks';
 import { Screen } from '../../components/layout';
 import { Button, Column, Icon, Notice, Row, Text } from '../../components/ui';
 import { useConfig } from '../../hooks/account/useConfig';
@@ -49,6 +50,7 @@ function Landing({ onSignUp, onSignIn }) {
             />
           ))}
         </Column>
+        {socialProviders.length > 0 && <OperatorLinks />}
         {demo && <DemoSignIns accounts={demo.accounts} />}
       </Column>
     </Screen>

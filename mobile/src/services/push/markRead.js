@@ -1,9 +1,9 @@
+import { MAX_MARKED_READ } from '@storage/rules';
 import { markNotificationsRead } from '../../api/notifications';
 import { queryClient } from '../../api/queryClient';
 
-/** Marks one notification, or with no `id` the list. */
-export const markRead = (id) =>
-  markNotificationsRead(id).then(
+export const markRead = (ids) =>
+  markNotificationsRead(ids.slice(0, MAX_MARKED_READ)).then(
     () => queryClient.invalidateQueries({ queryKey: ['notifications'] }),
     // Offline they simply stay unread.
     () => {},

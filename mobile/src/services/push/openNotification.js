@@ -11,7 +11,8 @@ function openMySpaces() {
 }
 
 function subjectOf({ type, claimId, threadId, bookingId }) {
-  if (type === 'payout_failed') return ['PayoutAccount'];
+  if (type === 'email_changed') return ['Email'];
+  if (type === 'payout_failed' || type === 'payout_account_changed') return ['PayoutAccount'];
   if (type.startsWith('id_')) return ['Verification'];
   if (claimId) return ['ClaimDetail', { claimId }];
   if (threadId) return ['Conversation', { threadId }];
@@ -21,7 +22,7 @@ function subjectOf({ type, claimId, threadId, bookingId }) {
 }
 
 export function openNotification(notification) {
-  if (!notification.readAt) markRead(notification.id);
+  if (!notification.readAt) markRead([notification.id]);
   if (notification.type === 'listing_suspended') openMySpaces();
   else navigationRef.navigate(...subjectOf(notification));
 }
