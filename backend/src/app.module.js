@@ -24,6 +24,7 @@ import { NotificationsModule } from './notifications/notifications.module';
 import { ClientConfigModule } from './client-config/client-config.module';
 import { RateLimitsModule } from './rate-limits/rate-limits.module';
 import { ReceiptsModule } from './receipts/receipts.module';
+import { SupportQueueModule } from './support-queue/support-queue.module';
 
 @Module({
   imports: [
@@ -49,6 +50,7 @@ import { ReceiptsModule } from './receipts/receipts.module';
     ClaimsModule,
     JobsModule,
     AuditModule,
+    SupportQueueModule,
     MediaModule,
     ListingsModule,
     GeocodingModule,

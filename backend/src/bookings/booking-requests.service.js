@@ -73,8 +73,9 @@ export class BookingRequestsService {
   async create(user, request, receipt) {
     assertNotSuspended(user);
     const prepared = await this.prepare(user, request);
-    const { tenant, listing } = prepared.parties;
-    const [blocker] = findRequestBlockers({ ...tenant, hasCard: Boolean(tenant.cardRef) }, listing);
+    const { tenant, listing, hasOverdueRent } = prepared.parties;
+    const hasCard = Boolean(tenant.cardRef);
+    const [blocker] = findRequestBlockers({ ...tenant, hasCard, hasOverdueRent }, listing);
     if (blocker) throw forbidden(blocker.code, blocker.message);
     assertPriceAsExpected(request, prepared.quote);
 

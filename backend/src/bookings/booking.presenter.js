@@ -25,6 +25,7 @@ function presentListing({ listing, state }, role) {
     address: knowsAddress ? listing.address : null,
     lat: knowsAddress ? listing.lat : null,
     lon: knowsAddress ? listing.lon : null,
+    isPinApproximate: listing.isPinApproximate,
   };
 }
 
@@ -67,7 +68,7 @@ export function presentBookingSummary(booking, role, now) {
     feeAmount: booking.feeAmount,
     hostPayout: booking.monthlyPrice - booking.feeAmount,
     declaredValue: booking.declaredValue,
-    earlierLimits: booking.earlierLimits ?? [],
+    earlierLimits: booking.earlierLimits,
     claimsReserved: booking.claimsReserved,
     claimsApproved: booking.claimsApproved,
     // Renewals are billed by this server, so the gateway holds no subscription.

@@ -2,6 +2,8 @@ import { Module } from '@nestjs/common';
 import { PaymentsModule } from '../payments/payments.module';
 import { BookingActionsController } from './booking-actions.controller';
 import { BookingActionsService } from './booking-actions.service';
+import { BookingLookupController } from './booking-lookup.controller';
+import { BookingLookupService } from './booking-lookup.service';
 import { BookingRequestsService } from './booking-requests.service';
 import { BookingsController } from './bookings.controller';
 import { BookingsService } from './bookings.service';
@@ -19,6 +21,7 @@ import { SupportBookingsController } from './support-bookings.controller';
     BookingsController,
     BookingActionsController,
     ProposalsController,
+    BookingLookupController,
     SupportBookingsController,
   ],
   providers: [
@@ -30,6 +33,7 @@ import { SupportBookingsController } from './support-bookings.controller';
     OpenRequestsService,
     BookingRequestsService,
     BookingActionsService,
+    BookingLookupService,
   ],
   exports: [BookingEngine, BookingReader],
 })

@@ -33,7 +33,7 @@ export class BookingsService {
   }
 
   /** Applies the passed deadlines of this page only, so a filtered page may come out short. */
-  async list(user, query) {
+  async list(user, query, filter = whereSide(user.id, query.role)) {
     const states = query.state?.length ? query.state : undefined;
     const mayMatch = states && {
       OR: [
@@ -42,7 +42,7 @@ export class BookingsService {
       ],
     };
     const rows = await this.database.prisma.booking.findMany({
-      ...newestFirst(query, { ...whereSide(user.id, query.role), AND: mayMatch }),
+      ...newestFirst(query, { AND: [filter, mayMatch ?? {}] }),
       select: { id: true },
     });
     const { items: ids, nextCursor } = toPage(rows, query, ({ id }) => id);

@@ -41,6 +41,7 @@ export const noHistory = () => ({
   payments: [],
   transfers: [],
   ratings: [],
+  earlierLimits: [],
   timeline: [],
   checkEvents: [],
 });

@@ -30,6 +30,8 @@ const each = (expected, ...routes) => routes.map((route) => [route, expected]);
 const EXPECTED = Object.fromEntries([
   ...each(SUPPORT,
     'POST /support/bookings/{id}/close', 'POST /support/bookings/{id}/confirm', 'GET /support/audit',
+    'GET /support/queue', 'GET /support/bookings', 'GET /support/bookings/{id}',
+    'GET /support/bookings/{id}/check-events/{eventId}', 'POST /support/bookings/{id}/cancel',
     'GET /support/users', 'PATCH /support/users/{id}', 'GET /support/users/{id}/document',
     'GET /support/claims', 'GET /support/claims/{id}', 'PATCH /support/claims/{id}',
     'GET /support/listings', 'POST /support/listings/{id}/suspend', 'POST /sandbox/clock', 'GET /sandbox/ledger'),
@@ -45,20 +47,23 @@ const EXPECTED = Object.fromEntries([
     'GET /bookings', 'POST /bookings/quote', 'GET /claims', 'GET /items', 'GET /items/counts', 'GET /threads', 'GET /receipts'),
   ...each(BOTH_SIDES,
     'GET /bookings/{id}', 'POST /bookings/{id}/notice', 'POST /bookings/{id}/ratings',
+    'GET /bookings/{id}/check-events/{eventId}', 'POST /bookings/{id}/proposals',
     'GET /claims/{id}', 'GET /threads/{id}', 'GET /threads/{id}/messages'),
   ...each(OWNER,
     'DELETE /payment-methods/{id}', 'GET /bookings/{id}/items', 'GET /bookings/{id}/items/revision', 'PATCH /items/{id}', 'DELETE /items/{id}'),
   ...each(LISTINGS_HOST, 'PATCH /listings/{id}', 'DELETE /listings/{id}', 'POST /listings/{id}/pause'),
   ...each(ONE_SIDES_MOVE,
-    'PATCH /bookings/{id}', 'POST /bookings/{id}/decline', 'POST /bookings/{id}/cancel', 'POST /bookings/{id}/pay',
+    'PATCH /bookings/{id}', 'POST /bookings/{id}/decline', 'POST /bookings/{id}/cancel',
+    'POST /bookings/{id}/proposals/{proposalId}/decline', 'POST /bookings/{id}/proposals/{proposalId}/withdraw',
     'POST /bookings/{id}/check-in', 'POST /bookings/{id}/send-back', 'POST /bookings/{id}/check-out'),
   ...each(TENANT, 'POST /bookings/{id}/claims', 'POST /claims/{id}/evidence', 'POST /claims/{id}/withdraw'),
   // Someone else's id in a body is a bad field.
   ['PUT /items/{id}', signedIn(400, 400)],
-  // Suspension blocks these four, and nothing else.
+  // Suspension blocks these, and nothing else. The payment is a first one, and the proposal is for an area.
   ['POST /listings/{id}/publish', { ...OWNER, suspended: 403 }],
   ['POST /bookings', signedIn(OK, 403, 403)],
-  ['POST /bookings/{id}/accept', { ...ONE_SIDES_MOVE, suspended: 403 }],
+  ...each({ ...ONE_SIDES_MOVE, suspended: 403 },
+    'POST /bookings/{id}/accept', 'POST /bookings/{id}/pay', 'POST /bookings/{id}/proposals/{proposalId}/accept'),
   ['POST /threads', signedIn(OK, 400, 403)],
 ]);
 

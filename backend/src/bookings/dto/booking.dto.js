@@ -1,6 +1,7 @@
 import {
   amountCheck,
   BOOKING_STATES,
+  bookingReferenceCheck,
   bookingRequestChecks,
   choiceCheck,
   confirmationChecks,
@@ -14,6 +15,7 @@ import {
   ROLES,
   sendBackChecks,
   submissionChecks,
+  textCheck,
 } from '@storage/rules';
 import { defineDto } from '../../http/input';
 import { pageChecks } from '../../http/paging';
@@ -39,6 +41,13 @@ export const BookingListDto = defineDto('BookingList', {
   state: optional(
     listCheck('States', choiceCheck('State', BOOKING_STATES), { max: BOOKING_STATES.length }),
   ),
+});
+
+export const BookingSearchDto = defineDto('BookingSearch', {
+  ...pageChecks,
+  email: optional(textCheck('Email', { max: 254 })),
+  reference: optional(bookingReferenceCheck),
+  state: BookingListDto.checks.state,
 });
 
 export const CheckDto = defineDto(

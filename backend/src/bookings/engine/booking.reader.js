@@ -1,13 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DatabaseService } from '../../database/database.service';
 import { jsonRow, jsonRows, withIsoInstants } from '../../database/json-rows';
+import { owesFlaggedRent } from '../../payments/payment-queue';
 
 const PARTY = `id, "displayName", "photoUrl", "idStatus", "ratingSum", "ratingCount", status`;
 
 const listingOf = (id) =>
   jsonRow(`SELECT id, "hostId", title, type, town, address, lat, lon, "accessHours", "mediaUrls",
                   "totalAreaM2", "takenAreaM2", "pricePerM2Month", currency, "timeZone", state,
-                  "suspendedAt"
+                  "suspendedAt", "isPinApproximate"
            FROM "Listing" WHERE id = ${id}`);
 
 const hostOf = (id) =>
@@ -60,7 +61,8 @@ export const selectBookingWith = (columns) =>
   `SELECT ${STATE}, ${columns} FROM "Booking" b WHERE id = $1`;
 
 const PARTIES = `
-  SELECT ${listingOf('l.id')} AS listing, ${hostOf('l."hostId"')} AS host, ${tenantOf('$2')} AS tenant
+  SELECT ${listingOf('l.id')} AS listing, ${hostOf('l."hostId"')} AS host, ${tenantOf('$2')} AS tenant,
+         ${owesFlaggedRent('$2')} AS "hasOverdueRent"
   FROM "Listing" l WHERE id = $1`;
 
 function toBooking({ booking, ...related }) {
@@ -90,7 +92,7 @@ export class BookingReader {
     return (await this.database.query(MANY, [ids])).map(toBooking);
   }
 
-  /** → { listing, host, tenant } for a booking that is yet to be made. */
+  /** → { listing, host, tenant, hasOverdueRent } for a booking that is yet to be made. */
   async findParties(listingId, tenantId) {
     const [parties] = await this.database.query(PARTIES, [listingId, tenantId]);
     return parties;

@@ -1,6 +1,7 @@
 // Samples for the routes that change a booking or a claim. See samples.js.
 import { skipDays } from '../../support/bookings';
 import { bodyOf } from '../../support/client';
+import { propose } from '../../support/proposals';
 import { CLAIM, EVIDENCE_NOTE, ITEM } from './world';
 
 const SUPPORT_NOTE = { agent: 'Sam', note: 'No answer' };
@@ -14,6 +15,17 @@ const onBooking = (role, state, prepare) => async (world) => {
 const onClaim = (role, prepare) => async (world) => {
   const { id } = await world.newClaim();
   return { as: world[role], params: { id }, body: await prepare?.(id, world) };
+};
+
+const onProposal = (role) => async (world) => {
+  const deal = await world.deal('active');
+  const { id: proposalId } = await propose(deal, 'tenant', { areaM2: 3 });
+  return { as: world[role], params: { id: deal.id, proposalId } };
+};
+
+const onCheckEvent = (role) => async (world) => {
+  const { id, checkEvents } = await world.running.get();
+  return { as: world[role], params: { id, eventId: checkEvents[0].id } };
 };
 
 const newRequest = async ({ tenant, running }) => ({
@@ -34,6 +46,20 @@ export const SUPPORT_BOOKING_SAMPLES = {
 };
 
 export const BOOKING_SAMPLES = {
+  'GET /support/queue': ({ support }) => ({ as: support }),
+  'GET /support/bookings': ({ support }) => ({ as: support }),
+  'GET /support/bookings/{id}': onCheckEvent('support'),
+  'GET /support/bookings/{id}/check-events/{eventId}': onCheckEvent('support'),
+  'POST /support/bookings/{id}/cancel': onBooking('support', 'accepted', () => SUPPORT_NOTE),
+  'GET /bookings/{id}/check-events/{eventId}': onCheckEvent('tenant'),
+  'POST /bookings/{id}/proposals': async ({ tenant, running }) => ({
+    as: tenant,
+    params: { id: running.id },
+    body: { visitAt: `${await running.dateAhead(2)}T10:00:00Z`, note: 'With a van' },
+  }),
+  'POST /bookings/{id}/proposals/{proposalId}/accept': onProposal('host'),
+  'POST /bookings/{id}/proposals/{proposalId}/decline': onProposal('host'),
+  'POST /bookings/{id}/proposals/{proposalId}/withdraw': onProposal('tenant'),
   'GET /receipts': ({ tenant }) => ({ as: tenant, query: { kind: 'claim', key: 'unknown' } }),
   'POST /bookings/quote': newRequest,
   'POST /bookings': newRequest,
