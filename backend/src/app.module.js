@@ -16,6 +16,7 @@ import { MediaModule } from './media/media.module';
 import { AuditModule } from './audit/audit.module';
 import { BookingsModule } from './bookings/bookings.module';
 import { ClaimsModule } from './claims/claims.module';
+import { DocumentsModule } from './documents/documents.module';
 import { JobsModule } from './jobs/jobs.module';
 import { loadSettings } from './settings/settings';
 import { UsersModule } from './users/users.module';
@@ -48,6 +49,7 @@ import { SupportQueueModule } from './support-queue/support-queue.module';
     AccountDeletionModule,
     BookingsModule,
     ClaimsModule,
+    DocumentsModule,
     JobsModule,
     AuditModule,
     SupportQueueModule,

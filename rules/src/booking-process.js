@@ -18,7 +18,6 @@ const NOT_CHECKED_IN = BOOKING_STATES.filter((state) => !CHECKED_IN.includes(sta
 const onceTrue = (condition) => (booking, now) => (condition(booking) ? toMs(now) : undefined);
 const listingGone = onceTrue(({ listing, holdsArea }) => listing.state === 'deleted' && !holdsArea);
 const tenantGone = onceTrue(({ tenant }) => tenant.status === 'deleted');
-const claimantGone = onceTrue((row) => row.tenant.status === 'deleted' && row.claimsReserved > 0);
 
 const tellAbout =
   (topic) =>
@@ -139,5 +138,4 @@ export const BOOKING_PROCESS = [
 
   { action: 'remind-claims', who: SYSTEM, from: ['ended'], deadline: at.claimsReminderAt,
     tells: [tellCover(TENANT, 'claims_closing', `${at.CLAIMS_REMINDER_DAYS} days left to file a claim`, 'todo')] },
-  { action: 'withdraw-claims', who: SYSTEM, from: ['ended'], deadline: claimantGone },
 ];

@@ -58,7 +58,9 @@ function periodsOf(booking) {
  */
 export function coverageOf(booking, now) {
   const { state = 'requested', claimsReserved = 0, claimsApproved = 0, declaredValue } = booking;
-  const limit = limitOn(dateInZone(booking.checkOutAt ?? now, booking.timeZone), booking);
+  const limit = booking.checkInAt
+    ? limitOn(coveredDates(booking, now).last, booking)
+    : latestLimit(booking);
   const claimDeadline = claimDeadlineOf(booking);
   const inClaimWindow = claimDeadline && dateInZone(now, booking.timeZone) <= claimDeadline;
   return {

@@ -1,195 +1,16 @@
-import fc from 'fast-check';
-import { findProblems } from '../src/checks.js';
 import {
-  canMoveClaim,
-  CLAIM_EVENT_LABELS,
-  claimEventName,
+  CLAIM_NEWS,
+  claimActions,
+  claimNextStep,
   claimShare,
   describeOutcome,
-  coveredDates,
-  decisionChecks,
-  findSimilarClaim,
-  validateClaim,
-  validateDecision,
-  validateEvidence,
+  findClaimActionBlocker,
+  labelClaimEvents,
+  remainingFor,
 } from '../src/claims.js';
-import { CLAIM_STATUSES } from '../src/enums.js';
+import { raised, raisedTwice } from './claim-fixtures.js';
 
-const ITEM = '11111111-1111-4111-8111-111111111111';
-const OTHER_ITEM = '22222222-2222-4222-8222-222222222222';
-const photos = (count) => Array(count).fill('/media/0123456789abcdef0123.jpg');
-
-// In Tokyo, check-in is on 1 February and now is 1 March. In UTC, both are a day earlier.
-const now = '2027-02-28T15:00:00Z';
-const active = {
-  state: 'active',
-  currency: 'EUR',
-  declaredValue: 620_000,
-  claimsReserved: 380_000,
-  timeZone: 'Asia/Tokyo',
-  checkInAt: '2027-01-31T15:00:00Z',
-};
-const ended = { ...active, state: 'ended', checkOutAt: '2027-02-09T15:00:00Z' };
-const valid = {
-  amount: 100,
-  description: 'The roof leaked',
-  photoUrls: photos(1),
-  incidentDate: '2027-02-05',
-};
-
-const problemsOf = (changes, context) =>
-  validateClaim(
-    { ...valid, ...changes },
-    { booking: active, now, knownItemIds: [ITEM], ...context },
-  );
-
-test.each([
-  { amount: 1 },
-  { amount: 120_000 },
-  { description: ' 0123456789 ' },
-  { description: '🌊'.repeat(2000) },
-  { description: '屋根から水が漏れました' },
-  { photoUrls: photos(10) },
-  { incidentDate: '2027-02-01' },
-  { incidentDate: '2027-03-01' },
-  { cause: 'theft', itemIds: [ITEM], policeReference: '' },
-  { cause: null, itemIds: null },
-])('accepts claim %#', (changes) => {
-  expect(problemsOf(changes)).toEqual({});
-});
-
-test.each([
-  ['amount', undefined, 'required', 'Amount is required'],
-  ['amount', 0, 'too_small', 'Amount must be above zero'],
-  ['amount', 120_001, 'above_coverage', 'You can claim up to €1,200.00'],
-  ['amount', 1e14, 'above_coverage', 'You can claim up to €1,200.00'],
-  [
-    'description',
-    '   012345678   ',
-    'too_short',
-    'Description needs at least 10 characters. Add 1',
-  ],
-  ['description', '🌊'.repeat(9), 'too_short', 'Description needs at least 10 characters. Add 1'],
-  ['description', '🌊'.repeat(2001), 'too_long', 'Description can have 2,000 characters. Remove 1'],
-  [
-    'description',
-    'The roof\0 leaked',
-    'invalid',
-    "Description has a character that can't be stored",
-  ],
-  ['photoUrls', [], 'required', 'Add at least one photo'],
-  ['photoUrls', photos(11), 'too_many', 'Photos: at most 10 are allowed'],
-  ['incidentDate', '2027-02-30', 'invalid', 'Incident date must be a date as YYYY-MM-DD'],
-  [
-    'incidentDate',
-    '2027-01-31',
-    'before_check_in',
-    'Coverage began on 1 Feb 2027. Pick a day from then',
-  ],
-  [
-    'incidentDate',
-    '2027-03-02',
-    'in_future',
-    'The date is in the future. Pick 1 Mar 2027 or earlier',
-  ],
-  ['cause', 'moths', 'invalid', 'Cause must be one of: theft, water, fire, damage, other'],
-  ['itemIds', [ITEM, OTHER_ITEM], 'unknown_item', "Pick only items from this booking's inventory"],
-  ['itemIds', ['bike'], 'invalid', 'An item must be a UUID', 'itemIds.0'],
-  ['itemIds', Array(2001).fill(ITEM), 'too_many', 'Items: at most 2000 are allowed'],
-  [
-    'policeReference',
-    'x'.repeat(81),
-    'too_long',
-    'Police reference can have 80 characters. Remove 1',
-  ],
-])('refuses case %#, on %s', (field, value, code, message, path = field) => {
-  const found = { code, message };
-  expect(problemsOf({ [field]: value })).toEqual({ [field]: found, [path]: found });
-});
-
-test('after check-out, the last covered day is the check-out date', () => {
-  expect(coveredDates(ended, now)).toEqual({ first: '2027-02-01', last: '2027-02-10' });
-  expect(problemsOf({ incidentDate: '2027-02-10' }, { booking: ended })).toEqual({});
-  expect(problemsOf({ incidentDate: '2027-02-11' }, { booking: ended }).incidentDate).toEqual({
-    code: 'after_check_out',
-    message: 'Coverage ended on 10 Feb 2027. Pick a day up to then',
-  });
-});
-
-test("the most that can be claimed is given in the user's locale", () => {
-  expect(problemsOf({ amount: 120_001 }, { locale: 'de' }).amount.message).toBe(
-    'You can claim up to 1.200,00\u00a0€',
-  );
-});
-
-test('a claim is similar if both date and amount match', () => {
-  const earlier = [
-    { ...valid, amount: 101 },
-    { ...valid, incidentDate: '2027-02-06' },
-  ];
-  expect(findSimilarClaim(valid, earlier)).toBeUndefined();
-  expect(findSimilarClaim(valid, [...earlier, valid])).toBe(valid);
-});
-
-const NEEDS_CONTENT = { note: { code: 'required', message: 'Add a photo or a note' } };
-
-test.each([
-  [{ note: 'Receipt' }, {}],
-  [{ photoUrls: photos(1), note: '' }, {}],
-  [{}, NEEDS_CONTENT],
-  [{ note: ' ', photoUrls: [] }, NEEDS_CONTENT],
-  [{ note: 5 }, { note: { code: 'invalid', message: 'Note must be text' } }],
-  [{ photoUrls: photos(11) }, { photoUrls: expect.objectContaining({ code: 'too_many' }) }],
-])('evidence %#', (evidence, problems) => {
-  expect(validateEvidence(evidence)).toEqual(problems);
-});
-
-test('a claim goes from open to reviewing, and then to a decision', () => {
-  const moves = CLAIM_STATUSES.flatMap((status) =>
-    CLAIM_STATUSES.filter((to) => canMoveClaim({ status }, to)).map((to) => [
-      status,
-      CLAIM_EVENT_LABELS[to],
-    ]),
-  );
-  expect(moves).toEqual([
-    ['open', 'Under review'],
-    ['reviewing', 'Approved'],
-    ['reviewing', 'Rejected'],
-  ]);
-});
-
-const NEEDS_REASON = {
-  reason: { code: 'required', message: 'A rejection or partial approval needs a reason' },
-};
-
-test.each([
-  [{ status: 'reviewing' }, {}],
-  [{ status: 'approved' }, {}],
-  [{ status: 'approved', approvedAmount: null }, {}],
-  [{ status: 'approved', approvedAmount: 1000 }, {}],
-  [{ status: 'approved', approvedAmount: 999, reason: 'Wear' }, {}],
-  [{ status: 'approved', approvedAmount: 999 }, NEEDS_REASON],
-  [{ status: 'rejected', reason: ' ' }, NEEDS_REASON],
-  [
-    { status: 'approved', approvedAmount: 1001 },
-    { approvedAmount: { code: 'above_claim', message: 'You can approve up to €10.00' } },
-  ],
-  [
-    { status: 'reviewing', approvedAmount: 5 },
-    { approvedAmount: { code: 'not_allowed', message: 'Only an approval has an approved amount' } },
-  ],
-])('the decision %j on a claim of 1,000', (decision, problems) => {
-  expect(validateDecision(decision, { amount: 1000, currency: 'EUR' })).toEqual(problems);
-});
-
-test("a decision's bad fields are named", () => {
-  const problems = findProblems(decisionChecks, { approvedAmount: 0, reason: 'x'.repeat(2001) });
-  expect(Object.values(problems).map(({ message }) => message)).toEqual([
-    'Status is required',
-    'Approved amount must be above zero',
-    'Reason can have 2,000 characters. Remove 1',
-  ]);
-});
+const now = '2027-03-31T12:00:00.000Z';
 
 test.each([
   [{ status: 'open' }, 900, 0],
@@ -198,42 +19,6 @@ test.each([
   [{ status: 'rejected', approvedAmount: null }, 0, 0],
 ])('a claim of 900 that is %j reserves %i and uses %i', (claim, reserved, approved) => {
   expect(claimShare({ amount: 900, ...claim })).toEqual({ reserved, approved });
-});
-
-test('pending plus approved never exceeds the limit', () => {
-  const step = fc.record({
-    amount: fc.integer({ min: -1, max: 6000 }),
-    decision: fc.record({
-      status: fc.constantFrom(...CLAIM_STATUSES),
-      approvedAmount: fc.option(fc.integer({ min: 1, max: 6000 })),
-    }),
-  });
-  fc.assert(
-    fc.property(
-      fc.integer({ min: 1, max: 9000 }),
-      fc.array(step, { size: 'medium' }),
-      (declaredValue, steps) => {
-        const booking = {
-          ...active,
-          currency: 'JPY',
-          declaredValue,
-          claimsReserved: 0,
-          claimsApproved: 0,
-        };
-        for (const { amount, decision } of steps) {
-          if (problemsOf({ amount }, { booking }).amount) continue;
-          const claim = { amount, currency: 'JPY', status: 'open' };
-          const isDecided = !validateDecision(decision, claim).approvedAmount;
-          const { reserved, approved } = claimShare(isDecided ? { ...claim, ...decision } : claim);
-          booking.claimsReserved += reserved;
-          booking.claimsApproved += approved;
-          expect(booking.claimsReserved + booking.claimsApproved).toBeLessThanOrEqual(
-            Math.min(declaredValue, 5000),
-          );
-        }
-      },
-    ),
-  );
 });
 
 test.each([
@@ -245,8 +30,117 @@ test.each([
   expect(describeOutcome({ amount: 100, ...fields })).toBe(outcome);
 });
 
-test("a partial approval renames the approval's event, and no other", () => {
-  const partly = { status: 'approved', amount: 100, approvedAmount: 99 };
-  const names = ['filed', 'approved'].map((type) => claimEventName(type, partly));
-  expect(names).toEqual(['filed', 'partly_approved']);
+test.each([
+  [null, '2027-03-08', 320_000],
+  [null, '2027-03-10', 320_000],
+  [null, '2027-03-11', 420_000],
+  ['2027-03-12', '2027-03-08', 270_000],
+  ['2027-03-11', '2027-03-10', 270_000],
+  ['2027-03-10', '2027-03-08', 170_000],
+  ['2027-03-10', '2027-03-12', 270_000],
+])(
+  '€3,200 then €4,200, with €1,500 claimed for %s, leaves %s with %i',
+  (other, date, remaining) => {
+    const claims = other ? [{ status: 'open', amount: 150_000, incidentDate: other }] : undefined;
+    const booking = { ...raised, claimsReserved: other ? 150_000 : 0 };
+    expect(remainingFor(date, { booking, claims, now })).toBe(remaining);
+  },
+);
+
+test('the middle one of three limits can be the one that binds', () => {
+  const claims = [
+    { status: 'approved', amount: 400_000, approvedAmount: 300_000, incidentDate: '2027-03-15' },
+    { status: 'reviewing', amount: 50_000, incidentDate: '2027-03-16' },
+    { status: 'rejected', amount: 70_000, incidentDate: '2027-03-01', underAppeal: true },
+  ];
+  const booking = { ...raisedTwice, claimsApproved: 300_000, claimsReserved: 50_000 };
+  expect(remainingFor('2027-03-01', { booking, claims, now })).toBe(70_000);
+});
+
+// Decided exactly 30 days before `now`.
+const claimThatIs = (status, fields) => ({
+  status,
+  amount: 100,
+  paidAmount: 0,
+  decidedAt: '2027-03-01T12:00:00Z',
+  timeZone: 'Asia/Tokyo',
+  ...fields,
+});
+const partly = (fields) => claimThatIs('approved', { approvedAmount: 60, ...fields });
+const APPEALED = { appealedAt: now, underAppeal: true };
+
+// prettier-ignore
+test.each([
+  [claimThatIs('open'), ['evidence', 'withdraw'], 'support', 'Support will review this claim', null],
+  [claimThatIs('reviewing'), ['evidence', 'withdraw'], 'support', 'Support is reviewing this claim', null],
+  [claimThatIs('open', { askedAt: now }), ['evidence', 'withdraw'], 'tenant', 'Support has a question. Answer it with evidence', null],
+  [claimThatIs('rejected'), ['appeal'], 'tenant', 'If you disagree, you can appeal once', now],
+  [claimThatIs('rejected', APPEALED), ['evidence'], 'support', 'Support will answer the appeal', null],
+  [claimThatIs('rejected', { appealedAt: now }), [], null, 'This claim is closed', null],
+  [claimThatIs('rejected', { withdrawnAt: now }), [], null, 'This claim is closed', null],
+  [partly({ paidAmount: 59 }), ['appeal'], 'support', 'Support will get in touch to pay what is owed', now],
+  [partly({ paidAmount: 60 }), ['appeal'], 'tenant', 'If you disagree, you can appeal once', now],
+  [partly({ approvedAmount: 100 }), [], 'support', 'Support will get in touch to pay what is owed', null],
+  [partly({ approvedAmount: 100, paidAmount: 100 }), [], null, 'All that was approved is paid', null],
+])('claim %# offers the tenant its actions and says who is next', (claim, actions, actor, message, deadline) => {
+  expect(claimActions(claim, 'tenant', now)).toEqual(actions);
+  expect(claimActions(claim, 'host', now)).toEqual([]);
+  expect(claimNextStep(claim, 'tenant', now)).toEqual({ actor, message, deadline });
+});
+
+test('the host learns nothing of a question or an appeal', () => {
+  expect(claimNextStep(claimThatIs('open', { askedAt: now }), 'host', now)).toMatchObject({
+    actor: 'support',
+    message: 'Support decides this claim. You have nothing to do or pay',
+  });
+  expect(claimNextStep(partly(APPEALED), 'host', now)).toMatchObject({
+    actor: null,
+    message: 'You have nothing to do or pay',
+  });
+});
+
+// prettier-ignore
+test.each([
+  ['appeal', claimThatIs('reviewing'), 'not_appealable', 'Only a rejection or a partial approval can be appealed'],
+  ['appeal', partly(APPEALED), 'already_appealed', 'A claim can be appealed once'],
+  ['appeal', partly({ decidedAt: '2027-03-01T11:59:59.999Z' }), 'appeal_closed', 'The time to appeal ended on 31 Mar 2027, 20:59'],
+  ['withdraw', partly(APPEALED), 'claim_decided', 'This claim is already partly approved'],
+])('a refused %s says why: %#', (action, claim, code, message) => {
+  expect(findClaimActionBlocker(claim, action, now)).toEqual({ code, message });
+});
+
+test.each([
+  [
+    ['filed', 100, 'Filed'],
+    ['reviewing', null, 'Under review'],
+    ['question', null, 'Question from support'],
+    ['evidence_added', null, 'Evidence added'],
+    ['approved', 10, 'Partly approved'],
+    ['rejected', null, 'Corrected: rejected'],
+    ['appealed', null, 'Appealed'],
+    ['question', null, 'Question from support'],
+    ['approved', 99, 'Appeal answered: partly approved'],
+    ['paid', 50, 'Payment made'],
+    ['approved', 100, 'Corrected: approved'],
+  ],
+  [['withdrawn', null, 'Withdrawn']],
+  [['appeal_withdrawn', null, 'Appeal withdrawn']],
+])('each step of timeline %# keeps the label that it had at the time', (...steps) => {
+  const timeline = steps.map(([type, amount]) => ({ type, amount }));
+  expect(labelClaimEvents({ amount: 100, timeline }).map(Object.values)).toEqual(steps);
+});
+
+test('each piece of news about a claim says what happened', () => {
+  expect(CLAIM_NEWS.map((news) => Object.values(news).join(' | '))).toEqual([
+    'insurance | claim_filed | Claim filed | neutral',
+    'insurance | claim_evidence_added | Evidence added to your claim | neutral',
+    'insurance | claim_reviewing | Claim under review | neutral',
+    'insurance | claim_question | Support has a question about your claim | todo',
+    'insurance | claim_approved | Claim approved | good',
+    'insurance | claim_partly_approved | Claim partly approved | neutral',
+    'insurance | claim_rejected | Claim rejected | bad',
+    'insurance | claim_withdrawn | Claim withdrawn | neutral',
+    'insurance | claim_appealed | Appeal sent | neutral',
+    'insurance | claim_paid | Payment made on your claim | good',
+  ]);
 });

@@ -4,8 +4,11 @@ import {
   coverageGap,
   coverageOf,
   findClaimBlocker,
+  previewDeclaredValue,
+  validateDeclaredValue,
 } from '../src/coverage.js';
 import { CURRENCIES, formatMoney } from '../src/money.js';
+import { raised, raisedTwice } from './claim-fixtures.js';
 
 const now = '2027-03-01T12:00:00Z';
 const booking = (fields) => ({
@@ -29,7 +32,7 @@ test.each([
   [500_000, 500_000, 0],
   [500_001, 500_000, 1],
 ])('%i declared gives a limit of %i and leaves %i uninsured', (declaredValue, limit, uninsured) => {
-  expect(coverageOf({ currency: 'EUR', declaredValue }, now)).toEqual({
+  expect(coverageOf({ currency: 'EUR', declaredValue })).toEqual({
     status: 'not_started',
     cap: 500_000,
     limit,
@@ -38,6 +41,7 @@ test.each([
     remaining: limit,
     uninsured,
     claimDeadline: null,
+    periods: [],
   });
 });
 
@@ -92,7 +96,8 @@ test.each([
   ['accepted', 60_000, { gap: 0, canRaiseLimit: false }],
   ['accepted', 70_000, { gap: 0, canRaiseLimit: false }],
   ['accepted', 59_999, { gap: 1, canRaiseLimit: true }],
-  ['active', 59_999, { gap: 1, canRaiseLimit: false }],
+  ['active', 59_999, { gap: 1, canRaiseLimit: true }],
+  ['ended', 59_999, { gap: 1, canRaiseLimit: false }],
 ])('stored items worth 60,000, while %s with %i declared: %j', (state, declaredValue, expected) => {
   const items = [
     { quantity: 3, value: 20_000 },
@@ -100,6 +105,7 @@ test.each([
   ];
   expect(coverageGap(booking({ state, declaredValue }), items, now)).toEqual({
     itemsValue: 60_000,
+    nextPeriod: null,
     ...expected,
   });
 });
@@ -107,4 +113,67 @@ test.each([
 test('declaring more cannot close a gap above the cap', () => {
   const gap = coverageGap(booking({ state: 'accepted' }), [{ quantity: 1, value: 700_000 }], now);
   expect(gap).toMatchObject({ gap: 200_000, canRaiseLimit: false });
+});
+
+describe('a raise', () => {
+  const [lastMoment, nextDay] = ['2027-03-10T14:59:59.999Z', '2027-03-10T15:00:00Z'];
+  const periods = [
+    { from: '2027-02-01', limit: 320_000 },
+    { from: '2027-03-11', limit: 420_000 },
+  ];
+
+  test("counts from the next day in the listing's zone", () => {
+    expect(coverageOf(raised, lastMoment)).toMatchObject({
+      limit: 320_000,
+      remaining: 320_000,
+      uninsured: 100_000,
+      periods,
+    });
+    expect(coverageOf(raised, nextDay)).toMatchObject({ limit: 420_000, uninsured: 0, periods });
+    expect(coverageOf(raisedTwice, nextDay)).toMatchObject({
+      limit: 420_000,
+      periods: [...periods, { from: '2027-03-21', limit: 500_000 }],
+    });
+  });
+
+  test.each([
+    [lastMoment, 320_000, 1],
+    [nextDay, 420_000, 2],
+  ])('with check-out at %s leaves a limit of %i', (checkOutAt, limit, count) => {
+    const coverage = coverageOf({ ...raised, state: 'ended', checkOutAt }, '2027-03-20T00:00:00Z');
+    expect(coverage).toMatchObject({ limit, periods: periods.slice(0, count) });
+  });
+
+  test('is previewed with its first day and the cap', () => {
+    expect(previewDeclaredValue(raised, 620_000, lastMoment)).toEqual({
+      from: '2027-03-11',
+      limitBefore: 320_000,
+      limit: 500_000,
+      cap: 500_000,
+      uninsured: 120_000,
+    });
+    expect(previewDeclaredValue(booking(), 100, now)).toMatchObject({ from: null, limit: 100 });
+  });
+
+  test('is the only change after check-in', () => {
+    const problemOf = (declaredValue, stay) =>
+      validateDeclaredValue({ declaredValue }, { booking: stay, locale: 'de' }).declaredValue;
+    expect(problemOf(1, booking())).toBeUndefined();
+    expect(problemOf(420_000, raised)).toBeUndefined();
+    expect(problemOf(0, booking()).message).toBe('Declared value must be above zero');
+    expect(problemOf(419_999, raised)).toEqual({
+      code: 'only_rises',
+      message: 'After check-in the value can only rise from 4.200,00\u00a0€',
+    });
+  });
+
+  test('that closes the gap tomorrow is not offered again', () => {
+    const items = [{ quantity: 1, value: 400_000 }];
+    expect(coverageGap(raised, items, lastMoment)).toMatchObject({
+      gap: 80_000,
+      canRaiseLimit: false,
+      nextPeriod: periods[1],
+    });
+    expect(coverageGap(raised, items, nextDay)).toMatchObject({ gap: 0, nextPeriod: null });
+  });
 });

@@ -1,76 +1,84 @@
-// A claim only changes inside a change of its booking, whose totals it moves.
-import { claimEventName, claimShare } from '@storage/rules';
+// A claim is written inside a change of its booking, so that two can't take the same coverage.
+import { claimEventName, flagClaim, namedItemIds, trimmedOrNull } from '@storage/rules';
 import { v7 as newId } from 'uuid';
-import { findUndecidedClaims } from './claim-queries';
 
-function countClaim(booking, claim, sign) {
-  const { reserved, approved } = claimShare(claim);
-  booking.claimsReserved += sign * reserved;
-  booking.claimsApproved += sign * approved;
-}
+const BLANK_EVENT = { note: null, photoUrls: [], documentUrls: [], amount: null, reference: null };
 
-export function recordClaimEvent(change, claim, { type, actor, note = null, photoUrls = [] }) {
-  const { version } = change.booking;
-  const event = {
+const UNTOUCHED = {
+  status: 'open',
+  approvedAmount: null,
+  paidAmount: 0,
+  reason: null,
+  askedAt: null,
+  decidedAt: null,
+  appealedAt: null,
+  underAppeal: false,
+  withdrawnAt: null,
+};
+
+function recordEvent(change, claim, fields, told) {
+  const event = change.insert('ClaimEvent', {
+    ...BLANK_EVENT,
+    ...fields,
     id: newId(),
     claimId: claim.id,
-    version,
-    type,
-    actor,
-    note,
-    photoUrls,
+    version: change.booking.version,
     at: change.at,
-  };
-  claim.timeline.push(change.insert('ClaimEvent', event));
-  const told = type === 'filed' ? ['tenant', 'host'] : ['tenant'];
-  change.notify(told, `claim_${claimEventName(type, claim)}`, { claimId: claim.id });
+  });
+  claim.timeline.push(event);
+  const news = { claimId: claim.id, amount: event.amount ?? undefined };
+  change.notify(told, `claim_${claimEventName(event, claim)}`, news);
 }
 
-export function fileClaim(change, fields) {
+/** The claim's own copy of its lines and items, with the flags as they are at filing. */
+function freezeContents(body, context) {
+  const flagged = flagClaim(body, context);
+  const itemById = new Map(context.items.map((item) => [item.id, item]));
+  return {
+    flags: flagged.flags,
+    items: namedItemIds(body).map((id) => ({ ...itemById.get(id), flags: flagged.items[id] })),
+    lines: (body.lines ?? []).map((line, index) => ({
+      ...line,
+      itemId: line.itemId ?? null,
+      name: line.name?.trim() ?? itemById.get(line.itemId).name,
+      photoUrls: line.photoUrls ?? [],
+      flags: flagged.lines[index],
+    })),
+  };
+}
+
+export function fileClaim(change, body, context) {
   const { booking } = change;
   const id = newId();
   const claim = change.insert('Claim', {
-    ...fields,
     id,
     reference: `CL-${id.slice(-8).toUpperCase()}`,
     bookingId: booking.id,
     tenantId: booking.tenantId,
     hostId: booking.hostId,
     currency: booking.currency,
-    status: 'open',
-    approvedAmount: null,
-    reason: null,
-    withdrawnAt: null,
+    amount: body.amount,
+    description: body.description.trim(),
+    photoUrls: body.photoUrls,
+    documentUrls: body.documentUrls ?? [],
+    incidentDate: body.incidentDate,
+    cause: body.cause ?? null,
+    policeReference: trimmedOrNull(body.policeReference),
     createdAt: change.at,
+    ...freezeContents(body, context),
+    ...UNTOUCHED,
   });
   Object.assign(claim, {
     listingTitle: booking.listing.title,
     timeZone: booking.timeZone,
     timeline: [],
   });
-  countClaim(booking, claim, 1);
-  recordClaimEvent(change, claim, { type: 'filed', actor: 'tenant' });
+  const event = { type: 'filed', actor: 'tenant', amount: claim.amount };
+  recordEvent(change, claim, event, ['tenant', 'host']);
   return claim;
 }
 
 export function moveClaim(change, claim, fields, event) {
-  countClaim(change.booking, claim, -1);
   change.update('Claim', claim, fields);
-  countClaim(change.booking, claim, 1);
-  recordClaimEvent(change, claim, event);
-}
-
-export const withdrawClaim = (change, claim) =>
-  moveClaim(
-    change,
-    claim,
-    { status: 'rejected', withdrawnAt: change.at },
-    { type: 'withdrawn', actor: 'tenant' },
-  );
-
-export async function withdrawUndecidedClaims(change, database) {
-  const claims = await findUndecidedClaims(database, change.booking.id);
-  for (const claim of claims) withdrawClaim(change, claim);
-  // Also ends the deadline if another process has just decided them, which the save then notices.
-  change.booking.claimsReserved = 0;
+  recordEvent(change, claim, event, ['tenant']);
 }

@@ -1,29 +1,85 @@
-import { UNDECIDED_CLAIM_STATUSES } from '@storage/rules';
-import { jsonRows, withIsoInstants } from '../database/json-rows';
+// A change reads its claims once, in the statement that reads their booking.
+import { claimableItems, NEARBY_CLAIM_DAYS } from '@storage/rules';
+import { selectBookingWith } from '../bookings/engine/booking.reader';
+import { jsonRow, jsonRows, withIsoInstants } from '../database/json-rows';
 
-const SELECT_CLAIMS = `
-  SELECT row_to_json(c) AS claim, l.title AS "listingTitle", b."timeZone",
-         ${jsonRows('SELECT * FROM "ClaimEvent" WHERE "claimId" = c.id ORDER BY version, id')} AS timeline
-  FROM "Claim" c JOIN "Booking" b ON b.id = c."bookingId" JOIN "Listing" l ON l.id = b."listingId"`;
+const WHOLE_CLAIMS = `
+  SELECT c.*, l.title AS "listingTitle", own."timeZone",
+    ${jsonRows('SELECT * FROM "ClaimEvent" WHERE "claimId" = c.id ORDER BY version, id')} AS timeline
+  FROM "Claim" c JOIN "Booking" own ON own.id = c."bookingId" JOIN "Listing" l ON l.id = own."listingId"`;
 
-async function selectClaims(database, condition, values) {
-  const rows = await database.query(
-    `${SELECT_CLAIMS} WHERE ${condition} ORDER BY c.id DESC`,
-    values,
-  );
-  return rows.map(({ claim, timeline, ...ofBooking }) => ({
-    ...withIsoInstants(claim),
-    ...ofBooking,
-    timeline: timeline.map(withIsoInstants),
-  }));
+/** What limits and flags need to know of each claim of the booking. */
+const CLAIMS = `${jsonRows(`
+  SELECT id, reference, status, amount, "approvedAmount", "incidentDate", "withdrawnAt",
+         "underAppeal", "createdAt", jsonb_path_query_array(items, '$[*].id') AS "itemIds"
+  FROM "Claim" WHERE "bookingId" = b.id ORDER BY id DESC`)} AS claims`;
+
+const lastSubmission = (kind, columns) => `
+  SELECT ${columns} FROM "CheckEvent" WHERE "bookingId" = b.id AND kind = '${kind}' AND actor = 'tenant'
+  ORDER BY at DESC, id DESC LIMIT 1`;
+
+const LAST_CHECK_OUT_STEP = `
+  SELECT type FROM "BookingEvent" WHERE "bookingId" = b.id AND type IN ('check_out_submitted', 'sent_back')
+  ORDER BY version DESC LIMIT 1`;
+
+const ITEMS = `
+  coalesce((${lastSubmission('in', 'items')}), '[]') AS "checkInItems",
+  CASE (${LAST_CHECK_OUT_STEP}) WHEN 'check_out_submitted'
+    THEN ${jsonRow(lastSubmission('out', 'items, at'))} END AS "checkOut",
+  ${jsonRows(`
+    SELECT id, name, category, quantity, value, "photoUrls", retrieved, deleted, "updatedAt",
+           "addedAt", "addedQuantity", "addedValue", "retrievedAt", "deletedAt"
+    FROM "Item" WHERE "bookingId" = b.id ORDER BY name, id`)} AS inventory`;
+
+const ONE_CLAIM = selectBookingWith(
+  `${CLAIMS}, ${jsonRow(`${WHOLE_CLAIMS} WHERE c.id = $2`)} AS claim`,
+);
+const BY_IDS = `SELECT row_to_json(r) AS claim FROM (${WHOLE_CLAIMS} WHERE c.id = ANY($1)) r ORDER BY id DESC`;
+
+// Ways for the booking reader to bring claims along.
+export const WITH_CLAIMS = { select: selectBookingWith(CLAIMS) };
+export const WITH_CLAIMS_AND_ITEMS = { select: selectBookingWith(`${CLAIMS}, ${ITEMS}`) };
+export const withClaim = (id) => ({ select: ONE_CLAIM, values: [id] });
+
+/** → { claims, items } of a booking that was read in one of those ways. */
+export const claimFactsOf = (booking) => ({
+  claims: booking.claims,
+  items: booking.inventory ? claimableItems(booking) : [],
+});
+
+export function toClaim(row) {
+  row.timeline.forEach(withIsoInstants);
+  return withIsoInstants(row);
 }
 
-export const findClaims = (database, ids) => selectClaims(database, 'c.id = ANY($1)', [ids]);
+export const findClaims = async (database, ids) =>
+  (await database.query(BY_IDS, [ids])).map(({ claim }) => toClaim(claim));
 
-export const findClaim = async (database, id) => (await findClaims(database, [id]))[0];
+export async function findBookingIdOf(database, claimId) {
+  const [row] = await database.query('SELECT "bookingId" FROM "Claim" WHERE id = $1', [claimId]);
+  return row?.bookingId;
+}
 
-export const findUndecidedClaims = (database, bookingId) =>
-  selectClaims(database, 'c."bookingId" = $1 AND c.status = ANY($2)', [
-    bookingId,
-    UNDECIDED_CLAIM_STATUSES,
-  ]);
+/** url → the name under which it was uploaded, for the documents of a claim and its timeline. */
+export async function findDocumentNames(database, claim) {
+  const urls = [claim, ...claim.timeline].flatMap(({ documentUrls }) => documentUrls);
+  if (urls.length === 0) return {};
+  const rows = await database.query(
+    `SELECT url, coalesce("fileName", 'Document ' || place || '.pdf') AS name
+     FROM unnest($1::text[]) WITH ORDINALITY given (url, place) LEFT JOIN "Media" USING (url)
+     ORDER BY place`,
+    [[...new Set(urls)]],
+  );
+  return Object.fromEntries(rows.map(({ url, name }) => [url, name]));
+}
+
+/** Other bookings' claims at the same space. */
+export const findNearbyClaims = (database, { incidentDate }, booking) =>
+  database.query(
+    `SELECT c.id, c.reference, c.status, c.amount, c.currency, c."approvedAmount", c."withdrawnAt",
+            c."incidentDate", c.cause
+     FROM "Claim" c JOIN "Booking" b ON b.id = c."bookingId"
+     WHERE b."listingId" = $1 AND b.id <> $2 AND abs(c."incidentDate" - $3::date) <= ${NEARBY_CLAIM_DAYS}
+     ORDER BY c.id`,
+    [booking.listingId, booking.id, incidentDate],
+  );

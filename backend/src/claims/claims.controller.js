@@ -4,8 +4,8 @@ import { CurrentUser } from '../http/access';
 import { IdParam, Sender, ValidBody, ValidQuery } from '../http/input';
 import { Described, pageOf } from '../http/replies';
 import { ClaimsService } from './claims.service';
-import { ClaimDto, ClaimListDto, EvidenceDto } from './dto/claim.dto';
-import { Claim, ClaimSummary } from './dto/claim.reply';
+import { AppealDto, ClaimDto, ClaimListDto, EvidenceDto } from './dto/claim.dto';
+import { Claim, ClaimFacts, ClaimSummary } from './dto/claim.reply';
 import { TenantClaimsService } from './tenant-claims.service';
 
 @ApiTags('Claims')
@@ -24,6 +24,13 @@ export class ClaimsController {
     return this.tenantClaims.file(user, bookingId, body);
   }
 
+  @Get('bookings/:id/claim-facts')
+  @Described("Tenant: the items and earlier claims that a new claim's checks rest on", ClaimFacts)
+  @Bind(CurrentUser(), IdParam())
+  facts(user, bookingId) {
+    return this.tenantClaims.facts(user, bookingId);
+  }
+
   @Get('claims')
   @Described('List the claims on your bookings', pageOf(ClaimSummary))
   @Bind(CurrentUser(), ValidQuery(ClaimListDto))
@@ -39,11 +46,19 @@ export class ClaimsController {
   }
 
   @Post('claims/:id/evidence')
-  @Described('Tenant: add evidence to an undecided claim', Claim)
+  @Described('Tenant: add evidence, or answer a question, while a decision is awaited', Claim)
   @HttpCode(200)
   @Bind(Sender(), IdParam(), ValidBody(EvidenceDto))
   addEvidence(user, id, body) {
     return this.tenantClaims.addEvidence(user, id, body);
+  }
+
+  @Post('claims/:id/appeal')
+  @Described('Tenant: appeal a rejection or partial approval, once', Claim)
+  @HttpCode(200)
+  @Bind(Sender(), IdParam(), ValidBody(AppealDto))
+  appeal(user, id, body) {
+    return this.tenantClaims.appeal(user, id, body);
   }
 
   @Post('claims/:id/withdraw')

@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { BookingsModule } from '../bookings/bookings.module';
-import { ClaimEvidenceService } from './claim-evidence.service';
 import { ClaimsController } from './claims.controller';
 import { ClaimsService } from './claims.service';
 import { SupportClaimsController } from './support-claims.controller';
@@ -10,6 +9,7 @@ import { TenantClaimsService } from './tenant-claims.service';
 @Module({
   imports: [BookingsModule],
   controllers: [ClaimsController, SupportClaimsController],
-  providers: [ClaimsService, ClaimEvidenceService, TenantClaimsService, SupportClaimsService],
+  providers: [ClaimsService, TenantClaimsService, SupportClaimsService],
+  exports: [ClaimsService, SupportClaimsService],
 })
 export class ClaimsModule {}

@@ -1,50 +1,69 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { BookingEngine } from '../bookings/engine/booking.engine';
+import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
-import { notFound } from '../http/refusals';
+import { conflict, notFound } from '../http/refusals';
 import { ReceiptsService } from '../receipts/receipts.service';
 import { roleIn, whereSide } from '../users/sides';
-import { withdrawUndecidedClaims } from './claim-changes';
-import { findClaim, findClaims } from './claim-queries';
+import {
+  findBookingIdOf,
+  findClaims,
+  findDocumentNames,
+  toClaim,
+  withClaim,
+} from './claim-queries';
 import { presentClaim, presentClaimSummary } from './claim.presenter';
 
+export function assertNotBlocked(blocker) {
+  if (blocker) throw conflict(blocker.code, blocker.message);
+}
+
+/** Reads and changes claims, for the tenant's and for support's service. */
 @Injectable()
-@Dependencies(BookingEngine, DatabaseService, ReceiptsService)
+@Dependencies(BookingEngine, DatabaseService, ReceiptsService, ClockService)
 export class ClaimsService {
-  constructor(engine, database, receipts) {
+  constructor(engine, database, receipts, clock) {
     this.engine = engine;
     this.database = database;
     this.receipts = receipts;
-    engine.onDeadline('withdraw-claims', (change) => withdrawUndecidedClaims(change, database));
+    this.clock = clock;
   }
 
   async find(id) {
-    const claim = await findClaim(this.database, id);
+    const [claim] = await findClaims(this.database, [id]);
     if (!claim) throw notFound('Claim');
     return claim;
   }
 
   async get(user, id) {
-    const claim = await this.find(id);
-    return presentClaim(claim, roleIn(claim, user, 'Claim'));
+    return this.present(user, await this.find(id));
+  }
+
+  async present(user, claim) {
+    const role = roleIn(claim, user, 'Claim');
+    const documentNames = await findDocumentNames(this.database, claim);
+    return presentClaim({ ...claim, documentNames }, role, this.clock.now());
   }
 
   list(user, query) {
-    const where = { ...whereSide(user.id, query.role), bookingId: query.bookingId };
-    return this.page(where, query, (claim) => roleIn(claim, user, 'Claim'));
+    return this.page(
+      user,
+      { ...whereSide(user.id, query.role), bookingId: query.bookingId },
+      query,
+    );
   }
 
-  async page(filter, query, roleOf) {
-    const ids = await this.database.prisma.claim.findMany({
+  async page(user, filter, query) {
+    const rows = await this.database.prisma.claim.findMany({
       ...newestFirst(query, filter),
       select: { id: true },
     });
-    const claims = await findClaims(
-      this.database,
-      ids.map(({ id }) => id),
+    const { items: ids, nextCursor } = toPage(rows, query, ({ id }) => id);
+    const items = (await findClaims(this.database, ids)).map((claim) =>
+      presentClaimSummary(claim, roleIn(claim, user, 'Claim'), this.clock.now()),
     );
-    return toPage(claims, query, (claim) => presentClaimSummary(claim, roleOf(claim)));
+    return { items, nextCursor };
   }
 
   /** Runs `command(change, claim)` inside a change of the claim's booking. → the claim. */
@@ -58,17 +77,14 @@ export class ClaimsService {
   }
 
   async save(id, command, receipt) {
-    const { bookingId } = await this.find(id);
-    const { result } = await this.engine.change(
-      bookingId,
-      async (change) => {
-        const claim = change.written('Claim').find((row) => row.id === id) ?? (await this.find(id));
-        await command(change, claim);
-        change.keepReceipt(receipt, id);
-        return claim;
-      },
-      { withHistory: false },
-    );
-    return result;
+    const bookingId = await findBookingIdOf(this.database, id);
+    if (!bookingId) throw notFound('Claim');
+    const changeClaim = async (change) => {
+      const claim = toClaim(change.booking.claim);
+      await command(change, claim);
+      change.keepReceipt(receipt, id);
+      return claim;
+    };
+    return (await this.engine.change(bookingId, changeClaim, withClaim(id))).result;
   }
 }

@@ -1,10 +1,10 @@
-import { Bind, Controller, Dependencies, Get, Patch } from '@nestjs/common';
+import { Bind, Controller, Dependencies, Get, HttpCode, Patch, Post } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { SupportOnly } from '../http/access';
 import { IdParam, Sender, ValidBody, ValidQuery } from '../http/input';
 import { Described, pageOf } from '../http/replies';
-import { DecisionDto, SupportClaimListDto } from './dto/claim.dto';
-import { ClaimForSupport, ClaimSummary } from './dto/claim.reply';
+import { ClaimPaymentDto, DecisionDto, QuestionDto, SupportClaimListDto } from './dto/claim.dto';
+import { ClaimForSupport, ClaimSummaryForSupport } from './dto/claim.reply';
 import { SupportClaimsService } from './support-claims.service';
 
 @ApiTags('Support')
@@ -17,7 +17,7 @@ export class SupportClaimsController {
   }
 
   @Get()
-  @Described('Find claims', pageOf(ClaimSummary))
+  @Described('Find claims', pageOf(ClaimSummaryForSupport))
   @Bind(ValidQuery(SupportClaimListDto))
   list(query) {
     return this.claims.list(query);
@@ -31,9 +31,28 @@ export class SupportClaimsController {
   }
 
   @Patch(':id')
-  @Described('Review, approve or reject a claim', ClaimForSupport)
+  @Described(
+    'Review, approve or reject a claim, answer its appeal, or correct a decision',
+    ClaimForSupport,
+  )
   @Bind(Sender(), IdParam(), ValidBody(DecisionDto))
   decide(sender, id, body) {
     return this.claims.decide(sender, id, body);
+  }
+
+  @Post(':id/questions')
+  @Described('Ask the tenant a question', ClaimForSupport)
+  @HttpCode(200)
+  @Bind(Sender(), IdParam(), ValidBody(QuestionDto))
+  ask(sender, id, body) {
+    return this.claims.ask(sender, id, body);
+  }
+
+  @Post(':id/payments')
+  @Described('Record a payment that was made on an approved claim', ClaimForSupport)
+  @HttpCode(200)
+  @Bind(Sender(), IdParam(), ValidBody(ClaimPaymentDto))
+  recordPayment(sender, id, body) {
+    return this.claims.recordPayment(sender, id, body);
   }
 }

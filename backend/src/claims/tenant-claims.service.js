@@ -1,109 +1,129 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import {
   CLAIM_LIMITS,
-  describeOutcome,
+  findClaimActionBlocker,
   findClaimBlocker,
-  isUndecided,
   trimmedOrNull,
+  validateAppeal,
   validateClaim,
   validateEvidence,
 } from '@storage/rules';
 import { BookingEngine } from '../bookings/engine/booking.engine';
-import { assertNoProblems, conflict, forbidden } from '../http/refusals';
+import { BookingReader } from '../bookings/engine/booking.reader';
+import { assertNoProblems, conflict, forbidden, notSignedIn } from '../http/refusals';
 import { MediaService } from '../media/media.service';
 import { ReceiptsService } from '../receipts/receipts.service';
 import { roleIn } from '../users/sides';
-import { fileClaim, recordClaimEvent, withdrawClaim } from './claim-changes';
-import { ClaimEvidenceService } from './claim-evidence.service';
-import { presentClaim } from './claim.presenter';
-import { ClaimsService } from './claims.service';
+import { fileClaim, moveClaim } from './claim-changes';
+import { claimFactsOf, WITH_CLAIMS, WITH_CLAIMS_AND_ITEMS } from './claim-queries';
+import { assertNotBlocked, ClaimsService } from './claims.service';
 
-function assertTenant(role) {
-  if (role !== 'tenant') throw forbidden('tenant_only', "Only the booking's tenant can do that");
+const { perBooking, evidenceEntries } = CLAIM_LIMITS;
+
+function assertTenant(booking, user, what) {
+  if (roleIn(booking, user, what) !== 'tenant') {
+    throw forbidden('tenant_only', "Only the booking's tenant can do that");
+  }
+  // The account may have been deleted since this request was let in.
+  if (booking.tenant.status === 'deleted') throw notSignedIn();
 }
 
+const evidenceIn = ({ note, photoUrls, documentUrls }) => ({
+  actor: 'tenant',
+  note: trimmedOrNull(note),
+  photoUrls: photoUrls ?? [],
+  documentUrls: documentUrls ?? [],
+});
+
 @Injectable()
-@Dependencies(ClaimsService, ClaimEvidenceService, BookingEngine, MediaService, ReceiptsService)
+@Dependencies(ClaimsService, BookingEngine, BookingReader, MediaService, ReceiptsService)
 export class TenantClaimsService {
-  constructor(claims, evidence, engine, media, receipts) {
+  constructor(claims, engine, reader, media, receipts) {
     this.claims = claims;
-    this.evidence = evidence;
     this.engine = engine;
+    this.reader = reader;
     this.media = media;
     this.receipts = receipts;
   }
 
-  file(user, bookingId, body) {
-    return this.receipts.once(user, {
+  async facts(user, bookingId) {
+    const booking = await this.reader.find(bookingId, WITH_CLAIMS_AND_ITEMS);
+    assertTenant(booking, user, 'Booking');
+    return claimFactsOf(booking);
+  }
+
+  async file(user, bookingId, body) {
+    const namesItems = body.itemIds?.length || body.lines?.length;
+    const reading = namesItems ? WITH_CLAIMS_AND_ITEMS : WITH_CLAIMS;
+    const claim = await this.receipts.once(user, {
       kind: 'claim',
       request: { ...body, bookingId },
       run: async (receipt) => {
         const command = (change) => this.fileWithin(change, user, body, receipt);
-        return (await this.engine.change(bookingId, command, { withHistory: false })).result;
+        return (await this.engine.change(bookingId, command, reading)).result;
       },
-      replay: (id) => this.claims.get(user, id),
+      replay: (id) => this.claims.find(id),
     });
+    return this.claims.present(user, claim);
   }
 
   async fileWithin(change, user, body, receipt) {
     const { booking, now } = change;
-    assertTenant(roleIn(booking, user, 'Booking'));
-    const blocker = findClaimBlocker(booking, now);
-    if (blocker) throw conflict(blocker.code, blocker.message);
-
-    const items = await this.evidence.itemsNamed(booking.id, body.itemIds);
-    const knownItemIds = items.map(({ id }) => id);
-    await this.assertValid(user, body, validateClaim(body, { booking, now, knownItemIds }));
-    const claim = fileClaim(change, {
-      amount: body.amount,
-      description: body.description.trim(),
-      photoUrls: body.photoUrls,
-      incidentDate: body.incidentDate,
-      cause: body.cause ?? null,
-      items,
-      policeReference: trimmedOrNull(body.policeReference),
-    });
+    assertTenant(booking, user, 'Booking');
+    assertNotBlocked(findClaimBlocker(booking, now));
+    if (booking.claims.length >= perBooking) {
+      throw conflict('too_many_claims', `A booking can have up to ${perBooking} claims`);
+    }
+    const context = { booking, now, ...claimFactsOf(booking) };
+    await this.assertValid(user, body, validateClaim(body, context));
+    const claim = fileClaim(change, body, context);
     change.keepReceipt(receipt, claim.id);
-    return presentClaim(claim, 'tenant');
+    return claim;
   }
 
   addEvidence(user, id, body) {
-    return this.changeUndecided(user, { action: 'evidence', id, body }, async (change, claim) => {
+    return this.act(user, { action: 'evidence', id, body }, async (change, claim) => {
       await this.assertValid(user, body, validateEvidence(body));
-      const evidence = { note: trimmedOrNull(body.note), photoUrls: body.photoUrls ?? [] };
       const earlier = claim.timeline.filter(({ type }) => type === 'evidence_added');
-      const last = earlier.at(-1);
-      // The same evidence again is a retry after a lost reply.
-      if (last?.note === evidence.note && `${last.photoUrls}` === `${evidence.photoUrls}`) return;
-      if (earlier.length >= CLAIM_LIMITS.evidenceEntries) {
-        throw conflict(
-          'evidence_full',
-          `Evidence can be added ${CLAIM_LIMITS.evidenceEntries} times`,
-        );
+      // A question can always be answered.
+      if (earlier.length >= evidenceEntries && !claim.askedAt) {
+        throw conflict('evidence_full', `Evidence can be added ${evidenceEntries} times`);
       }
-      recordClaimEvent(change, claim, { ...evidence, type: 'evidence_added', actor: 'tenant' });
+      moveClaim(change, claim, { askedAt: null }, { ...evidenceIn(body), type: 'evidence_added' });
+    });
+  }
+
+  appeal(user, id, body) {
+    return this.act(user, { action: 'appeal', id, body }, async (change, claim) => {
+      await this.assertValid(user, body, validateAppeal(body));
+      const fields = { appealedAt: change.at, underAppeal: true };
+      moveClaim(change, claim, fields, { ...evidenceIn(body), type: 'appealed' });
     });
   }
 
   withdraw(user, id) {
-    return this.changeUndecided(user, { action: 'withdraw', id }, withdrawClaim);
+    return this.act(user, { action: 'withdraw', id }, (change, claim) => {
+      const fields = { status: 'rejected', withdrawnAt: change.at, askedAt: null };
+      moveClaim(change, claim, fields, { type: 'withdrawn', actor: 'tenant' });
+    });
   }
 
-  async changeUndecided(user, request, command) {
+  async act(user, request, command) {
     const changed = await this.claims.change(user, request, (change, claim) => {
-      assertTenant(roleIn(claim, user, 'Claim'));
-      if (!isUndecided(claim)) {
-        throw conflict('claim_decided', `This claim is already ${describeOutcome(claim)}`);
-      }
+      assertTenant(change.booking, user, 'Claim');
+      assertNotBlocked(findClaimActionBlocker(claim, request.action, change.now));
       return command(change, claim);
     });
-    return presentClaim(changed, 'tenant');
+    return this.claims.present(user, changed);
   }
 
   /** Adds the one check that needs the database, so that all problems still come at once. */
   async assertValid(user, body, problems) {
-    const photoProblem =
-      problems.photoUrls ?? (await this.media.findOwnershipProblem(user.id, body.photoUrls ?? []));
-    assertNoProblems(photoProblem ? { ...problems, photoUrls: photoProblem } : problems);
+    for (const field of ['photoUrls', 'documentUrls']) {
+      const found =
+        problems[field] ?? (await this.media.findOwnershipProblem(user.id, body[field]));
+      if (found) problems[field] = found;
+    }
+    assertNoProblems(problems);
   }
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { CLAIM_LIMITS, flagClaim } from '@storage/rules';
 import { signUp, updateAsSupport, uploadPhoto } from '../support/actors';
-import { dealIn, goToDate, notificationTypes } from '../support/bookings';
+import { dealIn, goToDate, notificationTypes, serverNow, skipDays } from '../support/bookings';
+import { declare, raisedDeal, RECEIPT, uploadReceipt } from '../support/claims';
 import { bodyOf } from '../support/client';
 import { auditedServer, refusalOf, statusesOf } from '../support/suite';
 
@@ -30,7 +32,7 @@ test('the declared value can be corrected until check-in, and then limits claims
   const deal = await dealIn(server(), 'accepted');
   await bodyOf(deal.tenant.patch(deal.path(), { declaredValue: 10_000 }));
   await deal.check('in');
-  await deal.tenant.patch(deal.path(), { declaredValue: 20_000 }).expect(409);
+  expect(await refusalOf(declare(deal, 9999))).toEqual([400, { declaredValue: 'only_rises' }]);
   expect(await refusalOf(tryClaim(deal, { amount: 10_001 }))).toEqual([
     400,
     { amount: 'above_coverage' },
@@ -49,6 +51,8 @@ test.each([
 
 test('names every bad field at once', async () => {
   const deal = await dealIn(server(), 'active');
+  const [bicycle] = (await deal.get()).checkEvents[0].items;
+  const line = { itemId: bicycle.id, quantity: 1, loss: 'lost', amount: 1 };
   const bad = {
     amount: 500_001,
     description: '   too short   ',
@@ -56,6 +60,8 @@ test('names every bad field at once', async () => {
     incidentDate: await deal.dateAhead(1),
     cause: 'moths',
     itemIds: [randomUUID()],
+    documentUrls: [await uploadReceipt(deal.host)],
+    lines: [line, { ...line, quantity: 2, loss: 'wet' }],
   };
   expect(await refusalOf(tryClaim(deal, bad))).toEqual([
     400,
@@ -66,6 +72,11 @@ test('names every bad field at once', async () => {
       incidentDate: 'in_future',
       cause: 'invalid',
       itemIds: 'unknown_item',
+      documentUrls: 'not_uploaded',
+      lines: 'invalid',
+      'lines.1.itemId': 'repeated_item',
+      'lines.1.quantity': 'above_stored',
+      'lines.1.loss': 'invalid',
     },
   ]);
 });
@@ -135,4 +146,100 @@ test('item ids may be in capitals, as iOS writes them', async () => {
   await deal.act('tenant', 'check-in', { items: [{ id: id.toUpperCase(), photoUrls }] });
   await deal.confirm('in');
   expect(await deal.claim({ itemIds: [id.toUpperCase()] })).toMatchObject({ items: [{ id }] });
+});
+
+test('a raise counts from the next day, up to the cap, and the host is told', async () => {
+  await goToDate(server(), '2101-04-10');
+  const deal = await dealIn(server(), 'ending', { request: { declaredValue: 320_000 } });
+  await bodyOf(declare(deal, 400_000));
+  const periods = [
+    { from: '2101-04-10', limit: 320_000 },
+    { from: '2101-04-11', limit: 500_000 },
+  ];
+  const { coverage } = await bodyOf(declare(deal, 600_000));
+  expect(coverage).toMatchObject({ limit: 320_000, remaining: 320_000, periods });
+  expect((await deal.get('host')).coverage).toEqual(coverage);
+  expect(await notificationTypes(deal.host, deal.id)).toContain('declared_value_raised');
+  expect((await tryClaim(deal, { amount: 320_001 })).status).toBe(400);
+
+  await goToDate(server(), '2101-04-11', { hour: 0 });
+  const atCap = await bodyOf(declare(deal, 700_000));
+  expect(atCap.coverage).toMatchObject({ limit: 500_000, uninsured: 200_000, periods });
+  await deal.check('out');
+  await declare(deal, 800_000).expect(409);
+});
+
+test('after €1,500 under the raised limit, a claim under the old one can be €2,700', async () => {
+  const deal = await raisedDeal(server());
+  const earlier = (amount) => tryClaim(deal, { amount, incidentDate: deal.firstDay });
+  const mostOf = async () => (await earlier(420_000)).body.fields.amount.message;
+  expect(await mostOf()).toBe('You can claim up to €3,200.00');
+
+  const large = await deal.claim({ amount: 320_001 });
+  await bodyOf(deal.tenant.post(`/claims/${large.id}/withdraw`));
+  const small = await deal.claim({ amount: 150_000 });
+  expect([large.flags, small.flags]).toEqual([['after_raise'], []]);
+  expect(await mostOf()).toBe('You can claim up to €2,700.00');
+  expect((await earlier(270_000)).status).toBe(201);
+});
+
+test("flags rest on the server's records, match the form's, and are fixed at filing", async () => {
+  const deal = await dealIn(server(), 'active');
+  const [bicycle] = (await deal.get()).checkEvents[0].items;
+  const skis = await deal.addItem({ name: 'Skis', value: 100 });
+  await deal.addItem({ id: skis.id, name: 'Skis', value: 900, retrieved: true });
+  await skipDays(server(), 3);
+  // Its client says that it was there all along.
+  const laptop = await deal.addItem({ name: 'Laptop', updatedAt: skis.updatedAt });
+  const documentUrls = [await uploadReceipt(deal.tenant, 'Quittung für Teppich.pdf')];
+  const lineOf = (what) => ({ ...what, quantity: 1, loss: 'lost', amount: 101 });
+  const things = [...[bicycle, skis, laptop].map(({ id }) => ({ itemId: id })), { name: ' Rug ' }];
+  const incidentDate = await deal.dateAhead(-1);
+  const body = { amount: 404, incidentDate, documentUrls, lines: things.map(lineOf) };
+
+  const facts = await bodyOf(deal.tenant.get(deal.path('claim-facts')));
+  const shown = flagClaim(body, {
+    ...facts,
+    booking: await deal.get(),
+    now: await serverNow(server()),
+  });
+  const claim = await deal.claim(body);
+  expect(claim.lines).toMatchObject([
+    { name: 'Bicycle', value: 80_000, checkInPhotoUrls: bicycle.photoUrls, flags: [] },
+    { name: 'Skis', value: 100, flags: ['above_value', 'removed_before_incident'] },
+    { name: 'Laptop', flags: ['added_after_incident'] },
+    { name: 'Rug', itemId: null, flags: ['not_listed'] },
+  ]);
+  expect(claim.lines.map(({ flags }) => flags)).toEqual(shown.lines);
+  expect(claim.documentNames).toEqual({ [documentUrls[0]]: 'Quittung für Teppich.pdf' });
+  expect((await deal.tenant.get(documentUrls[0]).responseType('blob')).body).toEqual(RECEIPT);
+
+  const claimBicycle = () => deal.claim({ amount: 1, itemIds: [bicycle.id] });
+  const second = await claimBicycle();
+  expect(second.items[0].flags).toEqual(['already_claimed']);
+  expect(await bodyOf(deal.tenant.get(`/claims/${claim.id}`))).toEqual(claim);
+  for (const { id } of [claim, second]) await bodyOf(deal.tenant.post(`/claims/${id}/withdraw`));
+  expect((await claimBicycle()).items[0].flags).toEqual([]);
+});
+
+test('a check-out photo marks an item as removed, unless it was sent back', async () => {
+  const deal = await dealIn(server(), 'ending');
+  const { checkEvents } = await deal.submit('out');
+  await skipDays(server(), 2);
+  const itemIds = [checkEvents[0].items[0].id];
+  const flagsNow = async () => (await deal.claim({ amount: 1, itemIds })).items[0].flags;
+  expect(await flagsNow()).toEqual(['removed_before_incident']);
+  await deal.act('host', 'send-back', { note: 'It is still here' });
+  expect(await flagsNow()).toEqual(['already_claimed']);
+});
+
+test('a booking takes a stated number of claims', async () => {
+  const deal = await dealIn(server(), 'active');
+  const body = await deal.claimBody({ amount: 1 });
+  const file = () => deal.tenant.post(deal.path('claims'), body);
+  await Promise.all(Array.from({ length: CLAIM_LIMITS.perBooking }, () => bodyOf(file())));
+  await file().expect(409, {
+    code: 'too_many_claims',
+    message: 'A booking can have up to 200 claims',
+  });
 });

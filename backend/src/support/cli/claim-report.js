@@ -1,84 +1,89 @@
-import { describeOutcome, formatMoney } from '@storage/rules';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { describeOutcome, formatInstant, formatMoney } from '@storage/rules';
+import { listFindings } from '../claim-findings';
 import { printFields, printLine, printTable } from './terminal';
+
+const MAX_ROWS_SHOWN = 30;
 
 export const describeClaim = (claim) => ({
   Reference: claim.reference,
-  Status: describeOutcome(claim),
+  Status: describeOutcome(claim) + (claim.underAppeal ? ', appealed' : ''),
   Claimed: formatMoney(claim.amount, claim.currency),
   Approved: claim.approvedAmount && formatMoney(claim.approvedAmount, claim.currency),
+  Owed: claim.approvedAmount && formatMoney(claim.owedAmount, claim.currency),
   Incident: claim.incidentDate,
-  Filed: claim.createdAt,
+  Cause: claim.cause,
+  Tenant: claim.tenant.displayName,
   Space: claim.listingTitle,
 });
 
-function compareItems(claim, links) {
-  const { itemIds, checkInInventory, currentInventory, currency } = claim;
-  const [before, claimed, after] = [checkInInventory, claim.items, currentInventory].map(
-    (items) => new Map(items.map((item) => [item.id, item])),
-  );
-  const describe = ({ name, quantity, value }) =>
-    `${name}, ${quantity} × ${formatMoney(value, currency)}`;
-  const describeEdit = (frozen, item) => {
-    const edited = !frozen || describe(item) !== describe(frozen);
-    const changes = [
-      edited && describe(item),
-      item.retrieved && 'retrieved',
-      item.deleted && 'deleted',
-    ];
-    return changes.some(Boolean) ? changes.filter(Boolean).join('; ') : 'unchanged';
-  };
-  const frozenOf = (id) => claimed.get(id) ?? before.get(id);
-  // A claim that names no item is set beside the whole inventory.
-  const ids = itemIds.length > 0 ? itemIds : [...new Set([...before.keys(), ...after.keys()])];
-  return ids.map((id) => ({
-    'At check-in': before.has(id) ? describe(before.get(id)) : 'not there',
-    'As claimed': claimed.has(id) ? describe(claimed.get(id)) : null,
-    Now: after.has(id) ? describeEdit(frozenOf(id), after.get(id)) : 'deleted',
-    'Last edit': after.get(id)?.updatedAt,
-    Photos: links(frozenOf(id)?.photoUrls ?? []),
-  }));
+function describeFiles({ photoUrls, documentUrls }, { documentNames }) {
+  const photos = photoUrls.length === 1 ? '1 photo' : `${photoUrls.length} photos`;
+  const documents = documentUrls.map((url) => documentNames[url]);
+  return photoUrls.length > 0 ? [photos, ...documents] : documents;
 }
 
-export function printClaim(claim, serverUrl) {
+export function printClaim(claim) {
   const money = (amount) => formatMoney(amount, claim.currency);
-  const links = (urls) => urls.map((url) => serverUrl + url).join(' ') || null;
-  const printSection = (title, rows) => {
-    printLine();
-    printLine(title);
-    printTable(rows, 'None.');
-  };
-  const { limit, reserved, approved, remaining } = claim.coverage;
-
+  const { background, tables } = listFindings(claim);
   printFields({
     ...describeClaim(claim),
-    Tenant: `${claim.tenant.displayName} (${claim.tenantId})`,
-    Email: claim.tenant.email,
-    Booking: claim.bookingId,
-    Stored: `${claim.checkInAt} to ${claim.checkOutAt ?? 'now'}`,
-    Declared: money(claim.declaredValue),
-    Coverage: `${money(limit)}: ${money(approved)} approved, ${money(reserved)} pending, ${money(remaining)} left`,
-    Cause: claim.cause,
+    ...background,
     'Police reference': claim.policeReference,
     Description: claim.description,
-    Photos: links(claim.photoUrls),
+    Files: describeFiles(claim, claim),
+    Next: claim.nextStep.actor ?? 'nobody',
   });
-  printSection(
-    claim.itemIds.length > 0 ? 'Items claimed' : 'Whole inventory',
-    compareItems(claim, links),
-  );
-  const describeEvent = (what, { at, actor, note, photoUrls }) => ({
-    At: at,
-    What: what,
-    By: actor,
-    Note: note,
-    Photos: links(photoUrls),
-  });
-  printSection(
-    'Checks',
-    claim.checkEvents.map((event) => describeEvent(`check-${event.kind}`, event)),
-  );
-  printSection(
-    'Timeline',
-    claim.timeline.map((event) => describeEvent(event.label, event)),
-  );
+  const sections = {
+    Lines: claim.lines.map(({ name, quantity, loss, value, amount }) => ({
+      What: `${quantity} × ${name}`,
+      Loss: loss,
+      'Recorded, each': value === null ? null : money(value),
+      Claimed: money(amount),
+    })),
+    ...tables,
+    Timeline: claim.timeline.map((event) => ({
+      When: formatInstant(event.at, claim.timeZone),
+      What: event.label,
+      Amount: event.amount && money(event.amount),
+      Files: describeFiles(event, claim),
+      Note: event.note ?? event.reference,
+    })),
+  };
+  for (const [heading, rows] of Object.entries(sections)) {
+    if (rows.length === 0) continue;
+    printLine();
+    printLine(heading);
+    printTable(rows.slice(0, MAX_ROWS_SHOWN));
+    if (rows.length > MAX_ROWS_SHOWN) printLine(`The claim file has all ${rows.length}.`);
+  }
+  printLine();
+  printLine(`For the claim file, photos and documents: claims save ${claim.reference}`);
+}
+
+// The tenant chose the name, so it may hold a path.
+const safeStem = (name) =>
+  name
+    .replace(/\.pdf$/i, '')
+    .replace(/[^\p{L}\p{N}]+/gu, '-')
+    .slice(0, 60);
+
+/** Saves support's claim file with the claim's PDFs and full-size photos. → the files' names. */
+export async function saveClaim(api, claim, folder) {
+  const numbered = (urls, nameOf) =>
+    [...new Set(urls)].map((url, index) => [nameOf(index + 1, url), url]);
+  const photosOf = (holders) => holders.flatMap(({ photoUrls }) => photoUrls);
+  const names = claim.documentNames;
+  const files = [
+    [`${claim.reference}.html`, `/support/claims/${claim.id}/document`],
+    ...numbered(Object.keys(names), (place, url) => `${place}-${safeStem(names[url])}.pdf`),
+    ...numbered(photosOf(claim.items), (place) => `before-${place}.jpg`),
+    ...numbered(photosOf([claim, ...claim.timeline]), (place) => `after-${place}.jpg`),
+  ];
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  for (const [name, url] of files) {
+    await writeFile(path.join(folder, name), await api.download(url), { mode: 0o600, flag: 'wx' });
+  }
+  return files.map(([name]) => name);
 }

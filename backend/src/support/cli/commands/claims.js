@@ -1,51 +1,32 @@
-import { CLAIM_STATUSES, formatMoney, isUuid, parseAmount } from '@storage/rules';
-import { Argument, Option } from 'commander';
-import { agentOption, limitOption } from '../arguments';
-import { describeClaim, printClaim } from '../claim-report';
-import { printFields, printTable } from '../terminal';
+import { CLAIM_STATUSES, MAX_PAGE_SIZE } from '@storage/rules';
+import { Option } from 'commander';
+import { limitOption } from '../arguments';
+import { describeClaim, printClaim, saveClaim } from '../claim-report';
+import { printLine, printTable } from '../terminal';
+import { addClaimChanges, claimArgument, findClaim } from './claims-changes';
 
-const claimArgument = () => new Argument('<claim>', "the claim's reference or id");
+const TASKS = { claim_to_decide: 'decide', claim_to_pay: 'pay' };
 
-async function findClaim(api, typed) {
-  const name = typed.trim();
-  const [found] = isUuid(name)
-    ? [{ id: name }]
-    : await api.list('/support/claims', { reference: name });
-  if (!found) throw new Error(`No claim has the reference ${name}.`);
-  return api.get(`/support/claims/${found.id}`);
-}
-
-function readAmount(text, { currency }) {
-  const { value, problem } = parseAmount(
-    text,
-    currency,
-    Intl.NumberFormat().resolvedOptions().locale,
-  );
-  if (problem) throw new Error(`--amount: ${problem.message}`);
-  return value;
+async function listWaitingClaims(api) {
+  const waiting = (await api.list('/support/queue')).filter(({ kind }) => TASKS[kind]);
+  const shown = waiting.slice(0, MAX_PAGE_SIZE);
+  if (shown.length === 0) return [];
+  if (shown.length < waiting.length) printLine(`The oldest ${shown.length} of ${waiting.length}:`);
+  const claims = await api.list('/support/claims', { ids: shown.map(({ id }) => id) });
+  return shown.map(({ kind, id, since }) => ({
+    Since: since,
+    To: TASKS[kind],
+    ...describeClaim(claims.find((claim) => claim.id === id)),
+  }));
 }
 
 export function addClaimCommands(program, api) {
-  const claims = program.command('claims').description('review and decide insurance claims');
+  const claims = program.command('claims').description('review, decide and pay insurance claims');
 
-  const addMove = (name, status, description) =>
-    claims
-      .command(name)
-      .description(description)
-      .addArgument(claimArgument())
-      .addOption(agentOption())
-      .action(async (typed, { agent, amount, reason }) => {
-        const claim = await findClaim(api, typed);
-        const approvedAmount = amount === undefined ? undefined : readAmount(amount, claim);
-        const moved = await api.patch(`/support/claims/${claim.id}`, {
-          agent,
-          status,
-          approvedAmount,
-          reason,
-        });
-        const remaining = formatMoney(moved.coverage.remaining, moved.currency);
-        printFields({ ...describeClaim(moved), 'Coverage left': remaining });
-      });
+  claims
+    .command('queue')
+    .description('list the claims to decide or pay, oldest first')
+    .action(async () => printTable(await listWaitingClaims(api), 'No claim is waiting.'));
 
   claims
     .command('list')
@@ -53,23 +34,27 @@ export function addClaimCommands(program, api) {
     .addOption(new Option('--status <status>').choices(CLAIM_STATUSES))
     .addOption(limitOption())
     .action(async ({ status, limit }) => {
-      printTable((await api.list('/support/claims', { status }, limit)).map(describeClaim));
+      const found = await api.list('/support/claims', { status }, limit);
+      printTable(found.map((claim) => ({ ...describeClaim(claim), Filed: claim.createdAt })));
     });
 
   claims
     .command('show')
-    .description('show a claim beside the check-in copy of its items and their later edits')
+    .description('show a claim with its flags, the checks and related claims')
     .addArgument(claimArgument())
-    .action(async (typed) => printClaim(await findClaim(api, typed), api.url));
+    .action(async (typed) => printClaim(await findClaim(api, typed)));
 
-  addMove('review', 'reviewing', 'take an open claim under review');
+  claims
+    .command('save')
+    .description("save support's claim file, with the claim's PDFs and photos")
+    .addArgument(claimArgument())
+    .argument('[folder]', "where to (default: a folder named by the claim's reference)")
+    .action(async (typed, chosenFolder) => {
+      const claim = await findClaim(api, typed);
+      const folder = chosenFolder ?? claim.reference;
+      const [page, ...others] = await saveClaim(api, claim, folder);
+      printLine(`Saved ${page} and ${others.length} more in ${folder}. Delete them when done.`);
+    });
 
-  addMove('approve', 'approved', 'approve a claim under review')
-    .option('--amount <amount>', 'a part, in whole units such as 3000.50 (default: all of it)')
-    .option('--reason <text>', 'why only a part; the tenant sees it');
-
-  addMove('reject', 'rejected', 'reject a claim under review').requiredOption(
-    '--reason <text>',
-    'why; the tenant sees it',
-  );
+  addClaimChanges(claims, api);
 }
