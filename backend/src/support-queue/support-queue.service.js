@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { toIso } from '@storage/rules';
 import { BOOKING_QUEUE_KINDS, findStuckBookings } from '../bookings/booking-queue';
+import { CLAIM_QUEUE } from '../claims/claim-queue';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { pageLimit } from '../http/paging';
@@ -8,7 +9,7 @@ import { PAYMENT_QUEUE } from '../payments/payment-queue';
 import { VERIFICATION_QUEUE } from '../verification/verification-queue';
 
 /** kind → SQL that selects an `id` and its `since`. $1 is the time now. */
-const QUERIES = { ...VERIFICATION_QUEUE, ...PAYMENT_QUEUE };
+const QUERIES = { ...CLAIM_QUEUE, ...VERIFICATION_QUEUE, ...PAYMENT_QUEUE };
 
 export const QUEUE_KINDS = [...Object.keys(QUERIES), ...BOOKING_QUEUE_KINDS];
 
