@@ -21,6 +21,7 @@ export * from './claim-review.js';
 export * from './claims.js';
 export * from './coverage.js';
 export * from './enums.js';
+export * from './footprints.js';
 export * from './geo.js';
 export * from './inventory.js';
 export * from './listings.js';
