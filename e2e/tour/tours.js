@@ -23,7 +23,8 @@ export const TOURS = {
     stops: [
       ['Welcome', waitFor('Save up to 60%')],
       ['Welcome: sign in', press('Sign in')],
-      ['Welcome: errors', back, press('Create account'), press('Create account')],
+      ['Welcome: forgot password', press('Forgot password')],
+      ['Welcome: errors', closeSheet, back, press('Create account'), press('Create account')],
       [
         'FirstRun',
         signUpAnew,
@@ -70,7 +71,9 @@ export const TOURS = {
       ['Ratings', press(/^Discard/), press(/^Ratings received/)],
       ['Notifications', back, press(/^Notifications/)],
       ['NotificationSettings', back, press(/^Notification settings/)],
-      ['PaymentMethods', back, press(/^Payment methods/)],
+      ['Email', back, press(/^Email/)],
+      ['Password', back, press('Change password'), press('Save password')],
+      ['PaymentMethods', close, press(/^Payment methods/)],
       ['PaymentMethods: remove', press(/^Remove .* ending in/)],
       ['Profile: delete', closeSheet, back, press('Delete account')],
     ],

@@ -14,7 +14,7 @@ axios.defaults.adapter = async (config) => {
 // Loaded after the adapter is set, because the client copies axios's defaults.
 const { http, postSignedOut } = require('../src/api/client');
 const { beginSession, restoreSession, signOut } = require('../src/services/session');
-const { currentTokens, loadTokens } = require('../src/device/tokens');
+const { currentTokens, loadTokens, saveTokens } = require('../src/device/tokens');
 const { queryClient } = require('../src/api/queryClient');
 const { createUserStore, listUnsentWork } = require('../src/stores/persistedStore');
 const { serverNow } = require('../src/stores/serverClock');
@@ -118,6 +118,33 @@ test('a refresh that answers after sign-out does not sign back in', async () => 
   });
   await expect(http.get('/me')).rejects.toMatchObject({ code: 'signed_out' });
   expect(currentTokens()).toBeNull();
+});
+
+test.each([
+  ['reply', () => ({ data: { id: 'ana' } })],
+  ['timeout', timeOut],
+])(
+  "one user's late %s is withheld from the next, and is not worth repeating",
+  async (_what, end) => {
+    server.mockImplementationOnce(() => beginSession({ ...SECOND, user: { id: 'ben' } }).then(end));
+    await expect(http.patch('/me', {})).rejects.toMatchObject({
+      code: 'signed_out',
+      mayHaveArrived: false,
+    });
+    expect(refreshCalls()).toEqual([]);
+  },
+);
+
+test("one user's refused refresh does not sign the next one out", async () => {
+  expireToken(() => beginSession({ ...SECOND, user: { id: 'ben' } }).then(() => UNAUTHORIZED));
+  await expect(http.get('/me')).rejects.toMatchObject({ code: 'signed_out' });
+  expect(isSignedIn()).toBe(true);
+});
+
+test("a call never goes out with the tokens that another tab's user saved", async () => {
+  server.mockImplementationOnce(() => saveTokens(SECOND, 'ben').then(() => UNAUTHORIZED));
+  await expect(http.put('/items/1', {})).rejects.toMatchObject({ code: 'signed_out' });
+  expect(server.mock.calls.filter(([{ method }]) => method === 'put')).toHaveLength(1);
 });
 
 test('signing out offline clears tokens, drafts, cached data and any alert', async () => {

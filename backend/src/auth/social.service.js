@@ -12,9 +12,6 @@ const STEP_LIFETIME_MS = 15 * 60_000;
 // The standard's word, and Apple's.
 const BACKED_OUT = ['access_denied', 'user_cancelled_authorize'];
 
-const TAKE_FLOW =
-  'DELETE FROM "SocialSignIn" WHERE "tokenHash" = $1 AND "expiresAt" > $2 RETURNING *';
-
 const signInExpired = () =>
   unauthorized('sign_in_expired', 'This sign-in was used or has expired. Start again from the app');
 
@@ -28,7 +25,6 @@ export class SocialService {
   constructor(config, database, clock) {
     this.config = config;
     this.providers = config.get('OIDC_PROVIDERS').map((setting) => new OidcProvider(setting));
-    this.database = database;
     this.prisma = database.prisma;
     this.clock = clock;
   }
@@ -47,9 +43,8 @@ export class SocialService {
   }
 
   /** → the app's address, with a `code`, or an `error` of `cancelled` or `failed`. */
-  async receiveAnswer(providerId, answer) {
-    const flow = await this.take(answer.state);
-    if (flow?.provider !== providerId || flow.authId) throw signInExpired();
+  async receiveAnswer(provider, answer) {
+    const flow = await this.take(answer.state, { provider, authId: null });
     const url = new URL(flow.returnUrl);
     url.searchParams.set(...(await this.outcomeOf(flow, answer)));
     return url.href;
@@ -68,8 +63,7 @@ export class SocialService {
 
   /** → the user. */
   async finish({ code, verifier }) {
-    const flow = await this.take(code);
-    if (!flow?.authId || flow.challenge !== hashToken(verifier)) throw signInExpired();
+    const flow = await this.take(code, { challenge: hashToken(verifier), authId: { not: null } });
     return this.userOf(flow.authId);
   }
 
@@ -106,8 +100,12 @@ export class SocialService {
     return token;
   }
 
-  async take(token) {
-    const [flow] = await this.database.query(TAKE_FLOW, [hashToken(token), new Date()]);
+  /** A caller who fails to match `expected` doesn't use the flow up. */
+  async take(token, expected) {
+    const where = { ...expected, tokenHash: hashToken(token), expiresAt: { gt: new Date() } };
+    const flow = await this.prisma.socialSignIn.findFirst({ where });
+    const { count } = await this.prisma.socialSignIn.deleteMany({ where });
+    if (count === 0) throw signInExpired();
     return flow;
   }
 }

@@ -75,6 +75,6 @@ export const BrowserPages = (Filter = RefusalPageFilter) =>
 /** A page's form or query. Mail programs and providers add fields, so unknown ones are dropped. */
 export const BrowserInput = createParamDecorator((Dto, context) => {
   const { query, body } = context.switchToHttp().getRequest();
-  const sent = { ...query, ...body };
+  const sent = body ?? query;
   return readDto(Dto, Object.fromEntries(Object.keys(Dto.checks).map((key) => [key, sent[key]])));
 });

@@ -42,6 +42,14 @@ test('an agent suspends and restores a user, whose name stays inert text', async
   expect((await bodyOf(client.get('/me'))).status).toBe('active');
 });
 
+test('an agent gives a link that resets a password', async () => {
+  const client = await signUp(server);
+  const { output } = await support('users', 'reset-password', client.user.id, '--agent', 'Sam');
+  const token = new URL(output.split('\n')[0]).searchParams.get('token');
+  await bodyOf(client.post('/auth/password-reset/confirm', { token, password: 'purple attic' }));
+  await client.get('/me').expect(401);
+});
+
 test('an agent finds and suspends a listing', async () => {
   const host = await makeHost(server);
   const { id } = await publishListing(host);

@@ -53,15 +53,25 @@ test('every body and query refuses a field that it does not know', async () => {
 
 test('only these routes are public', () => {
   expect(namesWith('public').sort()).toEqual([
+    'GET /auth/social/{provider}/return',
     'GET /config',
+    'GET /email-confirmation/{token}',
     'GET /health',
     'GET /media/{name}',
+    'GET /password-reset',
+    'GET /payment-setup/return/{app}',
     'GET /verification/{token}',
     'POST /auth/login',
     'POST /auth/logout',
+    'POST /auth/password-reset',
+    'POST /auth/password-reset/confirm',
     'POST /auth/refresh',
     'POST /auth/register',
     'POST /auth/social',
+    'POST /auth/social/finish',
+    'POST /auth/social/start',
+    'POST /auth/social/{provider}/return',
+    'POST /password-reset',
     'POST /verification/{token}',
     'POST /verification/{token}/{result}',
   ]);

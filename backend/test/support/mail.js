@@ -5,11 +5,9 @@ import { bodyOf, clientFor } from './client';
 export const mailTo = async (server, to) =>
   (await bodyOf(supportClient(server).get('/sandbox/mail').query({ to, limit: 100 }))).items;
 
-export const linkIn = ({ text }) => new URL(text.match(/^http\S+$/m)[0]);
+export const newestLink = async (server, to) =>
+  new URL((await mailTo(server, to)).flatMap(({ text }) => text.match(/^http\S+$/m) ?? [])[0]);
 
-export const newestLink = async (server, to) => linkIn((await mailTo(server, to))[0]);
-
-/** For a user who has had no other mail since the link. */
 export async function confirmEmail({ server, user }, email = user.email) {
   await clientFor(server)
     .get((await newestLink(server, email)).pathname)

@@ -71,7 +71,7 @@ const currentScreen = () => app.navigationRef.getCurrentRoute().name;
 async function openAppAs({ user, token, refreshToken }) {
   await app.beginSession({ user, accessToken: token, refreshToken });
   render(<app.App />);
-  await screen.findByLabelText('Profile', { includeHiddenElements: true });
+  await screen.findByLabelText(/^Profile/, { includeHiddenElements: true });
 }
 
 test('a tenant signs in, finds a space nearby and requests it', async () => {

@@ -30,7 +30,7 @@ export class Route {
     if (text !== undefined) request.type('json').serialize(String).send(text);
     if (file) request.attach('file', file, 'photo.jpg');
     const reply = await request.set(headers);
-    if (reply.ok && this.method !== 'get') this.unused = undefined;
-    return reply;
+    if (reply.redirect || (reply.ok && this.method !== 'get')) this.unused = undefined;
+    return Object.assign(reply, { ok: reply.ok || reply.redirect });
   }
 }

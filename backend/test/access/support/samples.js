@@ -5,6 +5,7 @@ import { HOUR_MS, toIso } from '@storage/rules';
 import { makePhoto, PASSWORD } from '../../support/actors';
 import { serverNow } from '../../support/bookings';
 import { bodyOf } from '../../support/client';
+import { ACCOUNT_SAMPLES, withNewPeople } from './account-samples';
 import { BOOKING_SAMPLES, SUPPORT_BOOKING_SAMPLES } from './booking-samples';
 import { ITEM, PLACE } from './world';
 
@@ -26,12 +27,6 @@ const fromNewUser = (makeBody) => async (world) => ({
   as: world.tenant,
   body: makeBody(await world.newUser()),
 });
-
-/** For routes that would change the world's own people for good. */
-async function withNewPeople(world) {
-  const [as, stranger, otherParty] = await Promise.all([1, 2, 3].map(() => world.newUser()));
-  return { as, stranger, otherParty };
-}
 
 async function idCheckLink(world) {
   const owner = await world.newUser();
@@ -78,6 +73,7 @@ export const SAMPLES = {
   'POST /auth/social': async ({ tenant, oidc }) => ({ as: tenant, body: { provider: oidc.setting.id, idToken: await oidc.idToken() } }),
   'POST /auth/refresh': fromNewUser(({ refreshToken }) => ({ refreshToken })),
   'POST /auth/logout': fromNewUser(({ refreshToken }) => ({ refreshToken })),
+  ...ACCOUNT_SAMPLES,
   'POST /verification/start': withNewPeople,
   'GET /verification/{token}': idCheckLink,
   'POST /verification/{token}': async (world) => ({ ...(await idCheckLink(world)), file: await makePhoto() }),
