@@ -34,7 +34,8 @@ const EXPECTED = Object.fromEntries([
     'GET /support/bookings/{id}/check-events/{eventId}', 'POST /support/bookings/{id}/cancel',
     'POST /support/users/{id}/password-reset', 'GET /sandbox/mail',
     'GET /support/users', 'PATCH /support/users/{id}', 'GET /support/users/{id}/document',
-    'GET /support/claims', 'GET /support/claims/{id}', 'PATCH /support/claims/{id}',
+    'GET /support/claims', 'GET /support/claims/{id}', 'PATCH /support/claims/{id}', 'GET /support/claims/{id}/document',
+    'POST /support/claims/{id}/questions', 'POST /support/claims/{id}/payments',
     'GET /support/listings', 'POST /support/listings/{id}/suspend', 'POST /sandbox/clock', 'GET /sandbox/ledger'),
   ...each(PUBLIC,
     'GET /health', 'GET /config', 'GET /media/{name}',
@@ -52,6 +53,7 @@ const EXPECTED = Object.fromEntries([
   ...each(BOTH_SIDES,
     'GET /bookings/{id}', 'POST /bookings/{id}/notice', 'POST /bookings/{id}/ratings',
     'GET /bookings/{id}/check-events/{eventId}', 'POST /bookings/{id}/proposals',
+    'GET /bookings/{id}/documents/statement', 'GET /bookings/{id}/documents/cover', 'GET /claims/{id}/document',
     'GET /claims/{id}', 'GET /threads/{id}', 'GET /threads/{id}/messages'),
   ...each(OWNER,
     'DELETE /payment-methods/{id}', 'GET /bookings/{id}/items', 'GET /bookings/{id}/items/revision', 'PATCH /items/{id}', 'DELETE /items/{id}'),
@@ -60,7 +62,9 @@ const EXPECTED = Object.fromEntries([
     'PATCH /bookings/{id}', 'POST /bookings/{id}/decline', 'POST /bookings/{id}/cancel',
     'POST /bookings/{id}/proposals/{proposalId}/decline', 'POST /bookings/{id}/proposals/{proposalId}/withdraw',
     'POST /bookings/{id}/check-in', 'POST /bookings/{id}/send-back', 'POST /bookings/{id}/check-out'),
-  ...each(TENANT, 'POST /bookings/{id}/claims', 'POST /claims/{id}/evidence', 'POST /claims/{id}/withdraw'),
+  ...each(TENANT,
+    'GET /bookings/{id}/claim-facts', 'POST /bookings/{id}/claims',
+    'POST /claims/{id}/evidence', 'POST /claims/{id}/appeal', 'POST /claims/{id}/withdraw'),
   // Someone else's id in a body is a bad field.
   ['PUT /items/{id}', signedIn(400, 400)],
   // Suspension blocks these, and nothing else. The payment is a first one, and the proposal is for an area.

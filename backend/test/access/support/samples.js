@@ -7,6 +7,7 @@ import { serverNow } from '../../support/bookings';
 import { bodyOf } from '../../support/client';
 import { ACCOUNT_SAMPLES, withNewPeople } from './account-samples';
 import { BOOKING_SAMPLES, SUPPORT_BOOKING_SAMPLES } from './booking-samples';
+import { CLAIM_SAMPLES } from './claim-samples';
 import { ITEM, PLACE } from './world';
 
 const PAGE = { limit: 100 };
@@ -139,9 +140,6 @@ export const SAMPLES = {
 
   'GET /bookings': by('tenant', { query: PAGE }),
   'GET /bookings/{id}': about('tenant', 'running'),
-  'GET /claims': by('tenant', { query: PAGE }),
-  'GET /claims/{id}': about('tenant', 'claim'),
-  'GET /support/claims': by('support', { query: PAGE }),
-  'GET /support/claims/{id}': about('support', 'claim'),
   ...BOOKING_SAMPLES,
+  ...CLAIM_SAMPLES,
 };
