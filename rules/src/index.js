@@ -1,3 +1,4 @@
+export * from './access-hours.js';
 export * from './accounts.js';
 export * from './area.js';
 export * from './arrears.js';

@@ -1,3 +1,4 @@
+import { accessSlotCheck } from './access-hours.js';
 import { AREA_STEP_M2, MAX_AREA_M2 } from './area.js';
 import {
   booleanCheck,
@@ -6,16 +7,15 @@ import {
   isAbsent,
   listCheck,
   numberCheck,
-  objectCheck,
   optional,
   problem,
-  required,
   textCheck,
 } from './checks.js';
 import { FACILITIES, SPACE_TYPES } from './enums.js';
 import { pointChecks } from './geo.js';
 import { isPhotoUrl, mediaUrlCheck } from './media.js';
 import { amountCheck, currencyCheck } from './money.js';
+import { findCurrencyProblem, findUnpayableProblem } from './payment-limits.js';
 
 export const LISTING_LIMITS = {
   title: 60,
@@ -30,46 +30,6 @@ export const LISTING_LIMITS = {
 /** A check that also runs `inspect` on the values that `check` accepts. */
 const refine = (check, inspect) =>
   Object.assign((value) => check(value) ?? inspect(value), { schema: check.schema });
-
-const TIME = /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
-
-const timeCheck = (label) =>
-  required(label, { type: 'string', pattern: TIME.source, example: '09:00' }, (value) =>
-    typeof value === 'string' && TIME.test(value)
-      ? undefined
-      : problem('invalid', `${label} must be a time as HH:MM, such as 09:00`),
-  );
-
-// People write the midnight that ends a day as 00:00 too.
-const closingTime = (time) => (time === '00:00' ? '24:00' : time);
-
-/** The same hours by weekday and time, with slots that overlap or touch made into one. */
-export function mergeAccessHours(slots) {
-  const merged = [];
-  const sorted = [...slots].sort((a, b) => a.weekday - b.weekday || (a.from < b.from ? -1 : 1));
-  for (const { weekday, from, to } of sorted) {
-    const last = merged[merged.length - 1];
-    const slot = { weekday, from, to: closingTime(to) };
-    if (last?.weekday !== weekday || last.to < from) merged.push(slot);
-    else if (last.to < slot.to) last.to = slot.to;
-  }
-  return merged;
-}
-
-const CLOSES_TOO_EARLY = problem(
-  'invalid',
-  'Closing time must be later than opening time. Hours after midnight go on the next day',
-);
-
-/** Weekday 0 is Sunday, as in JavaScript. */
-export const accessSlotCheck = refine(
-  objectCheck('An access slot', {
-    weekday: numberCheck('Weekday', { min: 0, max: 6, whole: true }),
-    from: timeCheck('Opening time'),
-    to: timeCheck('Closing time'),
-  }),
-  ({ from, to }) => (from < closingTime(to) ? undefined : CLOSES_TOO_EARLY),
-);
 
 const totalAreaCheck = refine(
   numberCheck('Area', { min: AREA_STEP_M2, max: MAX_AREA_M2 }),
@@ -140,10 +100,12 @@ const unmet = (needs, subject) =>
 
 export const hostBlockers = (host) => unmet(HOST_NEEDS, host);
 
+export const listingBlockers = (listing) => unmet(LISTING_NEEDS, listing);
+
 /** What stands between a listing and Publish, as [{ field, code, message }] in the wizard's order. */
 export const publishBlockers = (listing, host) => [
   ...hostBlockers(host),
-  ...unmet(LISTING_NEEDS, listing),
+  ...listingBlockers(listing),
 ];
 
 const totalBelowTaken = (takenAreaM2) =>
@@ -154,11 +116,25 @@ const TENANTS_LOCKED_OUT = problem(
   'Keep at least one access slot, so that tenants can reach their things',
 );
 
+export const bookableArea = (areaM2) => Math.floor(areaM2 / AREA_STEP_M2) * AREA_STEP_M2;
+
+const TERMS = ['totalAreaM2', 'pricePerM2Month', 'currency'];
+
+/** Why a gateway with these `limits` could never take a booking, even of the whole space. */
+export function findTermsProblems(listing, limits) {
+  const currency = isSet('currency')(listing) && findCurrencyProblem(listing.currency, limits);
+  if (currency) return { currency };
+  const price =
+    TERMS.every((field) => isSet(field)(listing)) &&
+    findUnpayableProblem(bookableArea(listing.totalAreaM2), listing, limits);
+  return price ? { pricePerM2Month: price } : {};
+}
+
 /**
  * Checks the fields that `changes` names against the listing as it stands.
  * A draft may lack anything, but a published listing has to stay complete.
  */
-export function findListingProblems(changes, { takenAreaM2 = 0, ...listing } = {}) {
+export function findListingProblems(changes, { takenAreaM2 = 0, ...listing } = {}, limits) {
   const named = new Set(Object.keys(changes));
   if (named.has('lat') || named.has('lon')) named.add('lat').add('lon');
   const checks = Object.entries(listingChecks).filter(([field]) => named.has(field));
@@ -168,10 +144,14 @@ export function findListingProblems(changes, { takenAreaM2 = 0, ...listing } = {
     accessHours: () =>
       listing.state === 'paused' && !hasAccessSlot(changes) ? TENANTS_LOCKED_OUT : undefined,
   });
+  const sound = Object.entries(changes).filter(([field]) => !problems[field]);
+  const changed = { ...listing, ...Object.fromEntries(sound) };
+  if (TERMS.some((field) => named.has(field)) && !TERMS.some((field) => problems[field])) {
+    Object.assign(problems, findTermsProblems(changed, limits));
+  }
   if (listing.state !== 'active') return problems;
 
-  const sound = Object.entries(changes).filter(([field]) => !problems[field]);
-  const lacking = unmet(LISTING_NEEDS, { ...listing, ...Object.fromEntries(sound) });
+  const lacking = listingBlockers(changed);
   for (const { field, message } of lacking) problems[field] = problem('required', message);
   return problems;
 }

@@ -1,4 +1,5 @@
-import { findListingProblems, mergeAccessHours, publishBlockers } from '../src/listings.js';
+import { findListingProblems, publishBlockers } from '../src/listings.js';
+import { mergeAccessHours } from '../src/access-hours.js';
 import { commonestCurrency, CURRENCY_SAMPLE } from '../src/search.js';
 
 const media = (count, extension) =>
@@ -109,4 +110,12 @@ test.each([
   [[...Array(CURRENCY_SAMPLE).fill('CHF'), ...Array(50).fill('EUR')], 'CHF'],
 ])("a search's currency is the commonest among the nearest spaces (%#)", (codes, currency) => {
   expect(commonestCurrency(codes.map((code) => ({ currency: code })))).toBe(currency);
+});
+
+test('a listing that the gateway could never charge for is refused by field', () => {
+  const limits = { currencies: ['EUR'], minimumCharge: { EUR: 50 } };
+  const fieldsOf = (changes) => Object.keys(findListingProblems(changes, complete, limits));
+  expect(fieldsOf({ currency: 'GBP' })).toEqual(['currency']);
+  expect(fieldsOf({ pricePerM2Month: 6 })).toEqual(['pricePerM2Month']);
+  expect(fieldsOf({ pricePerM2Month: 7 })).toEqual([]);
 });

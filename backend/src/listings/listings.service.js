@@ -1,5 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { findListingProblems, hostBlockers, publishBlockers } from '@storage/rules';
+import {
+  findListingProblems,
+  findTermsProblems,
+  hostBlockers,
+  publishBlockers,
+} from '@storage/rules';
 import { wakeOpenRequests } from '../bookings/booking-closure';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
@@ -12,6 +17,7 @@ import {
   notFound,
 } from '../http/refusals';
 import { MediaService } from '../media/media.service';
+import { GatewayService } from '../payments/gateway.service';
 import { Gazetteer } from '../places/gazetteer';
 import { ReceiptsService } from '../receipts/receipts.service';
 import { notifyOfAccessChanges } from './access-changes';
@@ -39,14 +45,22 @@ function assertPublishable(listing) {
 }
 
 @Injectable()
-@Dependencies(DatabaseService, ClockService, MediaService, Gazetteer, ReceiptsService)
+@Dependencies(
+  DatabaseService,
+  ClockService,
+  MediaService,
+  Gazetteer,
+  ReceiptsService,
+  GatewayService,
+)
 export class ListingsService {
-  constructor(database, clock, media, gazetteer, receipts) {
+  constructor(database, clock, media, gazetteer, receipts, gateway) {
     this.database = database;
     this.clock = clock;
     this.media = media;
     this.gazetteer = gazetteer;
     this.receipts = receipts;
+    this.paymentLimits = gateway.limits;
   }
 
   async get(user, id) {
@@ -74,7 +88,7 @@ export class ListingsService {
 
   async create(sender, fields) {
     assertNoProblems({
-      ...findListingProblems(fields),
+      ...findListingProblems(fields, {}, this.paymentLimits),
       ...(await this.findMediaProblems(sender, fields)),
     });
     const columns = columnsFor(fields, {}, this.gazetteer);
@@ -96,7 +110,10 @@ export class ListingsService {
   async edit(user, id, changes) {
     const mediaProblems = await this.findMediaProblems(user, changes);
     return this.change(user, id, (listing) => {
-      assertNoProblems({ ...findListingProblems(changes, listing), ...mediaProblems });
+      assertNoProblems({
+        ...findListingProblems(changes, listing, this.paymentLimits),
+        ...mediaProblems,
+      });
       return columnsFor(changes, listing, this.gazetteer);
     });
   }
@@ -105,6 +122,7 @@ export class ListingsService {
     return this.change(user, id, (listing) => {
       assertNotSuspended(listing.host);
       assertPublishable(listing);
+      assertNoProblems(findTermsProblems(listing, this.paymentLimits));
       return { state: 'active' };
     });
   }

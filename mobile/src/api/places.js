@@ -1,5 +1,7 @@
 import { http } from './client';
 
-/** Both give `{ lat, lon, address, precision }`, or a 404. */
-export const geocode = (address) => http.get('/geocode', { q: address });
+/** The likeliest place, with its `alternatives` and `districts`, or a 404. `near` is optional. */
+export const geocode = (address, near) =>
+  http.get('/geocode', { q: address, lat: near?.lat, lon: near?.lon });
+
 export const locateByNetwork = () => http.get('/geocode/network');

@@ -7,7 +7,7 @@ const MAX_FIX_AGE_MS = 60_000;
 const DENIED = 'Location is turned off for this app. Allow it in your settings, or type an address';
 const NO_FIX = "Your device can't tell where it is right now. Try again, or type an address";
 
-/** Asks for permission if needed. Resolves to `{ lat, lon }`, or rejects with a message to show. */
+/** Asks for permission if needed. Resolves to the point and its accuracy, or rejects with a message. */
 export async function devicePosition({ precise = false } = {}) {
   const { status } = await Location.requestForegroundPermissionsAsync();
   if (status !== 'granted') throw Object.assign(new Error(DENIED), { isDenied: true });
@@ -19,7 +19,7 @@ export async function devicePosition({ precise = false } = {}) {
       Location.getCurrentPositionAsync({ accuracy, maximumAge: MAX_FIX_AGE_MS }),
       new Promise((_resolve, reject) => (timer = setTimeout(reject, FIX_TIMEOUT_MS))),
     ]);
-    return { lat: coords.latitude, lon: coords.longitude };
+    return { lat: coords.latitude, lon: coords.longitude, accuracyMetres: coords.accuracy };
   } catch (cause) {
     throw new Error(NO_FIX, { cause });
   } finally {

@@ -5,7 +5,8 @@ import { createUserStore } from './persistedStore';
 export const NO_FILTERS = { maxPrice: null, minArea: null, type: null, facilities: [] };
 
 /**
- * `search.place` is `{ lat, lon, address, source: 'device' | 'network' | 'typed' }`.
+ * `search.place` is `{ lat, lon, address, source: 'device' | 'network' | 'typed' | 'map' }`.
+ * A typed one may also have what else the geocoder said of it.
  * `lastAnswered` is the search whose results are saved on the device.
  */
 export const useExploreSearch = createUserStore('exploreSearch', () => ({

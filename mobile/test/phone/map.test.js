@@ -30,7 +30,7 @@ describe('the map on a phone', () => {
     NativeModules.RNMBXModule = {};
     const { Pin, PlaceMap } = require('../../src/components/map');
     const centre = { lat: -16.8, lon: 179.99 };
-    const onPress = jest.fn();
+    const [onPress, onMove] = [jest.fn(), jest.fn()];
     render(
       <PlaceMap
         label="Map"
@@ -39,6 +39,7 @@ describe('the map on a phone', () => {
         insets={{ top: 0, bottom: 0, side: 0 }}
         markers={[{ id: 'pin', point: centre, content: <Pin /> }]}
         onPress={onPress}
+        onMove={onMove}
       />,
     );
 
@@ -51,5 +52,11 @@ describe('the map on a phone', () => {
 
     fireEvent.press(screen.getByLabelText('Map'), { geometry: { coordinates: [180.5, -16.8] } });
     expect(onPress).toHaveBeenCalledWith({ lat: -16.8, lon: -179.5 });
+
+    for (const isGestureActive of [false, true]) {
+      fireEvent(screen.getByLabelText('Map'), 'cameraChanged', { gestures: { isGestureActive } });
+      fireEvent(screen.getByLabelText('Map'), 'mapIdle', { properties: { center: [179, -17] } });
+    }
+    expect(onMove.mock.calls).toEqual([[{ lat: -17, lon: 179 }]]);
   });
 });

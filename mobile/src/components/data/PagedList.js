@@ -25,6 +25,7 @@ export function PagedList({
   empty,
   gone,
   gap = 12,
+  hasBanner = true,
   ...listProps
 }) {
   const paddingBottom = useBottomSpace();
@@ -48,7 +49,7 @@ export function PagedList({
       onEndReachedThreshold={1}
       ListHeaderComponent={
         <Column>
-          {(hasData || shown.length > 0) && <StaleBanner query={query} />}
+          {hasBanner && (hasData || shown.length > 0) && <StaleBanner query={query} />}
           {header}
         </Column>
       }

@@ -1,3 +1,4 @@
+import { mergeAccessHours } from '@storage/rules';
 import { Column, ValueRow } from '../ui';
 import { WEEK } from './labels';
 
@@ -8,7 +9,6 @@ const showSlot = ({ from, to }) =>
 
 function hoursOn(weekday, slots) {
   const ofDay = slots.filter((slot) => slot.weekday === weekday);
-  ofDay.sort((a, b) => a.from.localeCompare(b.from));
   return ofDay.map(showSlot).join(', ') || CLOSED;
 }
 
@@ -32,7 +32,7 @@ function showDays(days) {
 export function AccessHours({ slots }) {
   return (
     <Column gap={8}>
-      {runsOf(slots).map(({ days, hours }) => (
+      {runsOf(mergeAccessHours(slots)).map(({ days, hours }) => (
         <ValueRow
           key={days[0].weekday}
           label={showDays(days)}

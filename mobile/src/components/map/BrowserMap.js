@@ -74,7 +74,7 @@ function BrowserMarker({ map, point: { lat, lon }, isRaised, content }) {
   return createPortal(content, element);
 }
 
-export function BrowserMap({ label, centre, viewKm, ringsKm, markers, insets, onPress }) {
+export function BrowserMap({ label, centre, viewKm, ringsKm, markers, insets, onPress, onMove }) {
   const theme = useTheme();
   const container = useRef();
   const [map, setMap] = useState(null);
@@ -109,6 +109,13 @@ export function BrowserMap({ label, centre, viewKm, ringsKm, markers, insets, on
     });
     return () => clicks?.unsubscribe();
   }, [map, onPress]);
+
+  useEffect(() => {
+    const moves = map?.on('moveend', ({ originalEvent }) => {
+      if (originalEvent) onMove?.(fromPosition(map.getCenter().toArray()));
+    });
+    return () => moves?.unsubscribe();
+  }, [map, onMove]);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { NativeModules, StyleSheet } from 'react-native';
 import { useTheme } from '../../theme';
 import { cornersAround, fromPosition, ringsShape, toPosition } from './geometry';
@@ -11,7 +11,7 @@ export const isMapAvailable = Boolean(NativeModules.RNMBXModule && MAPBOX_TOKEN)
 const Mapbox = isMapAvailable ? require('@rnmapbox/maps') : null;
 Mapbox?.setAccessToken(MAPBOX_TOKEN);
 
-export function MapSurface({ label, centre, viewKm, ringsKm, markers, insets, onPress }) {
+export function MapSurface({ label, centre, viewKm, ringsKm, markers, insets, onPress, onMove }) {
   const theme = useTheme();
   const { accent } = theme.colors;
   const { fillOpacity, ...line } = RING_LOOK;
@@ -31,6 +31,13 @@ export function MapSurface({ label, centre, viewKm, ringsKm, markers, insets, on
     };
   }, [lat, lon, viewKm, top, bottom, side]);
 
+  // The map also comes to rest after we have moved it ourselves.
+  const isMovedByUser = useRef(false);
+  function reportMove({ properties }) {
+    if (isMovedByUser.current) onMove?.(fromPosition(properties.center));
+    isMovedByUser.current = false;
+  }
+
   return (
     <Mapbox.MapView
       accessibilityLabel={label}
@@ -43,6 +50,8 @@ export function MapSurface({ label, centre, viewKm, ringsKm, markers, insets, on
       logoPosition={{ bottom, left: side }}
       attributionPosition={{ bottom, right: side }}
       onPress={({ geometry }) => onPress(fromPosition(geometry.coordinates))}
+      onCameraChanged={({ gestures }) => (isMovedByUser.current ||= gestures.isGestureActive)}
+      onMapIdle={reportMove}
     >
       <Mapbox.Camera defaultSettings={camera} {...camera} animationDuration={0} />
       <Mapbox.ShapeSource id="rings" shape={ringsShape(centre, ringsKm)}>

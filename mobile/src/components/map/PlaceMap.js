@@ -21,7 +21,8 @@ function ringsFor(radiusKm, viewKm) {
 
 /**
  * Shows `viewKm` around `centre`, clear of `insets` ({ top, bottom, side }), with a ring at
- * `radiusKm`. A marker is `{ id, point, content, isRaised }`. `onPress` gets the point pressed.
+ * `radiusKm`. A marker is `{ id, point, content, isRaised }`. `onPress` gets the point pressed,
+ * and the optional `onMove` the new centre once the user has moved the map.
  */
 export function PlaceMap({ radiusKm, markers, fallback, style, ...surface }) {
   const styles = useStyles();

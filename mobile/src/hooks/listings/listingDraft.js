@@ -1,8 +1,9 @@
 // A draft is a listing as the wizard's fields hold it: text as typed, and hours as periods.
-import { currencyCheck, findListingProblems, isAbsent, publishBlockers } from '@storage/rules';
-import { getLocales } from 'expo-localization';
+import { findListingProblems, isAbsent, listingBlockers, mergeAccessHours } from '@storage/rules';
 import isEqual from 'fast-deep-equal';
+import { DEFAULT_CURRENCY } from '../../services/drafts/listingDrafts';
 import { amountAsText, areaAsText, readAmount, readArea } from '../../utils/format';
+import { pinStatus } from './draftPin';
 
 export const WIZARD_STEPS = [
   { name: 'Type and title', fields: ['type', 'title', 'description'] },
@@ -17,14 +18,23 @@ export const STEP_NAMES = WIZARD_STEPS.map(({ name }) => name);
 /** -1 for a field that isn't the listing's. */
 export const stepOf = (field) => WIZARD_STEPS.findIndex(({ fields }) => fields.includes(field));
 
-const { currencyCode } = getLocales()[0];
-export const DEFAULT_CURRENCY = currencyCheck(currencyCode) ? 'EUR' : currencyCode;
+// Each means nothing without the others of its group.
+const WRITTEN_TOGETHER = [
+  ['lat', 'lon', 'isPinApproximate'],
+  ['pricePerM2Month', 'currency'],
+];
+
+// What a draft notes beside the listing's own fields.
+const NOTES = ['step', 'lookup', 'mapCentre', 'isPinConfirmed', 'isPinFromLookup', 'commandKey'];
+
+export const holdsEdits = (changes = {}) =>
+  Object.keys(changes).some((field) => !NOTES.includes(field));
 
 const OFFICE_HOURS = { weekdays: [1, 2, 3, 4, 5], from: '09:00', to: '18:00' };
 
 function periodsOf(slots) {
   const periods = new Map();
-  for (const { weekday, from, to } of slots) {
+  for (const { weekday, from, to } of mergeAccessHours(slots)) {
     const weekdays = periods.get(from + to)?.weekdays ?? [];
     periods.set(from + to, { weekdays: [...weekdays, weekday], from, to });
   }
@@ -33,9 +43,10 @@ function periodsOf(slots) {
 
 const slotsOf = ({ weekdays, from, to }) => weekdays.map((weekday) => ({ weekday, from, to }));
 
-export function draftOf(listing = {}) {
+export function draftOf(listing = {}, changes = {}) {
   const { lat, lon, totalAreaM2, pricePerM2Month, accessHours } = listing;
-  const currency = listing.currency ?? DEFAULT_CURRENCY;
+  const currency =
+    listing.currency ?? changes.lookup?.places[changes.lookup.chosen]?.currency ?? DEFAULT_CURRENCY;
   const pin = isAbsent(lat) ? null : { lat, lon };
   return {
     step: 0,
@@ -43,9 +54,11 @@ export function draftOf(listing = {}) {
     title: listing.title ?? '',
     description: listing.description ?? '',
     address: listing.address ?? '',
-    match: null,
+    lookup: null,
     mapCentre: pin,
     pin,
+    isPinApproximate: listing.isPinApproximate ?? false,
+    isPinFromLookup: false,
     isPinConfirmed: Boolean(pin),
     areaText: totalAreaM2 ? areaAsText(totalAreaM2) : '',
     priceText: pricePerM2Month ? amountAsText(pricePerM2Month, currency) : '',
@@ -53,58 +66,68 @@ export function draftOf(listing = {}) {
     facilities: listing.facilities ?? [],
     periods: accessHours?.length ? periodsOf(accessHours) : [OFFICE_HOURS],
     media: listing.mediaUrls ?? [],
+    ...changes,
   };
 }
-
-/** The pin, if there is one, dates from before the address was typed. */
-export const awaitsLookup = ({ match, isPinConfirmed }) => !match && !isPinConfirmed;
 
 const withoutBlanks = (object) =>
   Object.fromEntries(Object.entries(object).filter(([, value]) => !isAbsent(value)));
 
-const UNCONFIRMED_PIN = { message: 'Move the pin to your space, or confirm that it is right' };
+const PIN_PROBLEMS = {
+  unchecked: { message: 'Find the address to check the pin' },
+  elsewhere: { message: 'Move the pin to the address, or correct the address' },
+  unconfirmed: { message: 'Move the pin to your space, or confirm that it is right' },
+};
+
+export const NO_DAY = { message: 'Choose at least one day, or remove these hours' };
 
 /** The listing's `fields` as the server takes them, and the `problems` that stop a save. */
-export function readDraft(draft, { listing, mediaUrls, host }) {
+export function readDraft(draft, { listing, mediaUrls, paymentLimits }) {
   const area = readArea(draft.areaText);
   const price = readAmount(draft.priceText, draft.currency);
+  const slots = draft.periods.flatMap(slotsOf);
   const fields = withoutBlanks({
     type: draft.type,
     title: draft.title,
     description: draft.description,
     address: draft.address,
-    ...draft.pin,
+    ...(draft.pin && { ...draft.pin, isPinApproximate: draft.isPinApproximate }),
     totalAreaM2: area.value,
     pricePerM2Month: price.value,
     currency: draft.currency,
     facilities: draft.facilities,
-    accessHours: draft.periods.flatMap(slotsOf),
+    accessHours: mergeAccessHours(slots),
     mediaUrls,
   });
 
-  // Photos and the host's own set-up may wait until publishing.
-  const blanks = publishBlockers(fields, host)
-    .filter(({ field }) => stepOf(field) >= 0 && field !== 'mediaUrls')
+  // Photos may wait until publishing.
+  const blanks = listingBlockers(fields)
+    .filter(({ field }) => field !== 'mediaUrls')
     .map((blocker) => [blocker.field, blocker]);
   const takenAreaM2 = Number(((listing?.totalAreaM2 ?? 0) - (listing?.freeAreaM2 ?? 0)).toFixed(2));
 
   const problems = {
-    ...findListingProblems(fields, { takenAreaM2 }),
+    ...findListingProblems({ ...fields, accessHours: slots }, { takenAreaM2 }, paymentLimits),
     ...Object.fromEntries(blanks),
-    ...withoutBlanks({ totalAreaM2: area.problem, pricePerM2Month: price.problem }),
-    ...(draft.pin && !draft.isPinConfirmed && { lat: UNCONFIRMED_PIN }),
+    ...withoutBlanks({
+      totalAreaM2: area.problem,
+      pricePerM2Month: price.problem,
+      lat: PIN_PROBLEMS[pinStatus(draft, listing)],
+    }),
+    ...(draft.periods.some(({ weekdays }) => weekdays.length === 0) && { accessHours: NO_DAY }),
   };
   return { fields, problems };
 }
 
-/**
- * The fields of the steps that differ from `listing`, so that a save leaves the other steps alone.
- * A step goes whole, as a price means nothing without its currency.
- */
+/** Only what the host has changed, so that a save keeps what another device has written. */
 export function editedFields(fields, listing) {
-  const entries = Object.entries(fields);
-  const editedSteps = entries
-    .filter(([field, value]) => !isEqual(value, listing[field]))
-    .map(([field]) => stepOf(field));
-  return Object.fromEntries(entries.filter(([field]) => editedSteps.includes(stepOf(field))));
+  const saved = {
+    isPinApproximate: false,
+    ...listing,
+    accessHours: mergeAccessHours(listing.accessHours),
+  };
+  const edited = Object.keys(fields)
+    .filter((field) => !isEqual(fields[field], saved[field]))
+    .flatMap((field) => WRITTEN_TOGETHER.find((group) => group.includes(field)) ?? field);
+  return Object.fromEntries(edited.map((field) => [field, fields[field]]));
 }

@@ -67,7 +67,7 @@ export function useListingSearch() {
   const usesSaved = !isAnswered && saved.data !== undefined && (!isOnline || current.isError);
   const query = usesSaved ? { ...current, data: saved.data, items: saved.items } : current;
   return {
-    search,
+    isSearchWaiting: usesSaved,
     shown: usesSaved ? lastAnswered : search,
     query,
     currency: query.data?.pages[0].currency,

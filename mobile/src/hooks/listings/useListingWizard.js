@@ -1,65 +1,91 @@
-import { hasProblems } from '@storage/rules';
 import { useState } from 'react';
-import {
-  changeListingDraft,
-  dropListingDraft,
-  NEW_LISTING,
-  useListingDrafts,
-} from '../../services/drafts/listingDrafts';
-import { useMe } from '../account/useMe';
-import { useUploadedUrls } from '../useMedia';
-import { awaitsLookup, draftOf, readDraft, stepOf, WIZARD_STEPS } from './listingDraft';
+import { ensureAllUploaded } from '../../services/media';
+import { useConfig } from '../account/useConfig';
+import { usePlannedUrls } from '../useMedia';
+import { isLookedUp, pinStatus } from './draftPin';
+import { editedFields, readDraft, stepOf, WIZARD_STEPS } from './listingDraft';
+import { useListingDraft } from './useListingDraft';
+import { editListing, useCreateListing } from './useOwnListings';
 import { usePinFinder } from './usePinFinder';
-import { saveListing } from './useOwnListings';
 
 /** The wizard's state for `listing`, or for a new one. Every change is kept on the device. */
 export function useListingWizard(listing, firstStep) {
-  const key = listing?.id ?? NEW_LISTING;
-  const changes = useListingDrafts(({ byKey }) => byKey[key]);
-  const draft = { ...draftOf(listing), ...changes };
+  const { draft, hasChanges, latest, change: changeDraft, discard } = useListingDraft(listing);
   const [step, setStep] = useState(firstStep ?? draft.step);
   const [showsProblems, setShowsProblems] = useState(false);
   const [refusals, setRefusals] = useState({});
+  const creating = useCreateListing();
 
-  const { urls: mediaUrls } = useUploadedUrls(draft.media);
-  const { fields, problems } = readDraft(draft, { listing, mediaUrls, host: useMe() });
+  const { paymentLimits } = useConfig();
+  const context = { listing, paymentLimits, mediaUrls: usePlannedUrls(draft.media) };
+  const { fields, problems } = readDraft(draft, context);
+  const status = pinStatus(draft, listing);
 
   function change(more) {
     setRefusals({});
-    changeListingDraft(key, { ...more, step });
+    changeDraft(more);
+    changeDraft({ step });
   }
 
   const pinFinder = usePinFinder(change);
 
+  /** Resolves to the failure, if any, which the address field shows. */
+  async function checkPin() {
+    if (status === 'set' || isLookedUp(draft) || problems.address) return undefined;
+    return pinFinder.byAddress.mutateAsync(draft).catch((error) => error);
+  }
+
   function goTo(index) {
     setStep(index);
     setShowsProblems(false);
-    if (changes) changeListingDraft(key, { step: index });
+    changeDraft({ step: index });
   }
 
-  function next() {
-    const needsLookup = step === stepOf('lat') && awaitsLookup(draft) && !problems.address;
-    if (needsLookup) pinFinder.byAddress.mutate(draft);
-    else if (WIZARD_STEPS[step].fields.some((field) => problems[field])) setShowsProblems(true);
-    else goTo(step + 1);
+  async function next() {
+    const failure = step === stepOf('lat') && (await checkPin());
+    const found = readDraft(latest(), context).problems;
+    // With no connection, a pin that the host has placed is checked on saving instead.
+    const canWait = failure?.isTemporary && draft.isPinConfirmed;
+    if (canWait || !WIZARD_STEPS[step].fields.some((field) => found[field])) goTo(step + 1);
+    // A pin that has only just been found is no mistake.
+    else setShowsProblems(latest().lookup === draft.lookup);
   }
 
+  /** Opens the first step that holds one of `found`. Returns false if none does. */
   function showFirstOf(found) {
-    goTo(Math.min(...Object.keys(found).map(stepOf)));
+    const first = WIZARD_STEPS.findIndex((each) => each.fields.some((field) => found[field]));
+    if (first < 0) return false;
+    goTo(first);
     setShowsProblems(true);
+    return true;
+  }
+
+  async function send() {
+    const mediaUrls = await ensureAllUploaded(latest().media).catch((error) => {
+      const { message, isTemporary } = error;
+      throw isTemporary
+        ? error
+        : Object.assign(new Error(message), { fields: { mediaUrls: error } });
+    });
+    // Read again, since the host may have typed on while the files went up.
+    const ready = readDraft(latest(), { ...context, mediaUrls });
+    if (showFirstOf(ready.problems)) return undefined;
+    if (!listing) return creating.mutateAsync(ready.fields);
+    const edits = editedFields(ready.fields, listing);
+    return Object.keys(edits).length > 0 ? editListing(listing.id, edits) : listing;
   }
 
   /** Resolves to the saved listing, or to nothing if a field needs mending first. */
   async function save() {
-    if (hasProblems(problems)) return showFirstOf(problems);
+    await checkPin();
+    if (showFirstOf(readDraft(latest(), context).problems)) return undefined;
     try {
-      const saved = await saveListing(listing, fields, draft.media);
-      dropListingDraft(key);
+      const saved = await send();
+      if (saved) discard();
       return saved;
     } catch (error) {
-      if (!hasProblems(error.fields ?? {})) throw error;
+      if (!showFirstOf(error.fields ?? {})) throw error;
       setRefusals(error.fields);
-      showFirstOf(error.fields);
     }
   }
 
@@ -68,13 +94,14 @@ export function useListingWizard(listing, firstStep) {
     fields,
     problems,
     errors: showsProblems ? { ...refusals, ...problems } : {},
-    hasChanges: Boolean(changes),
+    hasChanges,
     step,
+    pinStatus: status,
     pinFinder,
     change,
     goTo,
     next,
     save,
-    discard: () => dropListingDraft(key),
+    discard,
   };
 }

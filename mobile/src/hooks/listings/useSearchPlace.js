@@ -9,7 +9,7 @@ import { changeSearch, useExploreSearch } from '../../stores/exploreSearch';
 const blur = (degrees) => Math.round(degrees * 1000) / 1000;
 
 const currentPlace = () => useExploreSearch.getState().search.place;
-const isTyped = () => currentPlace()?.source === 'typed';
+const isChosen = () => ['typed', 'map'].includes(currentPlace()?.source);
 
 async function devicePlace() {
   const { lat, lon } = await devicePosition();
@@ -26,8 +26,8 @@ async function fallbackPlace({ isDenied }) {
 
 /** A typed address wins, also one typed while the permission prompt was open. */
 async function locateAtStart() {
-  const place = isTyped() ? null : await devicePlace().catch(fallbackPlace);
-  if (!isTyped()) changeSearch({ place });
+  const place = isChosen() ? null : await devicePlace().catch(fallbackPlace);
+  if (!isChosen()) changeSearch({ place });
   return true;
 }
 
@@ -35,7 +35,7 @@ async function findPlace(address) {
   if (address === null) return devicePlace();
   const problem = geocodeChecks.q(address);
   if (problem) throw new Error(problem.message);
-  return { ...(await geocode(address)), source: 'typed' };
+  return { ...(await geocode(address, currentPlace())), source: 'typed' };
 }
 
 /** Sets where Explore looks: the device, else a typed address, else the network's town. */
@@ -56,7 +56,14 @@ export function useSearchPlace() {
     setTyped(null);
     changeSearch({ place });
   }
-  const lookup = useMutation({ mutationFn: findPlace, onSuccess: choose });
+  const lookup = useMutation({ mutationFn: findPlace });
+  // Unlike the mutation's own callback, this one is dropped by a reset or a newer look-up.
+  const find = (address) => lookup.mutate(address, { onSuccess: choose });
+
+  function goTo(place) {
+    lookup.reset();
+    choose({ source: 'typed', ...place });
+  }
 
   return {
     typed,
@@ -67,11 +74,10 @@ export function useSearchPlace() {
       lookup.reset();
       setTyped(text);
     },
-    goToTyped: () => lookup.mutate(typed),
-    goToDevice: () => lookup.mutate(null),
-    goToCity({ name, lat, lon }) {
-      lookup.reset();
-      choose({ lat, lon, address: name, source: 'typed' });
-    },
+    goToTyped: () => find(typed),
+    goToDevice: () => find(null),
+    goToCity: ({ name, lat, lon }) => goTo({ lat, lon, address: name }),
+    goToPoint: (point) => goTo({ ...point, address: 'Point on the map', source: 'map' }),
+    goTo,
   };
 }

@@ -29,6 +29,13 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   spinner: { width: 44 },
   chips: { gap: 8, paddingHorizontal: GUTTER },
+  banner: { marginHorizontal: GUTTER },
+  mapHint: {
+    alignSelf: 'center',
+    paddingHorizontal: 8,
+    borderRadius: 8,
+    backgroundColor: colors.page,
+  },
   credit: { justifyContent: 'center', alignSelf: 'flex-start' },
   page: { flexGrow: 1, paddingHorizontal: GUTTER },
   cities: { alignItems: 'center', marginTop: 16 },

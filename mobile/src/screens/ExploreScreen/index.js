@@ -3,30 +3,33 @@ import { View } from 'react-native';
 import { PagedList } from '../../components/data';
 import { TabScreen } from '../../components/layout';
 import { isMapAvailable } from '../../components/map';
-import { Chip } from '../../components/ui';
+import { Chip, Column } from '../../components/ui';
 import { useListingSearch } from '../../hooks/listings/useListingSearch';
 import { useSearchPlace } from '../../hooks/listings/useSearchPlace';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { NoPlace, NoResults } from './components/EmptyExplore';
+import { PlaceHelp } from './components/PlaceHelp';
 import { ResultCard } from './components/ResultCard';
 import { ResultsMap } from './components/ResultsMap';
-import { ResultsSummary } from './components/ResultsSummary';
+import { ResultsSummary, SavedCopyBanner } from './components/ResultsSummary';
 import { SearchChips } from './components/SearchChips';
 import { SearchPill } from './components/SearchPill';
 import { useStyles } from './ExploreScreen.styles';
+import { showHowFar } from './searchOptions';
 
 export function ExploreScreen({ navigation }) {
   const styles = useStyles();
   const finder = useSearchPlace();
-  const { search, shown, query, currency } = useListingSearch();
+  const { shown, isSearchWaiting, query, currency } = useListingSearch();
   const [prefersMap, setPrefersMap] = useState(false);
 
-  const open = ({ id, distanceKm }) =>
-    navigation.navigate('ListingDetail', { listingId: id, distanceKm });
+  const open = (listing) =>
+    navigation.navigate('ListingDetail', {
+      listingId: listing.id,
+      distance: showHowFar(listing, shown.place),
+    });
   const hasPlace = Boolean(shown.place);
-  // The list explains an empty result, and offers the ways out of it.
-  const isEmpty = query.data !== undefined && query.items.length === 0;
-  const offersMap = isMapAvailable && hasPlace && !isEmpty;
+  const offersMap = isMapAvailable && hasPlace;
   const showsMap = offersMap && prefersMap;
   useAndroidBack(showsMap && (() => setPrefersMap(false)));
 
@@ -41,8 +44,9 @@ export function ExploreScreen({ navigation }) {
   return (
     <TabScreen title="Explore" action={viewSwitch} scroll={false}>
       <View style={styles.controls}>
-        <SearchPill place={search.place} finder={finder} />
-        {hasPlace && <SearchChips search={search} currency={currency} />}
+        <SearchPill place={shown.place} finder={finder} />
+        {hasPlace && <SearchChips search={shown} currency={currency} />}
+        <SavedCopyBanner query={query} isSearchWaiting={isSearchWaiting} />
       </View>
       {!hasPlace && <NoPlace finder={finder} />}
       {showsMap && (
@@ -50,6 +54,7 @@ export function ExploreScreen({ navigation }) {
           query={query}
           search={shown}
           onOpen={open}
+          onSearchAt={finder.goToPoint}
           onLeave={() => setPrefersMap(false)}
         />
       )}
@@ -57,8 +62,16 @@ export function ExploreScreen({ navigation }) {
         <PagedList
           key={JSON.stringify(shown)}
           query={query}
-          header={<ResultsSummary query={query} search={shown} />}
-          renderItem={({ item }) => <ResultCard listing={item} onPress={() => open(item)} />}
+          hasBanner={false}
+          header={
+            <Column gap={8}>
+              <PlaceHelp search={shown} finder={finder} onOpenMap={() => setPrefersMap(true)} />
+              <ResultsSummary query={query} search={shown} />
+            </Column>
+          }
+          renderItem={({ item }) => (
+            <ResultCard listing={item} place={shown.place} onPress={() => open(item)} />
+          )}
           empty={<NoResults search={shown} hasSpacesInRange={Boolean(currency)} finder={finder} />}
         />
       )}

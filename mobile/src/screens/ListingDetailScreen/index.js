@@ -48,7 +48,7 @@ export function ListingDetailScreen({ navigation, route }) {
         <Gallery listing={listing} />
         <Column style={styles.body}>
           <StaleBanner query={query} />
-          <Headline listing={listing} distanceKm={route.params.distanceKm} />
+          <Headline listing={listing} distance={route.params.distance} />
           <AreaCard listing={listing} />
           <InsuranceCard currency={listing.currency} />
           <HostCard listing={listing} isOwn={isOwn} />

@@ -1,15 +1,16 @@
 import { EmptyState, PagedList } from '../../components/data';
 import { TabScreen } from '../../components/layout';
 import { Button } from '../../components/ui';
-import { useOwnListings } from '../../hooks/listings/useOwnListings';
-import { NEW_LISTING, useListingDrafts } from '../../services/drafts/listingDrafts';
+import { holdsEdits } from '../../hooks/listings/listingDraft';
+import { useOwnListings, useUnfinishedListing } from '../../hooks/listings/useOwnListings';
+import { useListingDrafts } from '../../services/drafts/listingDrafts';
 import { SpaceCard } from './components/SpaceCard';
 import { UnfinishedCard } from './components/UnfinishedCard';
 
 export function MySpacesScreen({ navigation }) {
   const query = useOwnListings();
   const drafts = useListingDrafts(({ byKey }) => byKey);
-  const unfinished = drafts[NEW_LISTING];
+  const unfinished = useUnfinishedListing();
   const newListing = {
     title: 'New listing',
     onPress: () => navigation.navigate('ListingWizard'),
@@ -27,7 +28,7 @@ export function MySpacesScreen({ navigation }) {
         query={query}
         header={unfinished && <UnfinishedCard draft={unfinished} onContinue={newListing.onPress} />}
         renderItem={({ item }) => (
-          <SpaceCard listing={item} hasUnsavedChanges={item.id in drafts} />
+          <SpaceCard listing={item} hasUnsavedChanges={holdsEdits(drafts[item.id])} />
         )}
         empty={
           unfinished ? null : (

@@ -7,7 +7,7 @@ import {
   SPACE_TYPE_OPTIONS,
 } from '../../../components/listings/labels';
 import { Button, Fill, Row, Sheet } from '../../../components/ui';
-import { DEFAULT_CURRENCY } from '../../../hooks/listings/listingDraft';
+import { DEFAULT_CURRENCY } from '../../../services/drafts/listingDrafts';
 import { NO_FILTERS } from '../../../stores/exploreSearch';
 import { amountAsText, areaAsText, readAmount, readArea } from '../../../utils/format';
 

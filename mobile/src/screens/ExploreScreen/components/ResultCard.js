@@ -3,7 +3,6 @@ import {
   coverPhotoOf,
   facilitiesOf,
   PRICE_UNIT,
-  showDistance,
   showPrice,
   SPACE_TYPE_LOOKS,
 } from '../../../components/listings/labels';
@@ -21,28 +20,30 @@ import {
 } from '../../../components/ui';
 import { showArea, showNumber } from '../../../utils/format';
 import { useStyles } from '../ExploreScreen.styles';
+import { showHowFar } from '../searchOptions';
 
-const factsOf = ({ distanceKm, freeAreaM2 }) => [
-  `${showDistance(distanceKm)} away`,
-  `${showArea(freeAreaM2)} free`,
+const factsOf = (listing, place) => [
+  showHowFar(listing, place),
+  ...(listing.isPinApproximate ? ['approximate location'] : []),
+  `${showArea(listing.freeAreaM2)} free`,
 ];
 
 /** A screen reader gets a button's name in place of its content. */
-const describe = (listing) =>
+const describe = (listing, place) =>
   [
     listing.title,
     `${showPrice(listing)} ${PRICE_UNIT}`,
     SPACE_TYPE_LOOKS[listing.type].label,
-    ...factsOf(listing),
+    ...factsOf(listing, place),
     listing.ratingCount ? `rated ${showNumber(listing.ratingAvg)} out of 5` : 'no ratings yet',
     ...facilitiesOf(listing).map(({ label }) => label),
   ].join(', ');
 
-export function ResultCard({ listing, onPress }) {
+export function ResultCard({ listing, place, onPress }) {
   const styles = useStyles();
   const type = SPACE_TYPE_LOOKS[listing.type];
   return (
-    <Card flush label={describe(listing)} onPress={onPress}>
+    <Card flush label={describe(listing, place)} onPress={onPress}>
       <Photo thumbnail source={coverPhotoOf(listing)} icon={type.icon} style={styles.photo} />
       <Column gap={8} style={styles.cardBody}>
         <Row wrap align="flex-start" style={styles.headline}>
@@ -65,7 +66,7 @@ export function ResultCard({ listing, onPress }) {
         </Row>
         <Row wrap spread>
           <Text variant="small" tone="neutral">
-            {factsOf(listing).join(' · ')}
+            {factsOf(listing, place).join(' · ')}
           </Text>
           <Row>
             {facilitiesOf(listing).map(({ value, icon }) => (
@@ -91,17 +92,17 @@ export function ResultCard({ listing, onPress }) {
 }
 
 /** The short form that opens over the map. */
-export function ResultPreview({ listing, onPress }) {
+export function ResultPreview({ listing, place, onPress }) {
   const styles = useStyles();
   return (
-    <Card label={describe(listing)} onPress={onPress} style={styles.preview}>
+    <Card label={describe(listing, place)} onPress={onPress} style={styles.preview}>
       <Photo thumbnail source={coverPhotoOf(listing)} style={styles.previewPhoto} />
       <Fill>
         <Text variant="strong" numberOfLines={1}>
           {listing.title}
         </Text>
         <Text variant="small" tone="muted">
-          {factsOf(listing).join(' · ')}
+          {factsOf(listing, place).join(' · ')}
         </Text>
         <RatingSummary average={listing.ratingAvg} count={listing.ratingCount} />
         <Text variant="caption" tone="muted">

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { EmptyState, QueryPlaceholder, StaleBanner } from '../../../components/data';
+import { EmptyState, QueryPlaceholder } from '../../../components/data';
 import { PRICE_UNIT, showPrice } from '../../../components/listings/labels';
-import { CentreDot, PlaceMap, PricePill } from '../../../components/map';
-import { Button, Column } from '../../../components/ui';
+import { CentreDot, Pin, PlaceMap, PricePill } from '../../../components/map';
+import { Button, Column, Notice, Text } from '../../../components/ui';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useTabBarClearance } from '../../../hooks/useTabBarClearance';
 import { CONTROLS_HEIGHT, useStyles } from '../ExploreScreen.styles';
@@ -25,10 +25,12 @@ function groupByPoint(listings) {
   return groups;
 }
 
-export function ResultsMap({ query, search: { place, radiusKm }, onOpen, onLeave }) {
+export function ResultsMap({ query, search: { place, radiusKm }, onOpen, onSearchAt, onLeave }) {
   const styles = useStyles();
   const clearance = useTabBarClearance();
   const [chosenKey, setChosenKey] = useState(null);
+  // Where the user has moved or tapped the map, until they search there.
+  const [spot, setSpot] = useState(null);
   useRefetchOnFocus(query);
   if (query.data === undefined) return <QueryPlaceholder query={query} />;
 
@@ -52,16 +54,26 @@ export function ResultsMap({ query, search: { place, radiusKm }, onOpen, onLeave
     content: <CentreDot label={`Centre of the search: ${nameOfPlace(place)}`} />,
   };
 
+  const spotPin = spot ? [{ id: 'spot', point: spot, isRaised: true, content: <Pin /> }] : [];
+  const distances = query.items.map(({ distanceKm }) => distanceKm);
+  const isEmpty = distances.length === 0;
+
+  function searchHere() {
+    setSpot(null);
+    onSearchAt(spot);
+  }
+
   return (
     <View style={styles.mapArea}>
       <PlaceMap
         label="Map of spaces"
         centre={place}
         radiusKm={radiusKm}
-        viewKm={Math.max(MIN_VIEW_KM, ...query.items.map(({ distanceKm }) => distanceKm))}
+        viewKm={isEmpty ? radiusKm : Math.max(MIN_VIEW_KM, ...distances)}
         insets={{ top: CONTROLS_HEIGHT, bottom: clearance, side: SIDE_INSET }}
-        markers={[centre, ...pills]}
-        onPress={() => setChosenKey(null)}
+        markers={[centre, ...pills, ...spotPin]}
+        onPress={(point) => (chosen ? setChosenKey(null) : setSpot(point))}
+        onMove={setSpot}
         style={styles.map}
         fallback={
           <EmptyState
@@ -75,7 +87,26 @@ export function ResultsMap({ query, search: { place, radiusKm }, onOpen, onLeave
       />
       <View style={[styles.overMap, { paddingBottom: clearance }]}>
         <Column style={styles.passThrough}>
-          <StaleBanner query={query} />
+          {spot ? (
+            <Button
+              pill
+              icon="search"
+              title="Search here"
+              onPress={searchHere}
+              style={styles.more}
+            />
+          ) : (
+            <Text variant="caption" tone="muted" style={styles.mapHint}>
+              Move or tap the map to search elsewhere.
+            </Text>
+          )}
+          {isEmpty && !spot && (
+            <Notice
+              tone="neutral"
+              message={`No spaces found within ${radiusKm} km.`}
+              action={{ title: 'See what to try', onPress: onLeave }}
+            />
+          )}
           <NetworkCredit place={place} />
           {query.hasNextPage && (
             <Button
@@ -91,7 +122,12 @@ export function ResultsMap({ query, search: { place, radiusKm }, onOpen, onLeave
         {chosen && (
           <ScrollView style={styles.previews} contentContainerStyle={styles.previewList}>
             {chosen.map((listing) => (
-              <ResultPreview key={listing.id} listing={listing} onPress={() => onOpen(listing)} />
+              <ResultPreview
+                key={listing.id}
+                listing={listing}
+                place={place}
+                onPress={() => onOpen(listing)}
+              />
             ))}
           </ScrollView>
         )}

@@ -1,4 +1,5 @@
 import { Linking, View } from 'react-native';
+import { StaleBanner } from '../../../components/data';
 import { Text, Touchable } from '../../../components/ui';
 import { showCount } from '../../../utils/format';
 import { useStyles } from '../ExploreScreen.styles';
@@ -35,5 +36,21 @@ export function ResultsSummary({ query: { items, hasNextPage }, search: { place,
       )}
       <NetworkCredit place={place} />
     </View>
+  );
+}
+
+/** Stays above the results for as long as they are the saved ones. */
+export function SavedCopyBanner({ query, isSearchWaiting }) {
+  const styles = useStyles();
+  if (query.data === undefined) return null;
+  return (
+    <>
+      <StaleBanner query={query} style={styles.banner} />
+      {isSearchWaiting && (
+        <Text aria-live="polite" variant="small" tone="neutral" style={styles.banner}>
+          Your new search runs once the server can be reached.
+        </Text>
+      )}
+    </>
   );
 }

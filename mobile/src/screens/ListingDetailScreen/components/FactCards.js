@@ -1,12 +1,13 @@
 import { boxesThatFit, coverageCap } from '@storage/rules';
 import { AccessHours } from '../../../components/listings/AccessHours';
-import { facilitiesOf, showDistance, SPACE_TYPE_LOOKS } from '../../../components/listings/labels';
+import { facilitiesOf, SPACE_TYPE_LOOKS } from '../../../components/listings/labels';
 import {
   Card,
   Column,
   Fill,
   Icon,
   IconTile,
+  Notice,
   RatingSummary,
   Row,
   Text,
@@ -14,8 +15,7 @@ import {
 import { showArea, showMoney, showNumber } from '../../../utils/format';
 import { useStyles } from '../ListingDetailScreen.styles';
 
-export function Headline({ listing, distanceKm }) {
-  const distance = distanceKm !== undefined && `${showDistance(distanceKm)} away`;
+export function Headline({ listing, distance }) {
   return (
     <Column gap={4}>
       <Text variant="overline" tone="accent">
@@ -59,7 +59,7 @@ export function InsuranceCard({ currency }) {
   const cap = showMoney(coverageCap(currency), currency);
   return (
     <FactCard icon="shield-checkmark" tone="success" title={`Insured up to ${cap}`}>
-      Your declared value is covered from check-in to check-out.
+      Your declared value is covered from when the host confirms your check-in, until check-out.
     </FactCard>
   );
 }
@@ -106,6 +106,13 @@ export function AboutCards({ listing }) {
               : 'You get the exact address once the host accepts your booking.'}
           </Text>
         </Column>
+        {listing.isPinApproximate && (
+          <Notice
+            tone="warning"
+            title="The location is approximate"
+            message="The host has set no exact pin, so the real distance may differ by several kilometres."
+          />
+        )}
       </TitledCard>
     </>
   );

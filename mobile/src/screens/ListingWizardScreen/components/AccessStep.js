@@ -1,7 +1,9 @@
 import { accessSlotCheck, LISTING_LIMITS } from '@storage/rules';
 import { ChipGroup, FieldError, SelectField } from '../../../components/form';
+import { AccessHours } from '../../../components/listings/AccessHours';
 import { FACILITY_OPTIONS, WEEK } from '../../../components/listings/labels';
-import { Button, Card, Fill, Row } from '../../../components/ui';
+import { Button, Card, Fill, Row, Text } from '../../../components/ui';
+import { NO_DAY } from '../../../hooks/listings/listingDraft';
 
 const MAX_PERIODS = LISTING_LIMITS.accessSlots / WEEK.length;
 const NEW_PERIOD = { weekdays: [], from: '10:00', to: '16:00' };
@@ -36,7 +38,7 @@ function PeriodCard({ period, number, needsDays, onChange, onRemove }) {
         label="Access days"
         options={DAY_OPTIONS}
         value={period.weekdays}
-        error={needsDays && 'Choose at least one day'}
+        error={needsDays && period.weekdays.length === 0 && NO_DAY}
         onChange={(weekdays) => onChange({ ...period, weekdays })}
       />
       <Row gap={12}>
@@ -49,11 +51,11 @@ function PeriodCard({ period, number, needsDays, onChange, onRemove }) {
   );
 }
 
-export function AccessStep({ draft: { facilities, periods }, errors, change }) {
+export function AccessStep({ draft: { facilities, periods }, fields, problems, errors, change }) {
   const replace = (old) => (changed) =>
     change({ periods: periods.map((period) => (period === old ? changed : period)) });
   const remove = (old) => () => change({ periods: periods.filter((period) => period !== old) });
-  const needsDays = errors.accessHours?.code === 'no_access_hours';
+  const needsDays = errors.accessHours === NO_DAY;
 
   return (
     <>
@@ -76,6 +78,12 @@ export function AccessStep({ draft: { facilities, periods }, errors, change }) {
         />
       ))}
       {!needsDays && !periods.some(problemOf) && <FieldError error={errors.accessHours} />}
+      {periods.length > 1 && !problems.accessHours && (
+        <Card label="What tenants see">
+          <Text variant="strong">What tenants see</Text>
+          <AccessHours slots={fields.accessHours} />
+        </Card>
+      )}
       {periods.length < MAX_PERIODS && (
         <Button
           pill

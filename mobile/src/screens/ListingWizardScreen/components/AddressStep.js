@@ -1,50 +1,29 @@
 import { FieldError, TextField } from '../../../components/form';
+import { OtherPlaces } from '../../../components/listings/PlaceChoice';
 import { hasStreetMap, Pin, PlaceMap } from '../../../components/map';
-import { Button, Notice, Row } from '../../../components/ui';
-import { awaitsLookup } from '../../../hooks/listings/listingDraft';
+import { Button, Row } from '../../../components/ui';
+import { choosePlace, isLookedUp, pinByHand, placeOf } from '../../../hooks/listings/draftPin';
 import { useStyles } from '../ListingWizardScreen.styles';
+import { PinNotice } from './PinNotice';
 
 const VIEW_KM = 1;
 const INSETS = { top: 16, bottom: 16, side: 16 };
 
-const ADVICE = hasStreetMap
-  ? 'Tap the map where your space is, or confirm the pin as it stands.'
-  : 'Use your position if you are at the space, or confirm the pin as it stands.';
-
-const showPoint = ({ lat, lon }) =>
-  `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(4)}° ${lon < 0 ? 'W' : 'E'}`;
-
-function PinStatus({ draft, error, hasLookupFailed, onConfirm }) {
-  const { pin, match, isPinConfirmed } = draft;
-  if (isPinConfirmed) {
-    const message = [match && `Address matched: ${match.address}`, `Pin: ${showPoint(pin)}`];
-    return (
-      <Notice tone="success" title="The pin is set" message={message.filter(Boolean).join('\n')} />
-    );
-  }
-  const tone = error ? 'danger' : 'warning';
-  // The old pin may be in another town, and a map without streets wouldn't show it.
-  if (awaitsLookup(draft) && !hasLookupFailed) {
-    return (
-      <Notice tone={tone} title="The address has changed" message="Find it to check the pin." />
-    );
-  }
-  return (
-    <Notice
-      tone={tone}
-      title={match ? `We found only the town: ${match.address}` : 'Is the pin still right?'}
-      message={error?.message ?? ADVICE}
-      action={{ title: 'Confirm pin', onPress: onConfirm }}
-    />
-  );
-}
-
-export function AddressStep({ draft, errors, change, pinFinder: { byAddress, byDevice } }) {
+export function AddressStep({
+  draft,
+  errors,
+  change,
+  pinStatus,
+  pinFinder: { byAddress, byDevice },
+}) {
   const styles = useStyles();
+  const places = isLookedUp(draft) ? draft.lookup.places : [];
+  // With no streets to go by, a tap can adjust an exact pin but not make one.
+  const isTapExact = hasStreetMap || !draft.isPinApproximate;
 
   function editAddress(address) {
     byAddress.reset();
-    change({ address, match: null, isPinConfirmed: false });
+    change({ address, isPinConfirmed: false });
   }
 
   function find() {
@@ -101,16 +80,17 @@ export function AddressStep({ draft, errors, change, pinFinder: { byAddress, byD
             viewKm={VIEW_KM}
             insets={INSETS}
             markers={[{ id: 'pin', point: draft.pin, isRaised: true, content: <Pin /> }]}
-            onPress={(pin) => change({ pin, isPinConfirmed: true })}
+            onPress={(pin) => change(pinByHand(pin, { isExact: isTapExact }))}
             fallback={null}
             style={styles.map}
           />
-          <PinStatus
-            draft={draft}
-            error={errors.lat}
-            hasLookupFailed={byAddress.isError}
-            onConfirm={() => change({ isPinConfirmed: true })}
-          />
+          <PinNotice status={pinStatus} draft={draft} error={errors.lat} change={change} />
+          <Row>
+            <OtherPlaces
+              places={places.filter((place) => place !== placeOf(draft))}
+              onChoose={(place) => change(choosePlace(draft, places, places.indexOf(place)))}
+            />
+          </Row>
         </>
       )}
     </>

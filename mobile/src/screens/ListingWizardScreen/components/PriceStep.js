@@ -1,14 +1,24 @@
-import { AREA_STEP_M2, currencyChoices, FEE_PERCENT, priceBooking } from '@storage/rules';
+import {
+  AREA_STEP_M2,
+  bookableArea,
+  currencyChoices,
+  FEE_PERCENT,
+  isPayableCurrency,
+  priceBooking,
+} from '@storage/rules';
 import { MoneyField, SelectField, TextField } from '../../../components/form';
 import { PRICE_UNIT } from '../../../components/listings/labels';
 import { Card, Divider, ValueRow } from '../../../components/ui';
+import { useConfig } from '../../../hooks/account/useConfig';
 import { showArea, showMoney } from '../../../utils/format';
 
-const currencyOptions = (current) =>
-  currencyChoices(current).map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+const currencyOptions = (current, limits) =>
+  currencyChoices(current)
+    .filter(({ code }) => code === current || isPayableCurrency(code, limits))
+    .map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
 
 function EarningsPreview({ fields: { totalAreaM2, pricePerM2Month, currency } }) {
-  const bookableM2 = Math.floor(totalAreaM2 / AREA_STEP_M2) * AREA_STEP_M2;
+  const bookableM2 = bookableArea(totalAreaM2);
   const { monthlyPrice, feeAmount, hostPayout } = priceBooking(bookableM2, pricePerM2Month);
   const show = (amount) => showMoney(amount, currency);
   return (
@@ -22,6 +32,7 @@ function EarningsPreview({ fields: { totalAreaM2, pricePerM2Month, currency } })
 }
 
 export function PriceStep({ draft, fields, problems, errors, change }) {
+  const { paymentLimits } = useConfig();
   return (
     <>
       <TextField
@@ -35,7 +46,7 @@ export function PriceStep({ draft, fields, problems, errors, change }) {
       />
       <SelectField
         label="Currency"
-        options={currencyOptions(draft.currency)}
+        options={currencyOptions(draft.currency, paymentLimits)}
         value={draft.currency}
         error={errors.currency}
         onChange={(currency) => change({ currency })}
@@ -46,7 +57,7 @@ export function PriceStep({ draft, fields, problems, errors, change }) {
         currency={draft.currency}
         value={draft.priceText}
         error={errors.pricePerM2Month}
-        onChangeText={(priceText) => change({ priceText })}
+        onChangeText={(priceText) => change({ priceText, currency: draft.currency })}
       />
       {!problems.totalAreaM2 && !problems.pricePerM2Month && <EarningsPreview fields={fields} />}
     </>

@@ -43,7 +43,7 @@ export function Wizard({ listing, firstStep }) {
   }, [bottomError]);
 
   function leave(toast) {
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
     showToast(toast);
   }
 

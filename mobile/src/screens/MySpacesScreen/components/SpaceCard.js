@@ -16,9 +16,9 @@ import {
   Touchable,
 } from '../../../components/ui';
 import {
-  deleteListing,
   pauseListing,
   publishIfReady,
+  useDeleteListing,
 } from '../../../hooks/listings/useOwnListings';
 import { useOnline } from '../../../hooks/useOnline';
 import { showArea } from '../../../utils/format';
@@ -32,6 +32,11 @@ const STATE_BADGES = {
 const SUSPENDED = { label: 'Suspended', tone: 'danger' };
 
 const titleOf = ({ title }) => title || 'Untitled space';
+
+function explainSilence(cause) {
+  if (!cause.mayHaveArrived) throw cause;
+  throw new Error('No answer came, so it may already be deleted. Trying again is safe.', { cause });
+}
 
 function Summary({ listing, hasUnsavedChanges, onPress }) {
   const styles = useStyles();
@@ -71,6 +76,7 @@ export function SpaceCard({ listing, hasUnsavedChanges }) {
   const isOnline = useOnline();
   const [missing, setMissing] = useState([]);
   const [isDeleting, setIsDeleting] = useState(false);
+  const deleting = useDeleteListing();
 
   const listingId = listing.id;
   const edit = (step) => navigation.navigate('ListingWizard', { listingId, step });
@@ -120,7 +126,7 @@ export function SpaceCard({ listing, hasUnsavedChanges }) {
         title="Delete this listing?"
         message={`“${titleOf(listing)}” will be gone for good, and its open requests will be declined. Bookings that you have accepted carry on.`}
         confirmLabel="Delete listing"
-        onConfirm={() => deleteListing(listingId)}
+        onConfirm={() => deleting.mutateAsync(listingId).catch(explainSilence)}
         onClose={() => setIsDeleting(false)}
       />
     </Card>

@@ -11,7 +11,7 @@ export function UnfinishedCard({ draft, onContinue }) {
     <Card label="Unfinished listing">
       <Badge label="Unfinished" tone="accent" />
       <Text variant="strong">{draft.title?.trim() || 'New listing'}</Text>
-      <StepProgress steps={STEP_NAMES} current={draft.step} />
+      <StepProgress steps={STEP_NAMES} current={draft.step ?? 0} />
       <Row>
         <Button
           pill
