@@ -1,11 +1,13 @@
 import { Deal, dealIn } from '../backend/test/support/bookings';
 import {
+  bodyOf,
   button,
   chooseFiles,
   expect,
   expectAccessible,
   field,
   openTab,
+  photoFile,
   reloadOffline,
   setOffline,
   test,
@@ -60,6 +62,76 @@ test('check-out sets each new photo beside the old, and takes a missing item', a
   expect(await deal.freeArea()).toBe(10);
 });
 
+test('15 new items are checked in with at most 35 taps', async ({ server, openApp }) => {
+  test.slow();
+  const deal = await dealIn(server, 'accepted');
+  const page = await openBooking(openApp, deal, 'tenant');
+  const photo = await photoFile({ width: 64, height: 48 });
+  await page.evaluate(() => {
+    window.taps = 0;
+    document.addEventListener('pointerdown', () => (window.taps += 1), true);
+  });
+
+  await button(page, 'Check in').click();
+  for (let number = 1; number <= 15; number += 1) {
+    await chooseFiles(button(page, number === 1 ? 'Add by photo' : 'Next item'), photo);
+    await expect(field(page, 'Name')).toBeFocused();
+    await page.keyboard.insertText(`Box ${number}`);
+    await field(page, 'Value').click();
+    await page.keyboard.insertText('20');
+  }
+  await button(page, 'Save and finish').click();
+  await expect(text(page, '15 of 15 items ready')).toBeVisible();
+  await button(page, 'Send check-in photos').click();
+  await expect(nextStep(page)).toContainText('Waiting for the host to confirm the check-in');
+  expect(await page.evaluate(() => window.taps)).toBe(33);
+  const { items } = await bodyOf(deal.tenant.get(deal.path('items')));
+  expect(items.map(({ photoUrls }) => photoUrls.length)).toEqual(Array(15).fill(1));
+
+  const hostPage = await openBookingList(openApp, deal, 'host');
+  await button(hostPage, 'Confirm check-in').click();
+  await expect(button(hostPage, 'Take photo: Your photo')).toBeInViewport();
+  await expect(group(hostPage, 'Box 9')).toBeInViewport();
+});
+
+test('one photo checks everything out, and a deleted item shows as deleted', async ({
+  server,
+  openApp,
+}) => {
+  const deal = await dealIn(server, 'accepted');
+  const { id } = await deal.addItem({ name: 'Guitar' });
+  for (const name of ['Bicycle', 'Rug']) await deal.addItem({ name });
+  await deal.check('in');
+  await bodyOf(deal.tenant.delete(`/items/${id}`));
+  await deal.act('tenant', 'notice');
+  const page = await openBookingList(openApp, deal, 'tenant');
+  await button(page, 'Check out').click();
+  await chooseFiles(button(page, 'I collected everything'));
+  await expect(text(page, '2 of 2 items ready')).toBeVisible();
+  await button(page, 'Send check-out photos').click();
+
+  const hostPage = await openBookingList(openApp, deal, 'host');
+  await button(hostPage, 'Confirm check-out').click();
+  await expect(button(hostPage, 'Check-out photo of Rug, 1 of 1')).toBeVisible();
+  await expect(group(hostPage, 'Guitar')).toContainText('Deleted from the list');
+});
+
+test('a check-in draft outlives its booking until it is discarded', async ({ server, openApp }) => {
+  const deal = await dealIn(server, 'accepted');
+  await deal.addItem();
+  const page = await openBooking(openApp, deal, 'tenant');
+  await button(page, 'Check in').click();
+  await chooseFiles(button(page, 'Take photo: Bicycle'));
+  await field(page, 'Note for the host').fill('The bell is loose');
+  await button(page, 'Remove photo 1').waitFor();
+  await deal.act('tenant', 'cancel');
+  await button(page, 'Done').click();
+  await expect(text(page, 'The bell is loose')).toBeVisible();
+  await expect(button(page, 'Draft photo, 1 of 1')).toBeVisible();
+  await button(page, 'Discard draft').click();
+  await expect(text(page, 'can no longer be sent')).toHaveCount(0);
+});
+
 test('photos that are sent back come with the reason, and are retaken', async ({
   server,
   openApp,
@@ -82,9 +154,13 @@ test('photos that are sent back come with the reason, and are retaken', async ({
   await button(page, 'Send check-in photos').click();
 
   await expect(nextStep(hostPage)).toContainText('Confirm the check-in');
+  await button(hostPage, 'Check photos').click();
   await expect(text(group(hostPage, 'Check photos'), 'Sent back')).toHaveCount(1);
-  const [first, second] = (await deal.get()).checkEvents;
-  expect(first).toEqual(checkEvents[0]);
+  await button(hostPage, 'Show these photos').click();
+  await expect(button(hostPage, 'Check-in photo of Bicycle, 1 of 1')).toHaveCount(2);
+  const [{ id }, second] = (await deal.get()).checkEvents;
+  const first = await bodyOf(deal.tenant.get(deal.path(`check-events/${id}`)));
+  expect({ ...first, superseded: false }).toEqual(checkEvents[0]);
   expect(second.photoUrls).toHaveLength(1);
   expect(second.photoUrls).not.toEqual(first.photoUrls);
 });
@@ -177,7 +253,7 @@ test('an early check-in is not urged, and says what it would cost', async ({ ser
     endDate: await deal.dateAhead(65),
   });
   const page = await openBooking(openApp, deal, 'tenant');
-  await expect(nextStep(page)).toContainText('Nothing to do until check-in');
+  await expect(nextStep(page)).toContainText('Propose a drop-off time and list your things');
   await button(page, 'Check in').click();
   await expect(text(page, '3 months: €90.00 in all')).toBeVisible();
 });

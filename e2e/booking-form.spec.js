@@ -7,17 +7,20 @@ import {
   makeHost,
   makeTenant,
   moveClock,
+  openTab,
   setOffline,
   test,
   text,
   updateAsSupport,
 } from './support';
 import {
+  bookingCard,
   bookingsOf,
   fillRequest,
   group,
   loseNextReply,
   nextStep,
+  openBookingList,
   openRequestForm,
   publishLoneSpace,
   sheet,
@@ -56,6 +59,40 @@ test('an end date shows what the whole stay costs', async ({ server, openApp }) 
   await fillRequest(page);
   await field(page, 'End date').fill(addDaysTo(await field(page, 'Start date').inputValue(), 32));
   await expect(group(page, 'What you pay')).toContainText(/Whole stay, 2 months.*€60\.00/);
+});
+
+test('counting things fills in the area, and the host reads them', async ({ server, openApp }) => {
+  const { page, host } = await openForm({ server, openApp });
+  await field(page, 'What you will store').fill('A guitar');
+  await button(page, 'How much room do I need?').click();
+  await button(page, 'More moving boxes').click({ clickCount: 10 });
+  await button(page, 'More bikes').click();
+  await button(page, 'More sofas').click();
+  await expect(page.getByRole('img', { name: 'Your things from above' })).toBeVisible();
+  await button(page, 'Use 4 m²').click();
+  await expect(field(page, 'Area')).toHaveValue('4');
+  await field(page, 'Declared value').fill('900');
+  await button(page, 'Submit request').click();
+  await nextStep(page).waitFor();
+
+  const card = bookingCard(await openBookingList(openApp, { host }, 'host'));
+  await expect(card).toContainText('A guitar 10 moving boxes, 1 bike, 1 sofa');
+});
+
+test('a space paused under its form says so, and the draft stays', async ({ server, openApp }) => {
+  const { page, host, listing } = await openForm({ server, openApp });
+  await fillRequest(page);
+  await field(page, 'What you will store').fill('A guitar');
+  await bodyOf(host.post(`/listings/${listing.id}/pause`));
+  await button(page, 'Submit request').click();
+  await expect(text(page, 'This space is no longer on offer')).toBeVisible();
+  await expect(text(page, 'A guitar')).toBeVisible();
+
+  await button(page, 'Find another space').click();
+  await openTab(page, 'Bookings');
+  await expect(text(page, 'Unsent request for Dry garage')).toBeVisible();
+  await button(page, 'Discard draft').click();
+  await expect(text(page, 'A guitar')).toHaveCount(0);
 });
 
 test('shows a changed price before any booking is made', async ({ server, openApp }) => {
@@ -114,7 +151,7 @@ test('keeps the draft through the ID check, the card and a restart', async ({
 test('a lost reply and a double tap make one booking', async ({ server, openApp }) => {
   const { page, tenant } = await openForm({ server, openApp });
   await fillRequest(page);
-  await loseNextReply(page, '/bookings');
+  await loseNextReply(page, '/bookings', { times: 2 });
   await button(page, 'Submit request').click();
   await expect(text(page, "you won't be booked twice")).toBeVisible();
 
@@ -129,13 +166,15 @@ test('an edit after a lost reply shows the first request, and makes no second', 
 }) => {
   const { page, tenant } = await openForm({ server, openApp });
   await fillRequest(page, { area: '2' });
-  await loseNextReply(page, '/bookings');
+  await loseNextReply(page, '/bookings', { times: 2 });
   await button(page, 'Submit request').click();
   await expect(text(page, 'We got no answer')).toBeVisible();
 
   await button(page, 'More area').click();
   await button(page, 'Submit request').click();
   await expect(text(page, 'Your first try got through')).toBeVisible();
+  await expect(text(page, 'These later edits are not in this request')).toBeVisible();
+  await expect(text(page, 'Area: 2.5 m²')).toBeVisible();
   await expect(group(page, 'Area: 2 m²')).toBeVisible();
   expect(await bookingsOf(tenant)).toMatchObject([{ areaM2: 2 }]);
 });
@@ -146,7 +185,7 @@ test('once an unanswered request is cancelled, its draft makes a new one', async
 }) => {
   const { page, tenant } = await openForm({ server, openApp });
   await fillRequest(page, { area: '2' });
-  await loseNextReply(page, '/bookings');
+  await loseNextReply(page, '/bookings', { times: 2 });
   await button(page, 'Submit request').click();
   await expect(text(page, 'We got no answer')).toBeVisible();
   const [first] = await bookingsOf(tenant);

@@ -1,5 +1,6 @@
 import { dealIn, notificationTypes, skipHours } from '../backend/test/support/bookings';
 import {
+  bodyOf,
   button,
   chooseFiles,
   expect,
@@ -87,6 +88,25 @@ test('Acceptance check 5: Free area on accept', async ({ server, openApp }) => {
   await expectAccessible(tenantPage);
 });
 
+test('two taps on Accept, half a second apart, charge one tenant', async ({ server, openApp }) => {
+  const first = await dealIn(server, 'requested');
+  const { host, listing } = first;
+  const second = await dealIn(server, 'requested', { host, listing });
+  const page = await openBookingList(openApp, first, 'host');
+  const accept = button(page, 'Accept').first();
+  await accept.click({ trial: true });
+  const { x, y, width, height } = await accept.boundingBox();
+  const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+
+  await tap();
+  await expect(text(page, 'Accepted and paid')).toBeVisible();
+  await page.waitForTimeout(500);
+  await tap();
+  await expect(heading(page, 'Accepted')).toBeVisible();
+  expect(await first.ledger()).toHaveLength(1);
+  expect(await second.ledger()).toEqual([]);
+});
+
 test('Acceptance check 6: Request expiry', async ({ startOwnServer, openApp }) => {
   const server = await startOwnServer();
   const deal = await dealIn(server, 'requested');
@@ -119,6 +139,10 @@ test('Acceptance check 7: Check-in', async ({ server, openApp }) => {
   await expectAccessible(page);
   await button(page, 'Send check-in photos').click();
   await expect(nextStep(page)).toContainText('Waiting for the host to confirm the check-in');
+
+  await expect
+    .poll(async () => (await bodyOf(deal.tenant.get(deal.path('items')))).items)
+    .toMatchObject(Array(2).fill({ photoUrls: [expect.any(String)] }));
 
   const hostPage = await openBookingList(openApp, deal, 'host');
   await button(hostPage, 'Confirm check-in').click();

@@ -50,14 +50,14 @@ export async function openBooking(openApp, deal, role, options) {
   return page;
 }
 
-/** The server carries out the next matching POST, but its reply never arrives. */
-export async function loseNextReply(page, path) {
-  let isLost = false;
+/** The server carries out the next matching POSTs, but their replies never arrive. */
+export async function loseNextReply(page, path, { times = 1 } = {}) {
+  let lost = 0;
   await page.route(
     (url) => url.pathname === path,
     async (route) => {
-      if (isLost || route.request().method() !== 'POST') return route.fallback();
-      isLost = true;
+      if (lost === times || route.request().method() !== 'POST') return route.fallback();
+      lost += 1;
       await route.fetch();
       return route.abort();
     },

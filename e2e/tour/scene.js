@@ -39,6 +39,16 @@ const STAGES = {
     await decideClaim(deal.server, id, decision);
     await deal.claim({ amount: 111_111, description: LONG_TEXT });
   },
+  async Proposed(deal) {
+    await deal.reach('active', { ...deal.terms, endDate: await deal.dateAhead(100) });
+    const endDate = await deal.dateAhead(300);
+    const visitAt = `${await deal.dateAhead(3)}T09:00:00Z`;
+    await deal.act('tenant', 'proposals', { areaM2: 240.5, endDate, visitAt, note: LONG_TEXT });
+  },
+  async Collected(deal) {
+    await STAGES.Ending(deal);
+    await deal.submit('out');
+  },
   async Ending(deal) {
     await STAGES.Submitted(deal);
     await deal.confirm('in');
@@ -83,7 +93,7 @@ export async function setScene(server, stages) {
       mediaUrls: [await uploadPhoto(host), await uploadPhoto(host)],
     });
     const deal = await Deal.open(server, { tenant, host, listing });
-    deal.terms = { areaM2: 120.5, declaredValue: 9_876_543 };
+    deal.terms = { areaM2: 120.5, declaredValue: 9_876_543, contents: LONG_ITEM };
     await STAGES[stage](deal);
     if (stage === 'Active') await chat(deal);
   }

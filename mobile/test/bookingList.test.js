@@ -26,6 +26,13 @@ test('what needs the user comes first, overdue before soonest, and the rest by s
   ]);
 });
 
+test("a host's unpaid rent comes before everything else", () => {
+  const owed = { ...booking('owed', 'active', 'tenant'), checkInAt: '2027-01-01', amountDue: 3000 };
+  const asHost = (each) => ({ ...each, role: 'host' });
+  const groups = groupBookings([booking('new', 'requested', 'host'), owed].map(asHost));
+  expect(groups.map(({ key }) => key)).toEqual(['overdue', 'needs-you']);
+});
+
 test.each([
   [-1, 'Time is up'],
   [0.001, '1 min left'],

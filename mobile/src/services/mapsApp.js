@@ -1,14 +1,17 @@
 import { Linking, Platform } from 'react-native';
 
 const linkTo = Platform.select({
-  ios: (point, label) => `maps://?ll=${point}&q=${label}`,
-  android: (point) => `geo:0,0?q=${point}`,
+  ios: (point, address) => `maps://?${point ? `ll=${point}&` : ''}q=${address}`,
+  android: (point, address) => `geo:0,0?q=${point || address}`,
 });
 
 /** A browser has no maps app of its own. */
 export const hasMapsApp = Boolean(linkTo);
 
-export const openInMaps = ({ lat, lon, address }) =>
-  Linking.openURL(linkTo(`${lat},${lon}`, encodeURIComponent(address))).catch((cause) => {
-    throw new Error('This phone has no maps app.', { cause });
-  });
+/** A pin that is only a town's centre would lead to the wrong door, so the address is searched. */
+export const openInMaps = ({ lat, lon, address, isPinApproximate }) =>
+  Linking.openURL(linkTo(!isPinApproximate && `${lat},${lon}`, encodeURIComponent(address))).catch(
+    (cause) => {
+      throw new Error('This phone has no maps app.', { cause });
+    },
+  );

@@ -1,21 +1,53 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { createContext, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useBookingAction } from '../../hooks/bookings';
+import { useOfflineReason } from '../../hooks/useOnline';
 import { Button, Column, Row, Text } from '../ui';
-import { useActionControl } from './useActionControl';
+import { ACTIONS } from './actions';
 
-/** Give it `key={action}`, so that an open sheet never turns into another action's. */
-export function ActionButton({ booking, action, pill }) {
-  const { title, reason, onPress, sheet } = useActionControl(booking, action);
+const ActionsContext = createContext();
+
+/** Holds the open sheet, so that it stays when a live update takes its button away. */
+export function BookingActions({ booking, children }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { mutateAsync: accept } = useBookingAction(booking?.id, 'accept');
+  const [opened, open] = useState(null);
   return (
-    <>
-      <Button pill={pill} title={title} disabledReason={reason} onPress={onPress} />
-      {sheet}
-    </>
+    <ActionsContext value={{ booking, navigation, accept, open }}>
+      {children}
+      {/* A sheet steps aside for a screen that it opens, and is back afterwards. */}
+      {opened && booking && isFocused && (
+        <opened.Sheet {...opened.props} booking={booking} onClose={() => open(null)} />
+      )}
+    </ActionsContext>
   );
 }
 
-export function AnswerButtons({ booking }) {
-  const decline = useActionControl(booking, 'decline');
-  const accept = useActionControl(booking, 'accept');
+/** What a button for `action` needs: its look, why it is unavailable, and its press. */
+export function useActionControl(action, sheetProps) {
+  const context = useContext(ActionsContext);
+  const offlineReason = useOfflineReason();
+  const { booking, open } = context;
+  const { title, icon, tone, worksOffline, Sheet, press } = ACTIONS[action];
+  return {
+    title: title(booking),
+    icon,
+    tone,
+    reason: booking.blockedActions[action]?.message ?? (worksOffline ? undefined : offlineReason),
+    onPress: () => (Sheet ? open({ Sheet, props: sheetProps }) : press(context)),
+  };
+}
+
+export function ActionButton({ action, sheetProps, ...look }) {
+  const { title, reason, onPress } = useActionControl(action, sheetProps);
+  return <Button title={title} disabledReason={reason} onPress={onPress} {...look} />;
+}
+
+export function AnswerButtons() {
+  const decline = useActionControl('decline');
+  const accept = useActionControl('accept');
   const propsOf = ({ title, reason, onPress }) => ({ title, onPress, disabled: Boolean(reason) });
   return (
     <Column gap={8}>
@@ -28,7 +60,6 @@ export function AnswerButtons({ booking }) {
           {accept.reason}
         </Text>
       )}
-      {decline.sheet}
     </Column>
   );
 }

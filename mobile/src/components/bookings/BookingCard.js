@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { OPEN_STATES } from '@storage/rules';
 import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../../theme';
 import { showMoney } from '../../utils/format';
 import { SPACE_TYPE_LOOKS } from '../listings/labels';
-import { Card, Divider, Fill, Icon, IconTile, Row, Text, Touchable } from '../ui';
-import { ActionButton, AnswerButtons } from './ActionButtons';
-import { awaitsMyAnswer, mainActionOf } from './actionLooks';
+import { Card, Column, Divider, Fill, Icon, IconTile, Row, Text, Touchable } from '../ui';
+import { ActionButton, AnswerButtons, BookingActions } from './ActionButtons';
+import { awaitsMyAnswer, mainActionOf } from './actions';
 import { ArrearsBadge, StateBadge, TimeLeftBadge } from './BookingBadges';
-import { BookingFacts } from './BookingFacts';
+import { BookingFacts, ContentsFact, FreeAreaRow } from './BookingFacts';
 import { monthlyAmount, nameOf, otherRole, showNextStep } from './bookingWords';
-import { FreeAreaRow } from './FreeAreaRow';
 import { PayoutPreview } from './PayoutPreview';
 import { PersonSummary } from './PersonSummary';
 import { ZoneNote } from './ZoneNote';
@@ -21,7 +21,11 @@ function RequestSummary({ booking }) {
         <Text variant="overline" tone="muted">
           New request
         </Text>
-        <TimeLeftBadge deadline={booking.nextStep.deadline} />
+        {awaitsMyAnswer(booking) ? (
+          <TimeLeftBadge deadline={booking.nextStep.deadline} />
+        ) : (
+          <StateBadge state={booking.state} />
+        )}
       </Row>
       <PersonSummary booking={booking}>
         <Icon name="chevron-forward" size={18} tone="muted" />
@@ -29,6 +33,7 @@ function RequestSummary({ booking }) {
       <Divider />
       <Text variant="strong">{booking.listing.title}</Text>
       <BookingFacts booking={booking} />
+      <ContentsFact booking={booking} lines={3} />
       <ZoneNote timeZone={booking.timeZone} />
       <FreeAreaRow booking={booking} />
       <Divider />
@@ -75,29 +80,54 @@ function BookingSummary({ booking }) {
   );
 }
 
-export function BookingCard({ booking }) {
-  const navigation = useNavigation();
-  const awaitsAnswer = awaitsMyAnswer(booking);
-  const action = mainActionOf(booking);
-
+/** Once answered, a line as high as the buttons takes their place. */
+function Answer({ booking }) {
+  if (awaitsMyAnswer(booking)) return <AnswerButtons />;
+  const outcome = {
+    accepted: 'Accepted and paid',
+    requested: 'Accepted. The payment is still to come',
+  }[booking.state];
   return (
-    <Card label={`${booking.listing.title}, ${nameOf(booking, otherRole(booking))}`}>
-      <Touchable
-        onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
-        style={styles.summary}
-      >
-        {awaitsAnswer ? <RequestSummary booking={booking} /> : <BookingSummary booking={booking} />}
-      </Touchable>
-      {awaitsAnswer ? (
-        <AnswerButtons booking={booking} />
-      ) : (
-        action && <ActionButton key={action} pill booking={booking} action={action} />
-      )}
-    </Card>
+    <Row style={styles.outcome}>
+      {outcome && <Icon name="checkmark-circle" tone="success" />}
+      <Text variant="label">{outcome ?? 'This request has closed'}</Text>
+    </Row>
+  );
+}
+
+function MainButton({ booking }) {
+  const action = mainActionOf(booking);
+  const variant = booking.nextStep.actor === booking.role ? 'primary' : 'secondary';
+  return action ? <ActionButton pill action={action} variant={variant} /> : null;
+}
+
+/** `isSettling`: the list has just moved, so a tap was aimed at something else. */
+export function BookingCard({ booking, asRequest, isSettling }) {
+  const navigation = useNavigation();
+  return (
+    <BookingActions booking={booking}>
+      <Card label={`${booking.listing.title}, ${nameOf(booking, otherRole(booking))}`}>
+        <Touchable
+          onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+          style={styles.summary}
+        >
+          {asRequest ? <RequestSummary booking={booking} /> : <BookingSummary booking={booking} />}
+        </Touchable>
+        {asRequest ? (
+          <Column style={isSettling && styles.untouchable}>
+            <Answer booking={booking} />
+          </Column>
+        ) : (
+          <MainButton booking={booking} />
+        )}
+      </Card>
+    </BookingActions>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: 12 },
   badges: { flexShrink: 1 },
+  outcome: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  untouchable: { pointerEvents: 'none' },
 });

@@ -51,3 +51,5 @@ export function actorName(booking, actor) {
 export const showItem = ({ name, quantity }) => (quantity > 1 ? `${quantity} × ${name}` : name);
 
 export const CHECK_NAMES = { in: 'Check-in', out: 'Check-out' };
+
+export const visitName = ({ checkInAt }) => (checkInAt ? 'Visit' : 'Drop-off');

@@ -1,8 +1,10 @@
-export { useBooking, useBookings, useListedBooking } from './useBooking';
-export { useBookingAction, useCorrectDeclaredValue } from './useBookingAction';
+export { useBooking, useBookings, useCheckEvent, useListedBooking } from './useBooking';
+export { actionKey, useBookingAction, useCorrectDeclaredValue } from './useBookingAction';
+export { useBookingChange, visitOf } from './useBookingChange';
 export { useBookingGroups } from './useBookingGroups';
-export { useBookingRequest } from './useBookingRequest';
-export { lastSubmission, submittedItemsById, useSpentDraftCleanup } from './checkDraft';
+export { useArrivedRequest, useBookingRequest } from './useBookingRequest';
+export { dropCheckDraft, lastSubmission, submittedItemsById } from './checkDraft';
 export { useHostCheck } from './useHostCheck';
+export { useNewItems } from './useNewItems';
 export { useTenantCheck } from './useTenantCheck';
-export { NEEDS_YOU } from './groupBookings';
+export { NEEDS_YOU, needsMe, OVERDUE } from './groupBookings';

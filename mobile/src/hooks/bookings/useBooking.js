@@ -1,7 +1,7 @@
 import { RUNNING_STATES } from '@storage/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { fetchBookings } from '../../api/bookings';
+import { fetchBookings, fetchCheckEvent } from '../../api/bookings';
 import { usePagedQuery } from '../usePagedQuery';
 import { bookingQuery, findListedBooking, keepOnDevice } from './bookingCache';
 
@@ -17,6 +17,14 @@ export function useListedBooking(id) {
   const query = useBooking(id);
   return query.data ? query : { ...query, data: findListedBooking(id) };
 }
+
+/** A submission that a later one has replaced, which the booking itself holds only in outline. */
+export const useCheckEvent = (bookingId, eventId) =>
+  useQuery({
+    queryKey: ['checkEvent', eventId],
+    queryFn: () => fetchCheckEvent(bookingId, eventId),
+    staleTime: Infinity,
+  });
 
 /** Newest first, as `items`. */
 export function useBookings({ role, states, limit = 50 }) {

@@ -30,6 +30,7 @@ export function useBookingGroups(role) {
   const byId = new Map(lists.flatMap(({ items }) => items).map((each) => [each.id, each]));
   const failed = lists.find(({ isError }) => isError);
   return {
+    bookings: [...byId.values()],
     groups: groupBookings([...byId.values()]),
     query: {
       ...(ended.hasNextPage ? ended : neverStored),

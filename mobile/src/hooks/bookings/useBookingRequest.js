@@ -1,39 +1,29 @@
-import { CLOSED_STATES, MAX_PAGE_SIZE } from '@storage/rules';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { CLOSED_STATES } from '@storage/rules';
+import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { fetchBooking, fetchBookings, requestBooking } from '../../api/bookings';
+import { useEffect } from 'react';
+import { fetchBooking, requestBooking } from '../../api/bookings';
+import { showToast } from '../../device/toast';
 import { requestDrafts } from '../../services/drafts/bookingDrafts';
+import { useCommand, useReceipt } from '../useCommand';
 import { useNow } from '../useNow';
-import { readRequestDraft } from './readRequestDraft';
 import { showBooking } from './bookingCache';
+import { keepLaterEdits, readRequestDraft, UNTRIED } from './requestDraft';
 
 const rateOf = ({ pricePerM2Month, currency }) => ({ pricePerM2Month, currency });
 
 const isSameRate = (a, b) => a.pricePerM2Month === b.pricePerM2Month && a.currency === b.currency;
 
-async function sendOrFindEarlier(request, key) {
-  try {
-    return { booking: await requestBooking(request, key), wasSentBefore: false };
-  } catch (error) {
-    if (error.code !== 'idempotency_key_reused') throw error;
-    // An earlier try got through unanswered, and the draft was edited since.
-    const { items } = await fetchBookings({ role: 'tenant', limit: MAX_PAGE_SIZE });
-    const listed = items.find(({ listingId }) => listingId === request.listingId);
-    if (!listed) throw error;
-    return { booking: await fetchBooking(listed.id), wasSentBefore: true };
-  }
-}
-
-/** Resolves to `{ booking, wasSentBefore }`. */
-async function requestOnce({ request, key }) {
-  let sent = await sendOrFindEarlier(request, key);
-  // That earlier try has since been cancelled or has lapsed, so this is a new request.
-  if (CLOSED_STATES.includes(sent.booking.state)) {
-    const draft = requestDrafts.change(request.listingId, { key: randomUUID() });
-    sent = await sendOrFindEarlier(request, draft.key);
-  }
-  await showBooking(sent.booking);
-  return sent;
+/** Settles a draft whose request turns out to have arrived without an answer. */
+export function useArrivedRequest(listingId, draft, enabled) {
+  const isAsSent = draft.wasTried && !draft.isEditedAfterTry;
+  const bookingId = useReceipt({ kind: 'booking', key: draft.key, enabled });
+  useEffect(() => {
+    if (!bookingId) return;
+    if (isAsSent) requestDrafts.drop(listingId);
+    else keepLaterEdits(listingId, bookingId);
+    showToast('Your request got through');
+  }, [listingId, bookingId, isAsSent]);
 }
 
 /** The booking form's state. Its draft holds the idempotency key. */
@@ -44,16 +34,18 @@ export function useBookingRequest(listing) {
   const changeDraft = (changes) => requestDrafts.change(listing.id, changes);
   const { values, request, problems, price } = readRequestDraft(draft, listing, now);
 
-  const sending = useMutation({
-    mutationFn: requestOnce,
-    onSuccess: () => requestDrafts.drop(listing.id),
+  const sending = useCommand({
+    keyOf: ({ key }) => key,
+    send: async ({ body }, key) => ({ booking: await requestBooking(body, key) }),
+    onEarlier: async (id) => ({ booking: await fetchBooking(id), isEarlierTry: true }),
+    onSuccess: ({ booking }) => showBooking(booking),
     // A refusal means that the listing or the account is no longer as shown.
-    onError: (error) =>
-      error.isTemporary ||
-      Promise.all([
-        queryClient.invalidateQueries({ queryKey: ['listing', listing.id] }),
-        queryClient.invalidateQueries({ queryKey: ['me'] }),
-      ]),
+    async onError(error) {
+      if (error.isTemporary) return;
+      changeDraft(UNTRIED);
+      const stale = [['listing', listing.id], ['me'], ['bookings']];
+      await Promise.all(stale.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    },
   });
 
   function change(changes) {
@@ -63,19 +55,25 @@ export function useBookingRequest(listing) {
       rate: rateOf(listing),
       ...current,
       ...changes,
+      title: listing.title,
+      isEditedAfterTry: current.wasTried,
     }));
   }
 
-  function submit(onSent) {
+  async function send(key) {
     // Fixed now, so that a retry after midnight is still the same request.
-    const { key } = changeDraft({ startDate: request.startDate, rate: rateOf(listing) });
-    const expected = {
+    changeDraft({ key, startDate: request.startDate, rate: rateOf(listing), wasTried: true });
+    const body = {
+      ...request,
       expectedMonthlyPrice: price.monthlyPrice,
       expectedCurrency: listing.currency,
     };
-    return sending
-      .mutateAsync({ request: { ...request, ...expected }, key })
-      .then(onSent, () => {});
+    const sent = await sending.mutateAsync({ body, key });
+    // An earlier try has since been cancelled or has lapsed, so this is a new request.
+    if (CLOSED_STATES.includes(sent.booking.state) && key === draft.key) return send(randomUUID());
+    if (sent.isEarlierTry) keepLaterEdits(listing.id, sent.booking.id);
+    else requestDrafts.drop(listing.id);
+    return sent;
   }
 
   return {
@@ -86,6 +84,6 @@ export function useBookingRequest(listing) {
     earlierRate: draft.rate && !isSameRate(draft.rate, listing) ? draft.rate : undefined,
     failure: sending.error,
     change,
-    submit,
+    submit: (onSent) => send(draft.key).then(onSent, () => {}),
   };
 }

@@ -1,6 +1,6 @@
 import { itemsInStorage, itemsLackingEvidence, submissionChecks } from '@storage/rules';
 import { useMutation } from '@tanstack/react-query';
-import { flushInventory } from '../../services/inventory';
+import { changeItem, flushInventory } from '../../services/inventory';
 import { ensureAllUploaded } from '../../services/media';
 import { checkDrafts } from '../../services/drafts/bookingDrafts';
 import { useInventory } from '../inventory/useInventory';
@@ -8,24 +8,29 @@ import { dropCheckDraft, submittedItemsById } from './checkDraft';
 import { useBookingAction } from './useBookingAction';
 
 /** After a send-back only the faulty photos need retaking. At check-in, inventory photos count. */
-function startingEntry(item, kind, sent) {
-  if (sent) return { photos: sent.photoUrls, isMissing: sent.missing, note: sent.note ?? '' };
-  const photos = kind === 'in' ? (item.photoUrls ?? []) : [];
-  return { photos, isMissing: false, note: '' };
+function startingEntry(item, kind, sent, shared) {
+  const earlier = sent?.photoUrls ?? (kind === 'in' ? item.photoUrls : []);
+  const photos = shared.length > 0 ? [] : earlier;
+  return { photos, isMissing: Boolean(sent?.missing), note: sent?.note ?? '' };
 }
 
-const toSubmitted = ({ id, entry }) =>
-  entry.isMissing ? { id, photoUrls: [], note: entry.note } : { id, photoUrls: entry.photos };
+function toSubmitted({ id, entry: { isMissing, note, photos } }, shared) {
+  if (isMissing) return { id, photoUrls: [], note };
+  return { id, photoUrls: photos.length > 0 ? photos : shared };
+}
 
 const withUploadedPhotos = async (item) => ({
   ...item,
   photoUrls: await ensureAllUploaded(item.photoUrls),
 });
 
-/** The tenant's side of a check: a row for each stored item, kept as a draft until it is sent. */
+/**
+ * The tenant's side of a check: a row for each stored item, kept as a draft until it is sent.
+ * `shared` photos serve each item that has none of its own.
+ */
 export function useTenantCheck(booking, kind) {
   const drafts = checkDrafts[kind];
-  const { entries = {}, note = '' } = drafts.useDraft(booking.id);
+  const { entries = {}, note = '', photos: shared = [] } = drafts.useDraft(booking.id);
   const inventory = useInventory(booking.id);
   const action = useBookingAction(booking.id, `check-${kind}`);
 
@@ -33,10 +38,9 @@ export function useTenantCheck(booking, kind) {
   const rows = itemsInStorage(inventory.items).map((item) => ({
     id: item.id,
     item,
-    entry: entries[item.id] ?? startingEntry(item, kind, sentBefore.get(item.id)),
+    entry: entries[item.id] ?? startingEntry(item, kind, sentBefore.get(item.id), shared),
   }));
-  // The general note is left out here: it would count as reporting every item missing.
-  const items = rows.map(toSubmitted);
+  const items = rows.map((row) => toSubmitted(row, shared));
   const lacking = itemsLackingEvidence(kind, inventory.items, { items });
   const noteProblem = submissionChecks.note(note);
 
@@ -45,6 +49,10 @@ export function useTenantCheck(booking, kind) {
       await flushInventory();
       const uploaded = await Promise.all(items.map(withUploadedPhotos));
       await action.mutateAsync({ items: uploaded, note });
+      rows.forEach(({ item }, index) => {
+        const { photoUrls } = uploaded[index];
+        if (kind === 'in' && item.photoUrls.length === 0) changeItem(item, { photoUrls });
+      });
       dropCheckDraft(booking.id, kind);
     },
     // Another device may have added an item, which then needs its photo too.
@@ -63,6 +71,8 @@ export function useTenantCheck(booking, kind) {
     note,
     noteProblem,
     failure: sending.error,
+    shared,
+    setShared: (photos) => change({ photos }),
     setNote: (text) => change({ note: text }),
     changeEntry: ({ id, entry }, changes) =>
       change((draft) => ({

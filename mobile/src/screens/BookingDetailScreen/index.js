@@ -1,10 +1,14 @@
-import { wasNeverStored } from '@storage/rules';
-import { mainActionOf, otherActionsOf } from '../../components/bookings/actionLooks';
+import { OPEN_STATES, wasNeverStored } from '@storage/rules';
+import { BookingActions } from '../../components/bookings/ActionButtons';
+import { mainActionOf } from '../../components/bookings/actions';
+import { SpentDrafts } from '../../components/bookings/UnsentDrafts';
 import { QueryView } from '../../components/data';
 import { CoverageCard } from '../../components/insurance/CoverageCard';
 import { Screen } from '../../components/layout';
-import { useBooking, useSpentDraftCleanup } from '../../hooks/bookings';
-import { AccessCard } from './components/AccessCard';
+import { ContactSupport } from '../../components/support/ContactSupport';
+import { MenuCard, Row, Text } from '../../components/ui';
+import { useBooking } from '../../hooks/bookings';
+import { Access } from './components/Access';
 import { ActionList } from './components/ActionList';
 import { CheckPhotos } from './components/CheckPhotos';
 import { DetailFooter } from './components/DetailFooter';
@@ -14,25 +18,43 @@ import { PaymentsCard } from './components/PaymentsCard';
 import { PersonCard } from './components/PersonCard';
 import { SummaryCard } from './components/SummaryCard';
 
+/** What is rarely needed, a row for each. */
+function Records({ booking, hasAccess }) {
+  const hasChecks = booking.checkEvents.length > 0;
+  if (!hasAccess && !hasChecks) return null;
+  return (
+    <MenuCard>
+      {hasAccess && <Access booking={booking} />}
+      {hasChecks && <CheckPhotos booking={booking} />}
+    </MenuCard>
+  );
+}
+
 function BookingDetail({ booking, accessFirst }) {
-  useSpentDraftCleanup(booking);
-  const isOnTheWay = booking.role === 'tenant' && booking.state === 'accepted';
+  const { role, state, reference } = booking;
+  const needsWay = accessFirst || (role === 'tenant' && state === 'accepted');
   const coverage = !wasNeverStored(booking) && <CoverageCard booking={booking} />;
-  const access = !accessFirst && <AccessCard booking={booking} />;
   return (
     <>
       <SummaryCard booking={booking} />
-      {accessFirst && <AccessCard booking={booking} />}
       <NextStep booking={booking} />
-      {booking.role === 'tenant' && coverage}
-      {isOnTheWay && access}
+      <SpentDrafts booking={booking} />
+      {needsWay && (
+        <MenuCard>
+          <Access isWanted booking={booking} />
+        </MenuCard>
+      )}
+      {role === 'tenant' && coverage}
       <PersonCard booking={booking} />
+      <ActionList booking={booking} />
       <PaymentsCard booking={booking} />
-      {booking.role === 'host' && coverage}
-      {!isOnTheWay && access}
-      <ActionList booking={booking} actions={otherActionsOf(booking)} />
-      <CheckPhotos booking={booking} />
+      {role === 'host' && coverage}
+      <Records booking={booking} hasAccess={!needsWay && OPEN_STATES.includes(state)} />
       <HistoryCard booking={booking} />
+      <Row wrap spread>
+        <Text selectable variant="small" tone="muted">{`Reference ${reference}`}</Text>
+        {!booking.nextStep.contactSupport && <ContactSupport reference={reference} />}
+      </Row>
     </>
   );
 }
@@ -42,14 +64,16 @@ export function BookingDetailScreen({ route }) {
   const query = useBooking(bookingId);
   const action = query.data && mainActionOf(query.data);
   return (
-    <Screen
-      title="Booking"
-      onRefresh={query.refetch}
-      footer={action && <DetailFooter booking={query.data} action={action} />}
-    >
-      <QueryView query={query}>
-        {(booking) => <BookingDetail booking={booking} accessFirst={accessFirst} />}
-      </QueryView>
-    </Screen>
+    <BookingActions key={bookingId} booking={query.data}>
+      <Screen
+        title="Booking"
+        onRefresh={query.refetch}
+        footer={action && <DetailFooter booking={query.data} action={action} />}
+      >
+        <QueryView query={query}>
+          {(booking) => <BookingDetail booking={booking} accessFirst={accessFirst} />}
+        </QueryView>
+      </Screen>
+    </BookingActions>
   );
 }

@@ -1,8 +1,27 @@
-import { StyleSheet } from 'react-native';
-import { FIELD_MIN_HEIGHT, fonts, radii } from '../../theme';
+import { radii, themedStyles } from '../../theme';
 
-export const styles = StyleSheet.create({
+export const PLAN_SIZE = { width: 248, height: 112 };
+
+export const useStyles = themedStyles(({ colors }) => ({
   photo: { width: 64, height: 64, borderRadius: radii.control },
-  step: { width: FIELD_MIN_HEIGHT, height: FIELD_MIN_HEIGHT, borderRadius: radii.control },
-  area: { fontFamily: fonts.bold, fontSize: 22, textAlign: 'center' },
-});
+  contents: { minHeight: 84 },
+  count: { minWidth: 36 },
+  plan: {
+    minHeight: PLAN_SIZE.height + 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 12,
+    borderRadius: radii.control,
+    backgroundColor: colors.page,
+  },
+  floor: { borderRadius: 4, backgroundColor: colors.border },
+  pile: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: colors.page,
+    backgroundColor: colors.accentFill,
+  },
+}));

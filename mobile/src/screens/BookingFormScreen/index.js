@@ -1,38 +1,68 @@
-import { findRequestBlockers } from '@storage/rules';
-import { QueryPlaceholder, StaleBanner } from '../../components/data';
+import { findOpenRequestsBlocker, findRequestBlockers } from '@storage/rules';
+import { OperatorLinks } from '../../components/account/OperatorLinks';
+import { DraftNotice } from '../../components/bookings/UnsentDrafts';
+import { EmptyState, QueryPlaceholder, StaleBanner } from '../../components/data';
 import { MoneyField } from '../../components/form';
 import { CoverageBar } from '../../components/insurance/CoverageBar';
 import { Screen } from '../../components/layout';
 import { Card, Divider } from '../../components/ui';
 import { useMe, useMeQuery } from '../../hooks/account/useMe';
-import { useBookingRequest } from '../../hooks/bookings';
+import { useBookingGroups, useBookingRequest } from '../../hooks/bookings';
 import { useListing } from '../../hooks/listings/useListing';
+import { useNow } from '../../hooks/useNow';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { showToast } from '../../device/toast';
-import { AreaStepper } from './components/AreaStepper';
-import { DateFields } from './components/DateFields';
+import { requestDrafts } from '../../services/drafts/bookingDrafts';
+import { openTab } from '../../services/navigationRef';
 import { MissingSteps } from './components/MissingSteps';
 import { OpenBookingNotice } from './components/OpenBookingNotice';
 import { PriceBreakdown } from './components/PriceBreakdown';
+import { AreaFields, DateFields } from './components/RequestFields';
 import { SpaceSummary } from './components/SpaceSummary';
 import { SubmitFooter } from './components/SubmitFooter';
 import { Terms } from './components/Terms';
 
 const TITLE = 'Request storage';
 
+function useBlockers(listing) {
+  const { bookings } = useBookingGroups('tenant');
+  const overdue = bookings.find(({ flagged }) => flagged);
+  const requests = bookings.filter(({ state }) => state === 'requested');
+  const tooMany = findOpenRequestsBlocker(requests, listing.id, useNow());
+  const blockers = findRequestBlockers({ ...useMe(), hasOverdueRent: Boolean(overdue) }, listing);
+  return { blockers: blockers.concat(tooMany ?? []), overdue };
+}
+
+function SpaceGone({ listingId }) {
+  const draft = requestDrafts.useDraft(listingId);
+  return (
+    <>
+      <EmptyState
+        icon="pause-circle-outline"
+        title="This space is no longer on offer"
+        message="It has been paused or taken down, so it takes no new requests."
+        action={{ title: 'Find another space', onPress: () => openTab('Explore') }}
+      />
+      {Boolean(draft.key) && (
+        <DraftNotice
+          draft={draft}
+          title="What you had entered"
+          onDiscard={() => void requestDrafts.drop(listingId)}
+        />
+      )}
+    </>
+  );
+}
+
 function RequestForm({ query, navigation }) {
   const listing = query.data;
   const form = useBookingRequest(listing);
   const { values, request, problems, change } = form;
-  const blockers = findRequestBlockers(useMe(), listing);
+  const { blockers, overdue } = useBlockers(listing);
 
-  function openBooking({ booking, wasSentBefore }) {
-    if (wasSentBefore) {
-      const message = 'Your later edits were not sent. Cancel it to request something else.';
-      showToast('Your first try got through', { message, tone: 'info' });
-    } else {
-      showToast('Request sent', { message: 'Nothing is charged until the host accepts.' });
-    }
+  function openBooking({ booking, isEarlierTry }) {
+    const title = isEarlierTry ? 'Your first try got through' : 'Request sent';
+    showToast(title, { message: 'Nothing is charged until the host accepts.' });
     navigation.replace('BookingDetail', { bookingId: booking.id });
   }
 
@@ -50,20 +80,15 @@ function RequestForm({ query, navigation }) {
       <StaleBanner query={query} />
       <SpaceSummary listing={listing} />
       <OpenBookingNotice listingId={listing.id} />
-      <MissingSteps blockers={blockers} />
+      <MissingSteps blockers={blockers} overdue={overdue} />
       <Divider />
-      <AreaStepper
-        text={values.areaText}
-        freeAreaM2={listing.freeAreaM2}
-        error={values.areaText.trim() && problems.areaM2}
-        onChange={(areaText) => change({ areaText })}
-      />
+      <AreaFields listing={listing} values={values} errors={problems} onChange={change} />
       <MoneyField
         label="Declared value"
         currency={listing.currency}
         value={values.valueText}
         error={values.valueText.trim() && problems.declaredValue}
-        hint="What your things are worth. You can correct it until check-in."
+        hint="What your things are worth today, not their price new. You can correct it until check-in, and raise it later."
         onChangeText={(valueText) => change({ valueText })}
       />
       <Card label="Insurance">
@@ -75,6 +100,7 @@ function RequestForm({ query, navigation }) {
       <DateFields listing={listing} values={values} errors={problems} onChange={change} />
       <PriceBreakdown listing={listing} form={form} />
       <Terms />
+      <OperatorLinks />
     </Screen>
   );
 }
@@ -84,12 +110,17 @@ export function BookingFormScreen({ route, navigation }) {
   useRefetchOnFocus(query);
   useRefetchOnFocus(useMeQuery());
 
-  if (query.data && query.error?.status !== 404) {
+  const isGone = query.error?.status === 404 || (query.data && query.data.state !== 'active');
+  if (query.data && !isGone) {
     return <RequestForm query={query} navigation={navigation} />;
   }
   return (
     <Screen modal title={TITLE}>
-      <QueryPlaceholder query={query} />
+      {isGone ? (
+        <SpaceGone listingId={route.params.listingId} />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
     </Screen>
   );
 }

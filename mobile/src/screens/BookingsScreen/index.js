@@ -1,4 +1,5 @@
 import { BookingList } from '../../components/bookings/BookingList';
+import { UnsentRequests } from '../../components/bookings/UnsentDrafts';
 import { EmptyState } from '../../components/data';
 import { TabScreen } from '../../components/layout';
 import { TestModeBadge } from '../../components/ui';
@@ -16,7 +17,7 @@ export function BookingsScreen({ navigation }) {
   );
   return (
     <TabScreen title="Bookings" action={<TestModeBadge />} scroll={false}>
-      <BookingList groups={groups} query={query} empty={empty} />
+      <BookingList groups={groups} query={query} header={<UnsentRequests />} empty={empty} />
     </TabScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useBookingAction } from '../../../hooks/bookings';
 import { useOfflineReason } from '../../../hooks/useOnline';
-import { showError } from '../../../device/toast';
+import { showError, showToast } from '../../../device/toast';
 import { ConfirmSheet } from '../../ui';
 
 /** Confirms one action. `onDone` gets the new booking, and may throw to keep the sheet open. */
@@ -17,8 +17,9 @@ export function ActionSheet({ booking, action, body, onDone, disabledReason, ...
       onDone(await send(body));
     } catch (error) {
       if (error.status !== 409) throw error;
-      // The booking has moved on and may take this sheet with it, so a toast says why.
-      showError(error);
+      // The sheet closes on the booking as it now is, so a toast says why.
+      if (error.code === 'wrong_state') showToast('This booking had changed', { tone: 'info' });
+      else showError(error);
     }
   }
 

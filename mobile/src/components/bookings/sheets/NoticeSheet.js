@@ -1,5 +1,6 @@
 import {
   chargesUntil,
+  leavingSaves,
   NOTICE_DAYS,
   noticeDateRange,
   problem,
@@ -11,8 +12,8 @@ import { useNow } from '../../../hooks/useNow';
 import { showToast } from '../../../device/toast';
 import { showCount, showDate, showMoney } from '../../../utils/format';
 import { DatePickerField } from '../../form';
-import { Card, Divider, TestModeBadge, Text, ValueRow } from '../../ui';
-import { monthlyAmount, showPeriod } from '../bookingWords';
+import { Card, Divider, Notice, TestModeBadge, Text, ValueRow } from '../../ui';
+import { showPeriod } from '../bookingWords';
 import { ZoneNote } from '../ZoneNote';
 import { ActionSheet } from './ActionSheet';
 
@@ -21,8 +22,10 @@ const CHARGES_LISTED = 3;
 function NoticeEffect({ booking, endDate }) {
   const isTenant = booking.role === 'tenant';
   const money = (amount) => showMoney(amount, booking.currency);
-  const monthly = monthlyAmount(booking);
-  const charges = chargesUntil(booking, endDate).map(({ date }) => ({ date, amount: monthly }));
+  const charges = chargesUntil(booking, endDate).map(({ date, amount, hostPayout }) => ({
+    date,
+    amount: isTenant ? amount : hostPayout,
+  }));
   const later = charges.slice(CHARGES_LISTED);
   const overdue = isTenant ? booking.amountDue : 0;
 
@@ -54,6 +57,17 @@ function NoticeEffect({ booking, endDate }) {
   );
 }
 
+function EarlyLeaving({ booking, endDate, now }) {
+  const saving = leavingSaves(booking, endDate, now).at(-1);
+  if (!saving) return null;
+  const day = showDate(saving.leaveBy);
+  const message =
+    booking.role === 'tenant'
+      ? `Check out by ${day} and you save the last month: ${showMoney(saving.amount, booking.currency)}.`
+      : `If the tenant checks out by ${day}, the last payout falls away.`;
+  return <Notice message={`${message} No month that begins after check-out is charged.`} />;
+}
+
 export function NoticeSheet({ booking, onClose }) {
   const now = useNow();
   const { first, last } = noticeDateRange(booking, now);
@@ -80,10 +94,11 @@ export function NoticeSheet({ booking, onClose }) {
         min={first}
         max={last}
         error={error}
-        hint={`At least ${NOTICE_DAYS} days ahead. You can't extend it afterwards.`}
+        hint={`At least ${NOTICE_DAYS} days ahead. Moving it later takes you both.`}
         onChange={setEndDate}
       />
       <ZoneNote timeZone={booking.timeZone} />
+      {!error && <EarlyLeaving booking={booking} endDate={endDate} now={now} />}
       {!error && <NoticeEffect booking={booking} endDate={endDate} />}
     </ActionSheet>
   );

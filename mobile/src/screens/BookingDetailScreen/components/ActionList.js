@@ -1,55 +1,45 @@
-import { useActionControl } from '../../../components/bookings/useActionControl';
-import { Fill, Icon, IconTile, MenuCard, Section, Text, Touchable } from '../../../components/ui';
+import { useActionControl } from '../../../components/bookings/ActionButtons';
+import { otherActionsOf } from '../../../components/bookings/actions';
+import { Fill, Icon, MenuCard, Section, Text, Touchable } from '../../../components/ui';
 import { useGuardedPress } from '../../../hooks/useGuardedPress';
 import { styles } from '../BookingDetailScreen.styles';
 
-function ActionRow({ booking, action }) {
-  const { title, icon, isDestructive, reason, onPress, sheet } = useActionControl(booking, action);
+function ActionRow({ action }) {
+  const { title, icon, tone, reason, onPress } = useActionControl(action);
   const [press] = useGuardedPress(onPress);
-  const [iconTone, titleTone] = reason
-    ? ['neutral', 'muted']
-    : isDestructive
-      ? ['danger', 'danger']
-      : ['accent', 'text'];
-
   return (
-    <>
-      <Touchable
-        aria-label={title}
-        accessibilityHint={reason}
-        disabled={Boolean(reason)}
-        onPress={press}
-        style={styles.actionRow}
-      >
-        <IconTile icon={icon} tone={iconTone} size={36} />
-        <Fill>
-          <Text variant="strong" tone={titleTone}>
-            {title}
+    <Touchable
+      aria-label={title}
+      accessibilityHint={reason}
+      disabled={Boolean(reason)}
+      onPress={press}
+      style={styles.row}
+    >
+      <Icon name={icon} tone={reason ? 'muted' : (tone ?? 'accent')} />
+      <Fill gap={0}>
+        <Text variant="label" tone={reason ? 'muted' : tone}>
+          {title}
+        </Text>
+        {Boolean(reason) && (
+          <Text variant="caption" tone="muted">
+            {reason}
           </Text>
-          {Boolean(reason) && (
-            <Text variant="small" tone="muted">
-              {reason}
-            </Text>
-          )}
-        </Fill>
-        {!reason && <Icon name="chevron-forward" size={18} tone="muted" />}
-      </Touchable>
-      {sheet}
-    </>
+        )}
+      </Fill>
+      {!reason && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </Touchable>
   );
 }
 
-export function ActionList({ booking, actions }) {
-  if (actions.length === 0) return null;
-  const isOpen = (action) => booking.actions.includes(action);
+export function ActionList({ booking }) {
+  const { open, blocked } = otherActionsOf(booking);
+  if (open.length + blocked.length === 0) return null;
   return (
     <Section title="Manage">
       <MenuCard>
-        {[...actions.filter(isOpen), ...actions.filter((action) => !isOpen(action))].map(
-          (action) => (
-            <ActionRow key={action} booking={booking} action={action} />
-          ),
-        )}
+        {[...open, ...blocked].map((action) => (
+          <ActionRow key={action} action={action} />
+        ))}
       </MenuCard>
     </Section>
   );

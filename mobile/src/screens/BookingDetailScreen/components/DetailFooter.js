@@ -9,18 +9,19 @@ export function DetailFooter({ booking, action }) {
   const label = booking.role === 'tenant' ? 'Per month' : 'Your monthly payout';
   const [shownLabel, amount] =
     action === 'pay' ? ['To pay', booking.amountDue] : [label, monthlyAmount(booking)];
+  const isMyTurn = booking.nextStep.actor === booking.role;
 
   if (action === 'accept') {
     return (
       <>
         <ValueRow strong label={label} value={money(amount)} />
-        <AnswerButtons booking={booking} />
+        <AnswerButtons />
       </>
     );
   }
   return (
     <PriceFooter label={shownLabel} amount={money(amount)}>
-      <ActionButton key={action} booking={booking} action={action} />
+      <ActionButton action={action} variant={isMyTurn ? 'primary' : 'secondary'} />
     </PriceFooter>
   );
 }

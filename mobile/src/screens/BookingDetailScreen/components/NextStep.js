@@ -1,9 +1,14 @@
-import { CLOSED_STATES } from '@storage/rules';
+import { useNavigation } from '@react-navigation/native';
+import { CLOSED_STATES, upcomingVisit } from '@storage/rules';
+import { ActionButton } from '../../../components/bookings/ActionButtons';
 import { showNextStep, showTimeLeft } from '../../../components/bookings/bookingWords';
 import { SentBackNotice } from '../../../components/bookings/SentBackNotice';
 import { ZoneNote } from '../../../components/bookings/ZoneNote';
-import { Column, Notice } from '../../../components/ui';
+import { ContactSupport } from '../../../components/support/ContactSupport';
+import { Button, Column, Notice, Row, Text } from '../../../components/ui';
+import { useActiveRole } from '../../../hooks/account/useMe';
 import { useNow } from '../../../hooks/useNow';
+import { styles } from '../BookingDetailScreen.styles';
 
 function lookOf({ nextStep, role, state, amountDue }) {
   if (nextStep.actor === role) {
@@ -21,6 +26,48 @@ function describeFlag({ flagged, role, state }) {
   return `The charge failed twice, so ${role === 'host' ? 'you' : 'the host'} may give notice.`;
 }
 
+function Tasks({ booking }) {
+  const navigation = useNavigation();
+  const hasInventoryTab = useActiveRole() === 'tenant';
+  const { tasks, contactSupport } = booking.nextStep;
+  const params = { bookingId: booking.id };
+  const look = { pill: true, variant: 'secondary' };
+  const listItems = () =>
+    hasInventoryTab
+      ? navigation.popTo('Tabs', { screen: 'Inventory', params })
+      : navigation.navigate('ItemForm', params);
+
+  const buttons = [
+    tasks.includes('agree-visit') && (
+      <ActionButton
+        key="visit"
+        {...look}
+        action="propose"
+        sheetProps={{ topic: 'visit' }}
+        icon="time-outline"
+        title="Agree a drop-off time"
+      />
+    ),
+    tasks.includes('list-items') && (
+      <Button
+        key="items"
+        {...look}
+        icon="cube-outline"
+        title="List your things"
+        onPress={listItems}
+      />
+    ),
+    contactSupport && <ContactSupport key="support" reference={booking.reference} />,
+  ].filter(Boolean);
+
+  if (buttons.length === 0) return null;
+  return (
+    <Row wrap align="flex-start" style={styles.tasks}>
+      {buttons}
+    </Row>
+  );
+}
+
 export function NextStep({ booking }) {
   const now = useNow();
   const { deadline } = booking.nextStep;
@@ -31,7 +78,15 @@ export function NextStep({ booking }) {
         {...look}
         title={title && deadline ? `${title} · ${showTimeLeft(deadline, now)}` : title}
         message={[showNextStep(booking), describeFlag(booking)].filter(Boolean).join(' ')}
-      />
+      >
+        {Boolean(upcomingVisit(booking, now) && booking.visitNote) && (
+          <Text variant="small">{`“${booking.visitNote}”`}</Text>
+        )}
+        {booking.nextStep.contactSupport && (
+          <Text selectable variant="label">{`Your reference is ${booking.reference}.`}</Text>
+        )}
+        <Tasks booking={booking} />
+      </Notice>
       <SentBackNotice booking={booking} />
       <ZoneNote timeZone={booking.timeZone} />
     </Column>

@@ -1,35 +1,35 @@
-import { awaitsMyAnswer } from '../../../components/bookings/actionLooks';
+import { awaitsMyAnswer } from '../../../components/bookings/actions';
 import { ArrearsBadge, StateBadge } from '../../../components/bookings/BookingBadges';
-import { BookingFacts } from '../../../components/bookings/BookingFacts';
-import { FreeAreaRow } from '../../../components/bookings/FreeAreaRow';
+import { BookingFacts, ContentsFact, FreeAreaRow } from '../../../components/bookings/BookingFacts';
 import { SPACE_TYPE_LOOKS } from '../../../components/listings/labels';
 import { Photo } from '../../../components/media';
-import { Card, Column, Divider, Row, Text } from '../../../components/ui';
+import { Card, Divider, Fill, Row, Text } from '../../../components/ui';
 import { styles } from '../BookingDetailScreen.styles';
 
 export function SummaryCard({ booking }) {
   const { title, type, town, photoUrl } = booking.listing;
   const { label, icon } = SPACE_TYPE_LOOKS[type];
   return (
-    <Card flush label="Summary">
-      <Photo source={photoUrl} icon={icon} style={styles.hero} />
-      <Column style={styles.summary}>
-        <Column gap={4}>
-          <Row wrap spread>
-            <Text variant="overline" tone="muted">
-              {[label, town].filter(Boolean).join(' · ')}
-            </Text>
-            <Row wrap>
-              <ArrearsBadge booking={booking} />
-              <StateBadge state={booking.state} />
-            </Row>
+    <Card label="Summary">
+      <Row gap={12} align="flex-start">
+        <Photo thumbnail source={photoUrl} icon={icon} style={styles.photo} />
+        <Fill gap={4}>
+          <Text variant="strong" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <Text variant="small" tone="muted">
+            {[label, town].filter(Boolean).join(' · ')}
+          </Text>
+          <Row wrap gap={4}>
+            <StateBadge state={booking.state} />
+            <ArrearsBadge booking={booking} />
           </Row>
-          <Text variant="heading">{title}</Text>
-        </Column>
-        <Divider />
-        <BookingFacts booking={booking} />
-        {awaitsMyAnswer(booking) && <FreeAreaRow booking={booking} />}
-      </Column>
+        </Fill>
+      </Row>
+      <Divider />
+      <BookingFacts booking={booking} />
+      {!booking.checkInAt && <ContentsFact booking={booking} />}
+      {awaitsMyAnswer(booking) && <FreeAreaRow booking={booking} />}
     </Card>
   );
 }

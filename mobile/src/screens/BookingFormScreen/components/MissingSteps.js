@@ -9,11 +9,11 @@ const ID_STEPS = {
 };
 
 /** The blockers that the tenant can clear from here. */
-export function MissingSteps({ blockers }) {
+export function MissingSteps({ blockers, overdue }) {
   const navigation = useNavigation();
   const { idStatus } = useMe();
   const lacks = (code) => blockers.some((blocker) => blocker.code === code);
-  if (!lacks('id_not_verified') && !lacks('card_required')) return null;
+  if (!lacks('id_not_verified') && !lacks('card_required') && !overdue) return null;
 
   return (
     <Column gap={8}>
@@ -34,6 +34,15 @@ export function MissingSteps({ blockers }) {
             title="Save a card"
             subtitle="Charged only if the host accepts"
             onPress={() => navigation.navigate('PaymentMethods')}
+          />
+        )}
+        {overdue && (
+          <MenuRow
+            icon="alert-circle-outline"
+            tone="warning"
+            title="Pay your overdue rent"
+            subtitle={overdue.listing.title}
+            onPress={() => navigation.navigate('BookingDetail', { bookingId: overdue.id })}
           />
         )}
       </MenuCard>

@@ -1,9 +1,10 @@
 import { coverPhotoOf, PRICE_UNIT, showPrice } from '../../../components/listings/labels';
 import { Photo } from '../../../components/media';
 import { Fill, Row, Text } from '../../../components/ui';
-import { styles } from '../BookingFormScreen.styles';
+import { useStyles } from '../BookingFormScreen.styles';
 
 export function SpaceSummary({ listing }) {
+  const styles = useStyles();
   return (
     <Row gap={12}>
       <Photo thumbnail source={coverPhotoOf(listing)} style={styles.photo} />

@@ -8,6 +8,7 @@ import { showMoney } from '../../../utils/format';
 
 const FIELD_NAMES = {
   areaM2: 'area',
+  contents: 'list of what you will store',
   declaredValue: 'declared value',
   startDate: 'start date',
   endDate: 'end date',

@@ -13,6 +13,11 @@ const TERMS = [
     text: 'Months count from the day you check in. A month that has begun is paid in full.',
   },
   {
+    icon: 'swap-horizontal-outline',
+    title: 'Plans can change',
+    text: 'The dates and the area can change later, if you both agree.',
+  },
+  {
     icon: 'arrow-undo-outline',
     title: 'Cancel free until check-in',
     text: `You get a full refund. After check-in, either of you can end it with ${NOTICE_DAYS} days' notice.`,

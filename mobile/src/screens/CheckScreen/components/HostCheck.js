@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatInstant, MAX_HOST_CHECK_PHOTOS } from '@storage/rules';
+import { MAX_HOST_CHECK_PHOTOS } from '@storage/rules';
 import { useState } from 'react';
-import { CHECK_NAMES, nameOf } from '../../../components/bookings/bookingWords';
+import { CHECK_NAMES } from '../../../components/bookings/bookingWords';
 import { FailureNotice } from '../../../components/bookings/FailureNotice';
-import { ZoneNote } from '../../../components/bookings/ZoneNote';
 import { MediaField, TextField } from '../../../components/form';
 import { Screen } from '../../../components/layout';
-import { Button, Card, Column, Notice, Row, Section, Text } from '../../../components/ui';
+import { Button, Card, Column, Row, Text } from '../../../components/ui';
 import { lastSubmission, submittedItemsById, useHostCheck } from '../../../hooks/bookings';
 import { useOfflineReason } from '../../../hooks/useOnline';
 import { showToast } from '../../../device/toast';
 import { byName } from '../../../utils/byName';
-import { showCount, showMoney } from '../../../utils/format';
+import { showMoney } from '../../../utils/format';
 import { styles } from '../CheckScreen.styles';
 import { ItemList } from './ItemList';
 import { SendBackSheet } from './SendBackSheet';
-import { SubmittedItemCard } from './SubmittedItemCard';
+import { SubmissionIntro } from './SubmissionIntro';
+import { SubmittedItemTile, TILES_PER_ROW } from './SubmittedItemTile';
 
 const WORDS = {
   in: {
@@ -28,29 +28,6 @@ const WORDS = {
     effect: () => 'Confirming ends the booking, its rent and its insurance, and frees the area.',
   },
 };
-
-function SubmissionIntro({ booking, submission: { items, note, at } }) {
-  const tenant = nameOf(booking, 'tenant');
-  const missing = items.filter((item) => item.missing).length;
-  return (
-    <Column>
-      <Column gap={4}>
-        <Text variant="heading">{`${tenant}'s photos`}</Text>
-        <Text variant="small" tone="muted">
-          {`${showCount(items.length, 'item')}, sent ${formatInstant(at, booking.timeZone)}. Check them against what you see.`}
-        </Text>
-      </Column>
-      <ZoneNote timeZone={booking.timeZone} />
-      {missing > 0 && (
-        <Notice
-          tone="warning"
-          message={`${tenant} reports ${showCount(missing, 'item')} missing.`}
-        />
-      )}
-      {Boolean(note) && <Notice tone="neutral" icon="chatbubble" message={`“${note}”`} />}
-    </Column>
-  );
-}
 
 export function HostCheck({ booking, kind }) {
   const navigation = useNavigation();
@@ -77,8 +54,9 @@ export function HostCheck({ booking, kind }) {
     finish('Photos sent back');
   }
 
-  const ownPart = (
-    <Section title="Your confirmation">
+  // The host's own photo comes first, so that it is in reach however long the grid is.
+  const header = (
+    <Column gap={16}>
       <Card>
         <MediaField
           label="Your photo"
@@ -87,17 +65,21 @@ export function HostCheck({ booking, kind }) {
           max={MAX_HOST_CHECK_PHOTOS}
           onChange={(photos) => check.change({ photos })}
         />
-        <TextField
-          multiline
-          optional
-          label="Note"
-          value={check.note}
-          error={check.noteProblem}
-          onChangeText={(note) => check.change({ note })}
-          style={styles.shortNote}
-        />
       </Card>
-    </Section>
+      <SubmissionIntro booking={booking} submission={submission} />
+    </Column>
+  );
+
+  const noteField = (
+    <TextField
+      multiline
+      optional
+      label="Note"
+      value={check.note}
+      error={check.noteProblem}
+      onChangeText={(note) => check.change({ note })}
+      style={styles.shortNote}
+    />
   );
 
   const footer = (
@@ -132,10 +114,11 @@ export function HostCheck({ booking, kind }) {
       <ItemList
         rows={[...submission.items].sort(byName).concat(collected)}
         renderRow={(item) => (
-          <SubmittedItemCard kind={kind} item={item} atCheckIn={atCheckIn.get(item.id)} />
+          <SubmittedItemTile kind={kind} item={item} atCheckIn={atCheckIn.get(item.id)} />
         )}
-        header={<SubmissionIntro booking={booking} submission={submission} />}
-        footer={ownPart}
+        columns={TILES_PER_ROW[kind]}
+        header={header}
+        footer={noteField}
       />
       {isSendingBack && (
         <SendBackSheet

@@ -1,22 +1,34 @@
-import { sendBackChecks } from '@storage/rules';
+import {
+  isDisputed,
+  SEND_BACK_WAIT_HOURS,
+  sendBackChecks,
+  waitsAfterSendBack,
+} from '@storage/rules';
 import { nameOf } from '../../../components/bookings/bookingWords';
 import { ActionSheet } from '../../../components/bookings/sheets/ActionSheet';
 import { TextField } from '../../../components/form';
 
+function describeEffect(booking) {
+  const rent = waitsAfterSendBack(booking)
+    ? `Rent that falls due waits ${SEND_BACK_WAIT_HOURS} hours for them.`
+    : 'Rent runs on meanwhile.';
+  const effect = booking.checkInAt
+    ? rent
+    : 'Their insurance and your payout wait until you confirm.';
+  const goesToSupport = isDisputed({ ...booking, sendBacks: booking.sendBacks + 1 });
+  return goesToSupport ? `${effect} Support will look at the photos too.` : effect;
+}
+
 export function SendBackSheet({ booking, note, onChange, onSent, onClose }) {
   const problem = sendBackChecks.note(note);
   const isBlank = problem?.code === 'required';
-  const effect =
-    booking.state === 'ending'
-      ? 'Rent keeps running until you confirm the check-out.'
-      : 'Their insurance and your payout wait until you confirm.';
   return (
     <ActionSheet
       booking={booking}
       action="send-back"
       body={{ note }}
       title="Send the photos back"
-      message={`${nameOf(booking, 'tenant')} sees your note and sends new photos. ${effect}`}
+      message={`${nameOf(booking, 'tenant')} sees your note and sends new photos. ${describeEffect(booking)}`}
       confirmLabel="Send back with note"
       disabled={Boolean(problem)}
       disabledReason={isBlank && 'Say what needs to change'}

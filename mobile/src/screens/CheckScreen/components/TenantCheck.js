@@ -2,26 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { CHECK_NAMES, nameOf } from '../../../components/bookings/bookingWords';
 import { FailureNotice } from '../../../components/bookings/FailureNotice';
 import { SentBackNotice } from '../../../components/bookings/SentBackNotice';
-import { EmptyState, QueryPlaceholder } from '../../../components/data';
+import { QueryPlaceholder } from '../../../components/data';
 import { TextField } from '../../../components/form';
-import { CoverageGap } from '../../../components/insurance/CoverageGap';
+import { RefusedEdits } from '../../../components/inventory/RefusedEdits';
 import { Screen } from '../../../components/layout';
 import { Button, Column, Notice, ProgressBar, Text } from '../../../components/ui';
-import { submittedItemsById, useTenantCheck } from '../../../hooks/bookings';
+import { submittedItemsById, useNewItems, useTenantCheck } from '../../../hooks/bookings';
 import { useOnline } from '../../../hooks/useOnline';
 import { showToast } from '../../../device/toast';
 import { showCount } from '../../../utils/format';
 import { styles } from '../CheckScreen.styles';
 import { ItemList } from './ItemList';
+import { NewItem } from './NewItem';
+import { CheckInIntro, CheckOutIntro } from './TenantIntro';
 import { TenantItemCard } from './TenantItemCard';
-import { TimingNotice } from './TimingNotice';
 
-const INTROS = {
-  in: (host) =>
-    `Photograph each item where it is stored. These photos are your evidence in a claim. Insurance starts when ${host} confirms.`,
-  out: (host) =>
-    `Photograph each item as you collect it, and compare it with check-in. The booking ends when ${host} confirms.`,
-};
+const INTROS = { in: CheckInIntro, out: CheckOutIntro };
 
 function findReason({ kind, check, isLoaded, isOnline }) {
   const { rows, lacking } = check;
@@ -51,6 +47,8 @@ export function TenantCheck({ booking, kind }) {
   const navigation = useNavigation();
   const isOnline = useOnline();
   const check = useTenantCheck(booking, kind);
+  const adding = useNewItems(booking);
+  const Intro = INTROS[kind];
   const { rows, inventory } = check;
   const host = nameOf(booking, 'host');
   const isLoaded = inventory.query.data !== undefined;
@@ -63,46 +61,25 @@ export function TenantCheck({ booking, kind }) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  if (kind === 'in' && adding.item) {
+    return <NewItem adding={adding} currency={booking.currency} listed={rows.length} />;
+  }
+
   const header = (
     <Column gap={16}>
       <SentBackNotice booking={booking} />
-      {kind === 'in' && <TimingNotice booking={booking} />}
-      <Text variant="small" tone="muted">
-        {INTROS[kind](host)}
-      </Text>
-      {kind === 'in' && <CoverageGap booking={booking} items={inventory.items} />}
-      {inventory.refused
-        .filter(({ deleted }) => !deleted)
-        .map(({ id, name, problem }) => (
-          <Notice
-            key={id}
-            tone="danger"
-            title={`${name} was not saved`}
-            message={problem}
-            action={{ title: `Fix ${name}`, onPress: () => openItem(id) }}
-          />
-        ))}
+      <Intro booking={booking} check={check} adding={adding} />
+      <RefusedEdits edits={inventory.refused} />
       {rows.length > 0 && <Progress check={check} />}
       {rows.length === 0 && !isLoaded && <QueryPlaceholder query={inventory.query} />}
-      {rows.length === 0 && isLoaded && (
-        <EmptyState
-          icon="cube-outline"
-          title={kind === 'in' ? 'What are you storing?' : 'Nothing left to photograph'}
-          message={
-            kind === 'in'
-              ? 'Add each item, or group them, such as “10 boxes of books”.'
-              : 'You have marked every item as retrieved.'
-          }
-        />
+      {rows.length === 0 && isLoaded && kind === 'out' && (
+        <Notice tone="success" message="No item is left in storage, so none needs a photo." />
       )}
     </Column>
   );
 
   const below = (
     <Column gap={16}>
-      {kind === 'in' && (
-        <Button variant="secondary" icon="add" title="Add an item" onPress={() => openItem()} />
-      )}
       {rows.some(({ entry }) => entry.isMissing) && (
         <Notice message="Reporting an item missing doesn't file a claim. You can file one from the booking, also after check-out." />
       )}

@@ -1,9 +1,37 @@
 import { MAX_PHOTOS_PER_ITEM, submissionChecks } from '@storage/rules';
 import { showItem } from '../../../components/bookings/bookingWords';
 import { MediaField, TextField } from '../../../components/form';
-import { Button, Card, Fill, Icon, IconButton, Row, Text } from '../../../components/ui';
-import { styles } from '../CheckScreen.styles';
-import { BeforeAndNow } from './BeforeAndNow';
+import { PhotoStrip } from '../../../components/media';
+import { Button, Card, Column, Fill, Icon, IconButton, Row, Text } from '../../../components/ui';
+import { PHOTO_SIZE, styles } from '../CheckScreen.styles';
+
+const Caption = (props) => <Text variant="overline" tone="muted" {...props} />;
+
+/** The item's check-in photos on the left, and `children` beside them. */
+function BeforeAndNow({ name, atCheckIn, children }) {
+  return (
+    <Row align="flex-start" gap={12}>
+      <Column gap={6} style={styles.earlier}>
+        <Caption>At check-in</Caption>
+        {atCheckIn ? (
+          <PhotoStrip
+            size={PHOTO_SIZE}
+            sources={atCheckIn.photoUrls}
+            label={`Check-in photo of ${name}`}
+          />
+        ) : (
+          <Text variant="small" tone="muted">
+            Added later, so no photo
+          </Text>
+        )}
+      </Column>
+      <Fill gap={6}>
+        <Caption>Now</Caption>
+        {children}
+      </Fill>
+    </Row>
+  );
+}
 
 function markOf({ isMissing }, isDone) {
   if (!isDone) return { name: 'ellipse-outline', tone: 'muted' };

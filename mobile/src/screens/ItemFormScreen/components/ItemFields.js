@@ -6,7 +6,8 @@ import { Fill, MenuCard, Row, SwitchRow } from '../../../components/ui';
 import { showMoney } from '../../../utils/format';
 
 function valueHint({ fields, isValid }, currency) {
-  if (!isValid || fields.quantity === 1) return 'What one of them is worth.';
+  if (!isValid || fields.quantity === 1)
+    return 'What one of them is worth today, not its price new.';
   return `All ${fields.quantity} together: ${showMoney(totalValue([fields]), currency)}`;
 }
 

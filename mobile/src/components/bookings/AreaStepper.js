@@ -1,12 +1,13 @@
 import { AREA_STEP_M2, boxesThatFit } from '@storage/rules';
-import { Field, TextField } from '../../../components/form';
-import { Fill, IconButton, Row } from '../../../components/ui';
-import { areaAsText, readArea, showArea, showNumber } from '../../../utils/format';
-import { styles } from '../BookingFormScreen.styles';
+import { StyleSheet } from 'react-native';
+import { FIELD_MIN_HEIGHT, fonts, radii } from '../../theme';
+import { Field, TextField } from '../form';
+import { Fill, IconButton, Row } from '../ui';
+import { areaAsText, readArea, showArea, showNumber } from '../../utils/format';
 
-export function AreaStepper({ text, freeAreaM2, error, onChange }) {
+export function AreaStepper({ text, mostM2, error, onChange, ...field }) {
   const { value: areaM2 = 0 } = readArea(text);
-  const mostSteps = Math.floor(freeAreaM2 / AREA_STEP_M2);
+  const mostSteps = Math.floor(mostM2 / AREA_STEP_M2);
   const stepsBelow = Math.min(Math.ceil(areaM2 / AREA_STEP_M2) - 1, mostSteps);
   const stepsAbove = Math.floor(areaM2 / AREA_STEP_M2) + 1;
   const stepTo = (steps) => onChange(areaAsText(steps * AREA_STEP_M2));
@@ -16,12 +17,7 @@ export function AreaStepper({ text, freeAreaM2, error, onChange }) {
       : `${showArea(1)} fits about ${boxesThatFit(1)} boxes`;
 
   return (
-    <Field
-      label="Area you need"
-      counter={`${showArea(freeAreaM2)} free`}
-      error={error}
-      hint={!error && hint}
-    >
+    <Field {...field} error={error} hint={!error && hint}>
       <Row>
         <IconButton
           variant="filled"
@@ -57,3 +53,8 @@ export function AreaStepper({ text, freeAreaM2, error, onChange }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { width: FIELD_MIN_HEIGHT, height: FIELD_MIN_HEIGHT, borderRadius: radii.control },
+  area: { fontFamily: fonts.bold, fontSize: 22, textAlign: 'center' },
+});
