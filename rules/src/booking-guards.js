@@ -90,11 +90,14 @@ export const notYetRated = unless(
   'You have rated this booking',
 );
 
-export const ratingOpen = unless(
-  (booking, now) => now <= ratingClosesAt(booking),
-  'rating_closed',
-  `Rating closes ${RATING_WINDOW_DAYS} days after check-out`,
-);
+export function ratingOpen(booking, now, who) {
+  if (booking[otherSide(who)].status === 'deleted') {
+    return problem('rating_closed', `The ${otherSide(who)} has deleted their account`);
+  }
+  if (now > ratingClosesAt(booking)) {
+    return problem('rating_closed', `Rating closes ${RATING_WINDOW_DAYS} days after check-out`);
+  }
+}
 
 export const tenantNeverCame = notBefore(
   noShowAt,

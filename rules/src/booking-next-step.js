@@ -1,5 +1,4 @@
 import { ratingClosesAt, requestExpiresAt } from './booking-deadlines.js';
-import { findMove } from './booking-moves.js';
 import {
   answerProposal,
   awaitConfirmation,
@@ -14,9 +13,8 @@ import { otherSide } from './enums.js';
 import { cancelled, firstPaymentUnderWay, mendPayouts, payArrears } from './payment-next-step.js';
 
 function rate(view) {
-  const { booking, role, now } = view;
-  if (findMove(booking, 'rate', role, now).blocker || booking[otherSide(role)].isDeleted)
-    return undefined;
+  const { booking, role } = view;
+  if (!booking.actions.includes('rate')) return undefined;
   return task(view, role, `rate the ${otherSide(role)}`, ratingClosesAt(booking));
 }
 

@@ -80,7 +80,7 @@ const PREPARATIONS = { 'agree-visit': 'propose a drop-off time', 'list-items': '
 function prepare(view) {
   const checkIn = `Check-in is on ${formatDate(view.booking.startDate)}.`;
   const left = preparationsOf(view).map((name) => PREPARATIONS[name]);
-  if (left.length === 0) return step(null, 'You check in together then, with photos.');
+  if (left.length === 0) return step(null, 'Check in with photos when the things arrive.');
   const found = task(view, 'tenant', left.join(' and '));
   return { ...found, message: `${found.message} ${checkIn}` };
 }

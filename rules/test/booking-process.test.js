@@ -94,7 +94,7 @@ test('the next step names who must act and by when', () => {
 });
 
 test.each([
-  [{ state: 'ended', host: { isDeleted: true } }, 'This booking has ended.'],
+  [{ state: 'ended', actions: [] }, 'This booking has ended.'],
   [
     { state: 'active', endDate: '2027-02-28' },
     'The end date has passed, so check-out opens tomorrow.',
@@ -113,4 +113,22 @@ test.each([
     message,
     deadline: null,
   });
+});
+
+test('nobody rates a deleted user', () => {
+  const ended = booking({ state: 'ended', host: { status: 'deleted' } });
+  expect(findMove(ended, 'rate', 'tenant', now).blocker.code).toBe('rating_closed');
+});
+
+test.each([
+  [{ listing: { totalAreaM2: 5, takenAreaM2: 3.5 } }, 'no_room', 'no_room'],
+  [{ listing: { suspendedAt: now } }, 'listing_unavailable', 'listing_unavailable'],
+  [{ tenant: { status: 'suspended' } }, 'tenant_unavailable', 'suspended'],
+  [{ host: { status: 'suspended' } }, 'suspended', 'host_unavailable'],
+  [{ host: { idStatus: 'failed' } }, 'id_not_verified', 'host_unavailable'],
+])('%j stops both accepting and paying', (fields, toHost, toTenant) => {
+  const payments = [{ ...paid, status: 'failed' }];
+  const request = booking({ state: 'requested', payments, ...fields });
+  expect(findMove(request, 'accept', 'host', now).blocker.code).toBe(toHost);
+  expect(findMove(request, 'pay', 'tenant', now).blocker.code).toBe(toTenant);
 });

@@ -53,16 +53,48 @@ test('check-out needs a photo of each stored item, or a note that it is missing'
   const deal = await dealIn(server(), 'ending');
   await deal.addItem({ name: 'Skis', retrieved: true });
   const [{ id }] = (await deal.get()).checkEvents[0].items;
-  expect(await refusalOf(deal.tenant.post(deal.path('check-out'), { items: [] }))).toEqual([
-    400,
-    { items: 'photo_required' },
-  ]);
+  expect(
+    await refusalOf(deal.tenant.post(deal.path('check-out'), { items: [], note: 'Thanks!' })),
+  ).toEqual([400, { items: 'photo_required' }]);
   const { checkEvents } = await deal.act('tenant', 'check-out', { items: [{ id, note: 'Gone' }] });
   expect(checkEvents.at(-1).items).toMatchObject([
     { name: 'Bicycle', missing: true, note: 'Gone' },
   ]);
   expect((await deal.confirm('out')).state).toBe('ended');
   expect(await deal.freeArea()).toBe(10);
+});
+
+test('a checked-in item that was deleted is in the check-out as deleted', async () => {
+  const deal = await dealIn(server(), 'ending');
+  const [{ id }] = (await deal.get()).checkEvents[0].items;
+  const { updatedAt } = await deal.addItem({ name: 'Desk' });
+  await bodyOf(deal.tenant.delete(`/items/${id}`).query({ updatedAt }));
+  await deal.submit('out');
+  expect((await deal.get('host')).checkEvents.at(-1).items).toMatchObject([
+    { name: 'Desk', missing: false },
+    { name: 'Bicycle', missing: false, deleted: true, photoUrls: [] },
+  ]);
+});
+
+test('a booking carries its latest submission, and is compressed once it is large', async () => {
+  const deal = await dealIn(server(), 'accepted');
+  const encoding = async () => (await deal.tenant.get(deal.path())).headers['content-encoding'];
+  expect(await encoding()).toBeUndefined();
+  const entry = { photoUrls: [await uploadPhoto(deal.tenant)], note: 'Scratched. '.repeat(90) };
+  const added = await Promise.all(Array.from({ length: 12 }, () => deal.addItem()));
+  const items = added.map(({ id }) => ({ id, ...entry }));
+  const [first] = (await deal.act('tenant', 'check-in', { items })).checkEvents;
+  await deal.act('host', 'send-back', { note: 'Blurred' });
+  await deal.act('tenant', 'check-in', { items });
+
+  expect((await deal.get()).checkEvents).toMatchObject([
+    { superseded: true, items: [], photoUrls: [] },
+    { superseded: false, items: first.items, photoUrls: entry.photoUrls },
+  ]);
+  const fetchFirst = (role) => bodyOf(deal[role].get(deal.path(`check-events/${first.id}`)));
+  expect(await fetchFirst('tenant')).toEqual({ ...first, superseded: true });
+  expect((await fetchFirst('host')).items[0]).not.toHaveProperty('value');
+  expect(await encoding()).toBe('gzip');
 });
 
 test('notice is for 14 days or more, and only brings a set date forward', async () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { makeTenant, signUp, updateAsSupport } from '../support/actors';
+import { makeTenant, publishListing, signUp, updateAsSupport } from '../support/actors';
 import { Deal, dealIn, notificationTypes, skipHours } from '../support/bookings';
 import { bodyOf } from '../support/client';
-import { auditedServer, refusalOf } from '../support/suite';
+import { startServer } from '../support/server';
+import { auditedServer, refusalOf, statusesOf } from '../support/suite';
 
 const server = auditedServer();
 
@@ -12,7 +13,8 @@ test.each([
 ])('2.5 m² at %i is quoted and booked at one price', async (pricePerM2Month, price) => {
   const deal = await Deal.open(server(), { space: { pricePerM2Month } });
   const quote = await bodyOf(deal.tenant.post('/bookings/quote', await deal.requestBody()));
-  const booking = await deal.request();
+  const booking = await deal.request({ contents: ' 12 boxes\n' });
+  expect((await deal.get('host')).contents).toBe('12 boxes');
   expect(quote).toEqual({ ...price, currency: 'EUR', coverage: booking.coverage });
   expect(booking).toMatchObject({
     ...price,
@@ -30,6 +32,7 @@ test('names every bad field at once', async () => {
     startDate: await deal.dateAhead(-1),
     endDate: await deal.dateAhead(12),
     declaredValue: 0,
+    contents: 'x'.repeat(501),
   });
   expect(await refusalOf(deal.tenant.post('/bookings', body))).toEqual([
     400,
@@ -38,6 +41,7 @@ test('names every bad field at once', async () => {
       startDate: 'in_past',
       endDate: 'too_early',
       declaredValue: 'too_small',
+      contents: 'too_long',
     },
   ]);
 });
@@ -129,4 +133,34 @@ test('lists by role and state, in pages', async () => {
   expect(await idsOf(tenant, `cursor=${page.nextCursor}`)).toEqual([first.id]);
   expect(await idsOf(host, 'role=host&state=cancelled,ended')).toEqual([first.id]);
   expect(await idsOf(host, 'role=tenant')).toEqual([]);
+});
+
+test("a first payment's retry passes the guards that accepting did", async () => {
+  const deal = await dealIn(server(), 'accepted', { card: 'sandbox_declined' });
+  await bodyOf(deal.tenant.post('/payment-methods', { token: 'sandbox_ok' }));
+  await updateAsSupport(deal.host, { idStatus: 'failed' });
+  await skipHours(server(), 72);
+  expect([(await deal.get()).state, await deal.ledger()]).toEqual(['expired', []]);
+});
+
+test('a tenant has 20 open requests, 3 on one listing, also when they are sent at once', async () => {
+  const limited = await startServer({ env: { RATE_LIMITS: 'on' } });
+  try {
+    const deal = await Deal.open(limited);
+    const body = await deal.requestBody();
+    const send = ({ id }) => deal.tenant.post('/bookings', { ...body, listingId: id });
+    const times = (count, value) => Array(count).fill(value);
+    expect(await statusesOf(times(5, deal.listing).map(send))).toEqual([201, 201, 201, 409, 409]);
+
+    const spaces = times(8, { mediaUrls: deal.listing.mediaUrls });
+    const others = await Promise.all(spaces.map((space) => publishListing(deal.host, space)));
+    expect(await statusesOf(times(3, others).flat().map(send))).toEqual([
+      ...times(17, 201),
+      ...times(7, 409),
+    ]);
+    await skipHours(limited, 48);
+    await send(deal.listing).expect(201);
+  } finally {
+    await limited.stop();
+  }
 });

@@ -30,6 +30,14 @@ async function expectWholeDemo(server) {
   const bookings = await listOf(tenant, '/bookings');
   expect(bookings.map(({ state }) => state).sort()).toEqual([...BOOKING_STATES].sort());
   expect(bookings.every(({ hostId }) => hostId === host.user.id)).toBe(true);
+  expect(Object.fromEntries(bookings.map((booking) => [booking.state, booking]))).toMatchObject({
+    accepted: { proposal: { proposedBy: 'host', visitAt: expect.any(String) } },
+    active: {
+      terms: [{ areaM2: 5 }, { areaM2: 6 }],
+      payments: [{ amount: 6000 }, { amount: 7200 }],
+    },
+    ending: { proposal: { proposedBy: 'tenant', preview: { after: { state: 'active' } } } },
+  });
   expect(await listOf(tenant, '/claims')).toMatchObject([
     { status: 'open', amount: 38_000 },
     { status: 'approved', amount: 90_000, approvedAmount: 62_000 },

@@ -2,6 +2,7 @@ import { makeHost, publishListing, updateAsSupport } from '../support/actors';
 import { notificationTypes } from '../support/bookings';
 import { joinThread, startThread } from '../support/chat';
 import { clientFor } from '../support/client';
+import { answer, propose } from '../support/proposals';
 import { startServer } from '../support/server';
 import { refusalOf, statusesOf } from '../support/suite';
 import { CHARGE, PAYOUT, useRig } from './support/rig';
@@ -63,6 +64,28 @@ test('of 50 simultaneous accepts, as many succeed as there is room for', async (
     outcomes.map(([status]) => (status === 200 ? [CHARGE] : [])),
   );
   expect(await deals[0].freeArea()).toBe(1);
+  await rig.expectCleanAudit();
+});
+
+test('50 simultaneous accepts of proposals and requests never oversell', async () => {
+  const options = { listing: await publishListing(rig.host, { totalAreaM2: 45.5 }) };
+  const stays = await rig.deals(25, 'active', { ...options, request: { areaM2: 1 } });
+  const requests = await rig.deals(25, 'requested', { ...options, request: { areaM2: 2 } });
+  const proposals = await Promise.all(stays.map((deal) => propose(deal, 'tenant', { areaM2: 3 })));
+  for (const [turn, deal] of [...stays, ...requests].entries()) deal.host = byTurns(rig.host, turn);
+
+  const accepts = times(25, (turn) => [
+    answer(stays[turn], 'host', proposals[turn], 'accept'),
+    requests[turn].host.post(requests[turn].path('accept')),
+  ]);
+  const outcomes = await Promise.all(accepts.flat().map(refusalOf));
+  expect(outcomes.filter(([status]) => status !== 200)).toEqual(times(40, () => [409, 'no_room']));
+  const grown = await Promise.all(stays.map(async (deal) => (await deal.get()).areaM2 === 3));
+  const charged = requests.map(({ id }) => rig.provider.ledger(id).length === 1);
+  expect(times(25, (turn) => [grown[turn], charged[turn]]).flat()).toEqual(
+    outcomes.map(([status]) => status === 200),
+  );
+  expect(await stays[0].freeArea()).toBe(0.5);
   await rig.expectCleanAudit();
 });
 

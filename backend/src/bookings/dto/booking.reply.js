@@ -75,7 +75,7 @@ const bookedListing = is.shape({
   address: is.orNull(is.text),
   lat: is.orNull(is.number),
   lon: is.orNull(is.number),
-  isPinApproximate: is.flag,
+  isPinApproximate: is.orNull(is.flag),
 });
 
 const summaryFields = {
