@@ -1,6 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 import { ConfigService } from '@nestjs/config';
 import { createApp } from './create-app';
+import { bearWithSlowClients } from './http/slow-clients';
 import { logger } from './logging/logger';
 import { StartupError } from './startup-error';
 
@@ -12,6 +13,7 @@ async function start({ beforeListening, onListening }) {
   const config = app.get(ConfigService);
   const [host, port] = [config.get('HOST'), config.get('PORT')];
 
+  bearWithSlowClients(app.getHttpServer());
   await app.init();
   await beforeListening?.(app);
   // Not sooner, or Ctrl-C would have to wait for `beforeListening`.

@@ -7,6 +7,9 @@ export const MEDIA_LIMITS = {
   photoLongEdge: 2048,
   photoQuality: 0.8,
   photoPixels: 50_000_000,
+  // These two bound the server's memory. See backend/src/media/photo-converter.js.
+  heavyWebpPixels: 13_000_000,
+  pngWidth: 10_000,
   videoBytes: 100 * MB,
   videoSeconds: 60,
   documentBytes: 10 * MB,
@@ -40,10 +43,21 @@ function findSizeProblem(kind, bytes, limit) {
 }
 
 /** Each measure is optional: pass those that are known. */
-export function findPhotoProblem({ bytes, pixels }) {
-  if (pixels > MEDIA_LIMITS.photoPixels) {
-    const limit = MEDIA_LIMITS.photoPixels / 1e6;
-    return problem('photo_too_many_pixels', `A photo can have up to ${limit} megapixels`);
+export function findPhotoProblem({ bytes, pixels, pngWidth, isHeavyWebp }) {
+  const { photoPixels, heavyWebpPixels } = MEDIA_LIMITS;
+  const tooManyPixels = (message) => problem('photo_too_many_pixels', message);
+  if (pixels > photoPixels) {
+    return tooManyPixels(`A photo can have up to ${photoPixels / 1e6} megapixels`);
+  }
+  if (isHeavyWebp && pixels > heavyWebpPixels) {
+    return tooManyPixels(
+      `A lossless or transparent WebP can have up to ${heavyWebpPixels / 1e6} megapixels. Save it as a JPEG or PNG`,
+    );
+  }
+  if (pngWidth > MEDIA_LIMITS.pngWidth) {
+    return tooManyPixels(
+      `A PNG can be up to ${MEDIA_LIMITS.pngWidth.toLocaleString('en')} pixels wide. Save it as a JPEG`,
+    );
   }
   return findSizeProblem('photo', bytes, MEDIA_LIMITS.photoBytes);
 }
@@ -62,6 +76,17 @@ export function findVideoProblem({ bytes, seconds }) {
 
 export const findDocumentProblem = ({ bytes }) =>
   findSizeProblem('document', bytes, MEDIA_LIMITS.documentBytes);
+
+/** `bytes` is the size of a user's files that no record holds, a new one included. */
+export function findQuotaProblem(bytes) {
+  const { unheldBytes, unheldDays } = MEDIA_LIMITS;
+  if (bytes > unheldBytes) {
+    return problem(
+      'too_many_unused_files',
+      `You can have ${megabytes(unheldBytes)} MB of uploads that you haven't sent. Send your drafts, or wait: unused uploads are removed after ${unheldDays} days`,
+    );
+  }
+}
 
 // Some shops' receipts have a byte order mark or a blank line before the header.
 const PDF_START = /^(\xef\xbb\xbf)?[ \t\r\n]*%PDF-/;

@@ -25,6 +25,8 @@ export class AccessGuard extends AuthGuard('jwt') {
     switch (this.reflector.getAllAndOverride(ACCESS, targets)) {
       case 'public':
         return true;
+      case 'optional':
+        return this.admitAnyone(context);
       case 'support':
         return this.admitSupport(context.switchToHttp().getRequest());
       default:
@@ -32,8 +34,22 @@ export class AccessGuard extends AuthGuard('jwt') {
     }
   }
 
+  hasSupportToken(request) {
+    return timingSafeEqual(digest(bearerTokenOf(request) ?? ''), this.supportDigest);
+  }
+
+  async admitAnyone(context) {
+    const request = context.switchToHttp().getRequest();
+    if (!bearerTokenOf(request)) return true;
+    if (this.hasSupportToken(request)) return this.admitSupport(request);
+    await super.canActivate(context).catch((error) => {
+      if (error.status !== 401) throw error;
+    });
+    return true;
+  }
+
   admitSupport(request) {
-    if (!timingSafeEqual(digest(bearerTokenOf(request) ?? ''), this.supportDigest)) {
+    if (!this.hasSupportToken(request)) {
       throw unauthorized('support_only', 'This route needs the support token');
     }
     request.user = SUPPORT;

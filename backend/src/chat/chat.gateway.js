@@ -51,12 +51,14 @@ export class ChatGateway {
   }
 
   async admit(socket, threadId, user, data) {
-    assertNotSuspended(user);
     await this.assertNotTooFast(user);
     const thread = await this.threads.findOwn(user, threadId);
     const isReading = data.sendOnly !== true;
-    this.rooms.join(Object.assign(socket, { user, threadId: thread.id, isReading }));
+    Object.assign(socket, { user, threadId: thread.id, isReading });
+    if (user.status !== 'suspended') this.rooms.join(socket);
+    // Also for a suspended user, who gets no socket but does read the history.
     if (isReading) await this.messages.markSeen([user.id], thread.id);
+    assertNotSuspended(user);
     socket.send('ready', {});
   }
 

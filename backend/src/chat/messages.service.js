@@ -6,7 +6,7 @@ import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
 import { assertNoProblems, assertNotSuspended, conflict, notFound } from '../http/refusals';
 import { MediaService } from '../media/media.service';
-import { notify } from '../notifications/notify';
+import { notifyOfMessage } from '../notifications/notify';
 import { ThreadsService } from './threads.service';
 
 /** Its payload is `<thread id> <message id>`: a long text would not fit in one. */
@@ -74,11 +74,8 @@ export class MessagesService {
       where: { id: threadId },
       data: { latestId: id, lastMessageAt: createdAt },
     });
-    // The new one takes the place of one that is still unread, so that it alerts again.
-    await tx.notification.deleteMany({ where: { userId: recipient.id, threadId, readAt: null } });
-    await notify(tx, {
+    await notifyOfMessage(tx, {
       userId: recipient.id,
-      type: 'message_received',
       subject: listing.title,
       threadId,
       createdAt,

@@ -9,6 +9,9 @@ export const SUPPORT = { id: 'support', isSupport: true };
 
 export const Public = () => applyDecorators(SetMetadata(ACCESS, 'public'), ApiSecurity({}));
 
+/** Lets anyone in. `CurrentUser` is a user, SUPPORT, or nothing without a valid token. */
+export const OptionalToken = () => applyDecorators(Public(), SetMetadata(ACCESS, 'optional'));
+
 export const SupportOnly = () =>
   applyDecorators(SetMetadata(ACCESS, 'support'), ApiSecurity('support'));
 

@@ -1,8 +1,8 @@
 import { applyDecorators, UseInterceptors } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import { tooLarge } from '../http/refusals';
-import { unusableFile } from './file-refusal';
+import { problem } from '@storage/rules';
+import { badFields, tooLarge } from '../http/refusals';
 
 // Room for the boundaries and headers around the file.
 const ENVELOPE_BYTES = 64 * 1024;
@@ -15,6 +15,16 @@ const SCHEMA = {
   required: ['file'],
   properties: { file: { type: 'string', format: 'binary' } },
 };
+
+export const unusableFile = (code, message) => badFields({ file: problem(code, message) });
+
+/** Too many bytes is 413. A file that is too long or has too many pixels is a bad field. */
+export function assertWithinLimits(found) {
+  if (!found) return;
+  throw found.code.endsWith('_too_large')
+    ? tooLarge(found.code, found.message)
+    : badFields({ file: found });
+}
 
 const overflowOf = (request, maxBytes) =>
   new Promise((resolve) => {

@@ -4,10 +4,14 @@ import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { Interval } from '@nestjs/schedule';
-import { HOUR_MS } from '@storage/rules';
+import { HOUR_MS, isPhotoUrl, thumbnailUrl } from '@storage/rules';
 
 export const randomName = (extension) => `${randomBytes(16).toString('hex')}.${extension}`;
 export const incomingFolder = (config) => path.join(config.get('DATA_DIR'), 'incoming');
+
+function unlessMissing(error) {
+  if (error.code !== 'ENOENT') throw error;
+}
 
 /** Files are written under incoming/ and moved to media/ whole, so none is served half done. */
 @Injectable()
@@ -24,28 +28,47 @@ export class MediaFolder {
     await this.removeAbandoned();
   }
 
-  /** `write(draftPath)` makes the file. It is on disk, and served at `url`, when this resolves. */
-  async add(url, write) {
-    const name = path.basename(url);
-    const draft = path.join(this.incoming, name);
+  async withScratchFile(use) {
+    const file = path.join(this.incoming, randomName('part'));
     try {
-      await write(draft);
-      const file = await open(draft, 'r+');
-      await file.sync().finally(() => file.close());
-      await rename(draft, path.join(this.root, name));
+      return await use(file);
     } finally {
-      await rm(draft, { force: true });
+      await rm(file, { force: true });
     }
   }
 
-  read(url) {
-    return readFile(path.join(this.root, path.basename(url))).catch((error) => {
-      if (error.code !== 'ENOENT') throw error;
+  /** `write(draftPath)` makes the file. It is safely on disk when this resolves. */
+  add(url, write) {
+    return this.withScratchFile(async (draft) => {
+      await write(draft);
+      const file = await open(draft, 'r+');
+      await file.sync().finally(() => file.close());
+      await rename(draft, this.pathOf(url));
     });
   }
 
-  remove(url) {
-    return rm(path.join(this.root, path.basename(url)), { force: true });
+  pathOf(url) {
+    return path.join(this.root, path.basename(url));
+  }
+
+  /** A photo's thumbnail goes with it. */
+  pathsOf(url) {
+    return (isPhotoUrl(url) ? [url, thumbnailUrl(url)] : [url]).map((each) => this.pathOf(each));
+  }
+
+  read(url) {
+    return readFile(this.pathOf(url)).catch(unlessMissing);
+  }
+
+  async sizeOf(url) {
+    const files = await Promise.all(
+      this.pathsOf(url).map((file) => stat(file).catch(unlessMissing)),
+    );
+    return files.reduce((sum, file) => sum + (file?.size ?? 0), 0);
+  }
+
+  async remove(url) {
+    for (const file of this.pathsOf(url)) await rm(file, { force: true });
   }
 
   /** What a crash left behind. Younger files may be another process's uploads. */

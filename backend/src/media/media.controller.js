@@ -2,10 +2,11 @@ import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { Bind, Controller, Dependencies, Get, Post, Res, UploadedFile } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
-import { FILE_TOO_LARGE, isDocumentUrl, MEDIA_LIMITS } from '@storage/rules';
-import { CurrentUser, Public } from '../http/access';
+import { FILE_TOO_LARGE, MEDIA_LIMITS } from '@storage/rules';
+import { CurrentUser, OptionalToken } from '../http/access';
 import { PatternParam } from '../http/input';
 import { Described, Link } from '../http/replies';
+import { AttachmentsService } from './attachments.service';
 import { FileUpload } from './file-upload';
 import { MediaFolder } from './media-folder';
 import { MediaService } from './media.service';
@@ -13,15 +14,16 @@ import { MediaService } from './media.service';
 const FILE_NAME = /^[0-9a-f]{32}\.(thumb\.jpg|jpg|mp4|mov|webm|pdf)$/;
 // A name never gets other content. Private, so that no shared cache outlives a deletion.
 const CACHE_FOREVER = { 'Cache-Control': 'private, max-age=31536000, immutable' };
-// A PDF is stored unchanged and can hold scripts, so it never opens on our origin.
-const DOWNLOAD_ONLY = { 'Content-Disposition': 'attachment' };
+// A browser's cache would outlast signing out. The app keeps its own, and empties it then.
+const CACHE_NEVER = { 'Cache-Control': 'private, no-store' };
 
 @ApiTags('Media')
 @Controller('media')
-@Dependencies(MediaService, MediaFolder)
+@Dependencies(MediaService, AttachmentsService, MediaFolder)
 export class MediaController {
-  constructor(media, folder) {
+  constructor(media, attachments, folder) {
     this.media = media;
+    this.attachments = attachments;
     this.folder = folder;
   }
 
@@ -41,18 +43,23 @@ export class MediaController {
     }
   }
 
-  /** Public, because image and video views send no token. The random name is the secret. */
   @Get(':name')
-  @Described('A stored photo, thumbnail, video or PDF')
-  @Public()
-  @Bind(PatternParam('name', FILE_NAME, 'File'), Res())
-  async download(name, response) {
+  @Described("A stored file. All but listings' media and profile photos need a reader's token")
+  @OptionalToken()
+  @Bind(CurrentUser(), PatternParam('name', FILE_NAME, 'File'), Res())
+  async download(caller, name, response) {
+    const url = `/media/${name.replace('.thumb', '')}`;
+    const { isPublic, fileName } = await this.attachments.findReadable(url, caller);
+    // A PDF is stored unchanged and can hold scripts, so it never opens on our origin.
+    if (fileName) response.attachment(fileName);
+
     const sendFile = promisify(response.sendFile).bind(response);
-    const headers = { ...CACHE_FOREVER, ...(isDocumentUrl(name) && DOWNLOAD_ONLY) };
+    const headers = isPublic ? CACHE_FOREVER : CACHE_NEVER;
     await sendFile(name, { root: this.folder.root, headers }).catch((error) => {
       // A player that seeks hangs up in mid-file, which is no fault.
       if (response.headersSent || response.destroyed) return response.destroy();
       response.removeHeader('Cache-Control');
+      response.removeHeader('Content-Disposition');
       throw error;
     });
   }

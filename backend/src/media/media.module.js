@@ -1,9 +1,11 @@
 import { Global, Module } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { MulterModule } from '@nestjs/platform-express';
+import { AttachmentsService } from './attachments.service';
 import { incomingFolder, MediaFolder } from './media-folder';
 import { MediaController } from './media.controller';
 import { MediaService } from './media.service';
+import { PhotoConverter } from './photo-converter';
 
 @Global()
 @Module({
@@ -14,7 +16,7 @@ import { MediaService } from './media.service';
     }),
   ],
   controllers: [MediaController],
-  providers: [MediaService, MediaFolder],
-  exports: [MediaService],
+  providers: [AttachmentsService, MediaService, MediaFolder, PhotoConverter],
+  exports: [MediaService, PhotoConverter],
 })
 export class MediaModule {}

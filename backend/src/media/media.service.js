@@ -6,53 +6,80 @@ import {
   documentName,
   findDocumentProblem,
   isPdf,
-  isPhotoUrl,
   kindOfUrl,
   PDF_START_BYTES,
   problem,
   thumbnailUrl,
 } from '@storage/rules';
-import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
-import { assertWithinLimits, unusableFile } from './file-refusal';
+import { AttachmentsService } from './attachments.service';
+import { assertWithinLimits, unusableFile } from './file-upload';
 import { MediaFolder, randomName } from './media-folder';
-import { COUNT_OWNED, DELETE_UNREFERENCED } from './media-sql';
-import { convertPhoto, PHOTO_MIME_TYPES } from './photo-converter';
+import { PHOTO_MIME_TYPES, PhotoConverter } from './photo-converter';
+import { createTurns } from './turns';
 import { convertVideo } from './video-converter';
 
 /** Detected type → stored type. */
 const VIDEO_TYPES = { mp4: 'mp4', m4v: 'mp4', mov: 'mov', webm: 'webm' };
 
+const NOT_UPLOADED = problem('not_uploaded', 'Use only files that you uploaded');
+
+const FIND_OWNED = `SELECT url FROM "Media" WHERE url = ANY($2) AND "ownerId" = $1`;
+const FIND_UNMEASURED = `SELECT url FROM "Media" WHERE bytes IS NULL LIMIT 500`;
+const SET_SIZES = `
+  UPDATE "Media" m SET bytes = s.bytes FROM unnest($1::text[], $2::int[]) s (url, bytes)
+  WHERE m.url = s.url`;
+
 const newUrl = (extension) => `/media/${randomName(extension)}`;
 
 @Injectable()
-@Dependencies(DatabaseService, ClockService, MediaFolder)
+@Dependencies(DatabaseService, AttachmentsService, MediaFolder, PhotoConverter)
 export class MediaService {
-  constructor(database, clock, folder) {
+  inVideoTurn = createTurns();
+
+  constructor(database, attachments, folder, photos) {
     this.database = database;
-    this.clock = clock;
+    this.attachments = attachments;
     this.folder = folder;
+    this.photos = photos;
+  }
+
+  /** The first release kept no sizes, and a migration can't see the files. */
+  async onModuleInit() {
+    let rows;
+    while ((rows = await this.database.query(FIND_UNMEASURED)).length > 0) {
+      const urls = rows.map(({ url }) => url);
+      const sizes = await Promise.all(urls.map((url) => this.folder.sizeOf(url)));
+      await this.database.query(SET_SIZES, [urls, sizes]);
+    }
   }
 
   /** Stores a cleaned copy of the file at `path`, judged by its content, and returns its URL. */
-  async storeFile(userId, path, uploadedName) {
-    const url = await this.convert(path);
+  async storeFile(ownerId, path, uploadedName) {
+    const url = await this.convert(ownerId, path);
     const kind = kindOfUrl(url);
     const fileName = kind === 'document' ? documentName(uploadedName) : null;
-    await this.database.prisma.media.create({
-      data: { url, kind, fileName, ownerId: userId, createdAt: this.clock.now() },
+    const bytes = await this.folder.sizeOf(url);
+    await this.attachments.admit({ url, kind, fileName, bytes, ownerId }).catch(async (error) => {
+      await this.folder.remove(url);
+      throw error;
     });
     return url;
   }
 
-  /** Undefined when the user uploaded every one of `urls`. */
+  /** Takes `{ field: urls }`. Gives `{ field: problem }` where the user didn't upload them all. */
+  async findOwnershipProblems(userId, urlsByField) {
+    const all = Object.values(urlsByField).flatMap((urls) => urls ?? []);
+    if (all.length === 0) return {};
+    const rows = await this.database.query(FIND_OWNED, [userId, all]);
+    const owned = new Set(rows.map(({ url }) => url));
+    const isForeign = (field) => urlsByField[field]?.some((url) => !owned.has(url));
+    const badFields = Object.keys(urlsByField).filter(isForeign);
+    return Object.fromEntries(badFields.map((field) => [field, NOT_UPLOADED]));
+  }
+
   async findOwnershipProblem(userId, urls) {
-    const distinct = [...new Set(urls ?? [])];
-    if (distinct.length === 0) return undefined;
-    const [{ owned }] = await this.database.query(COUNT_OWNED, [userId, distinct]);
-    if (owned < distinct.length) {
-      return problem('not_uploaded', 'Use only files that you uploaded');
-    }
+    return (await this.findOwnershipProblems(userId, { urls })).urls;
   }
 
   /** Undefined if the file is gone. The caller decides who may see it. */
@@ -61,30 +88,27 @@ export class MediaService {
   }
 
   /** For account deletion, after the user's own records are gone. */
-  async removeUnreferenced(userId) {
-    for (const { url } of await this.database.query(DELETE_UNREFERENCED, [userId])) {
-      await this.folder.remove(url);
-      if (isPhotoUrl(url)) await this.folder.remove(thumbnailUrl(url));
-    }
+  removeUnreferenced(userId) {
+    return this.attachments.removeUnheldOf(userId);
   }
 
-  async convert(path) {
+  async convert(ownerId, path) {
     // Not at the top: under @babel/register on Node 20, file-type breaks if loaded before Express.
     const { fileTypeFromFile } = await import('file-type');
-    const { size } = await stat(path);
+    const upload = { ownerId, path, bytes: (await stat(path)).size };
     const type = await fileTypeFromFile(path).catch(() => undefined);
-    if (PHOTO_MIME_TYPES.includes(type?.mime)) return this.addPhoto(path, size);
-    if (VIDEO_TYPES[type?.ext]) return this.addVideo(path, size, VIDEO_TYPES[type.ext]);
+    if (PHOTO_MIME_TYPES.includes(type?.mime)) return this.addPhoto(upload);
+    if (VIDEO_TYPES[type?.ext]) return this.addVideo(upload, VIDEO_TYPES[type.ext]);
     const start = await buffer(createReadStream(path, { end: PDF_START_BYTES }));
-    if (isPdf(start)) return this.addDocument(path, size);
+    if (isPdf(start)) return this.addDocument(upload);
     throw unusableFile(
       'unsupported_type',
       'Choose a photo (JPEG, PNG or WebP), a video (MP4, MOV or WebM) or a PDF',
     );
   }
 
-  async addPhoto(path, bytes) {
-    const { photo, thumbnail } = await convertPhoto(path, bytes);
+  async addPhoto({ ownerId, path, bytes }) {
+    const { photo, thumbnail } = await this.photos.convert(ownerId, path, bytes);
     const url = newUrl('jpg');
     await Promise.all([
       this.folder.add(url, (draft) => writeFile(draft, photo)),
@@ -93,13 +117,15 @@ export class MediaService {
     return url;
   }
 
-  async addVideo(path, bytes, extension) {
+  async addVideo({ ownerId, path, bytes }, extension) {
     const url = newUrl(extension);
-    await this.folder.add(url, (draft) => convertVideo(path, bytes, extension, draft));
+    await this.inVideoTurn(ownerId, () =>
+      this.folder.add(url, (draft) => convertVideo(path, bytes, extension, draft)),
+    );
     return url;
   }
 
-  async addDocument(path, bytes) {
+  async addDocument({ path, bytes }) {
     assertWithinLimits(findDocumentProblem({ bytes }));
     const url = newUrl('pdf');
     await this.folder.add(url, (draft) => copyFile(path, draft));

@@ -13,7 +13,7 @@ import {
   WEBM,
   WebMOutputFormat,
 } from 'mediabunny';
-import { assertWithinLimits, unusableFile } from './file-refusal';
+import { assertWithinLimits, unusableFile } from './file-upload';
 
 const CHUNK_BYTES = 1024 * 1024;
 

@@ -4,8 +4,8 @@ import { hashToken, newSecretToken } from '../auth/secret-token';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { conflict, Refusal } from '../http/refusals';
-import { unusableFile } from '../media/file-refusal';
-import { convertPhoto, PHOTO_MIME_TYPES } from '../media/photo-converter';
+import { unusableFile } from '../media/file-upload';
+import { PHOTO_MIME_TYPES, PhotoConverter } from '../media/photo-converter';
 import { recordIdStatus } from '../users/id-decision';
 import { lockUser } from '../users/lock-user';
 
@@ -18,11 +18,12 @@ const linkExpired = () =>
 const byLink = (token) => ({ linkHash: hashToken(token), linkExpiresAt: { gt: new Date() } });
 
 @Injectable()
-@Dependencies(DatabaseService, ClockService)
+@Dependencies(DatabaseService, ClockService, PhotoConverter)
 export class VerificationService {
-  constructor(database, clock) {
+  constructor(database, clock, photos) {
     this.prisma = database.prisma;
     this.clock = clock;
+    this.photos = photos;
   }
 
   /** Returns the token of a new link. It replaces any earlier link, but not a sent document. */
@@ -55,7 +56,7 @@ export class VerificationService {
     if (!PHOTO_MIME_TYPES.includes(type?.mime)) {
       throw unusableFile('unsupported_type', 'Choose a photo in JPEG, PNG or WebP');
     }
-    const { photo } = await convertPhoto(file.buffer, file.size);
+    const { photo } = await this.photos.convert(await this.userIdOf(token), file.buffer, file.size);
     await this.useLink(token, 'pending', { document: photo, sentAt: this.clock.now() });
   }
 

@@ -9,6 +9,8 @@ import { makePhoto, signUp, uploadPhoto } from '../support/actors';
 import { bodyOf, clientFor } from '../support/client';
 import { startServer } from '../support/server';
 
+const RESET_PEAK = '5';
+
 let server;
 let user;
 
@@ -20,7 +22,7 @@ afterAll(() => server.stop());
 
 const fixture = (name) => readFile(path.join(__dirname, '../fixtures', name));
 const upload = (bytes) => user.post('/media').attach('file', bytes, 'anything.jpg');
-const download = (url) => clientFor(server).get(url).responseType('blob');
+const download = (url) => user.get(url).responseType('blob');
 const roundTrip = async (bytes) => bodyOf(download((await bodyOf(upload(bytes))).url));
 const blank = (width, height, background = 'white') =>
   sharp({ create: { width, height, channels: 4, background } });
@@ -66,10 +68,50 @@ describe('photos', () => {
     expect(body.message).toMatch('up to 10 MB');
   });
 
-  test('a small file with too many pixels is refused', async () => {
-    const { body } = await upload(await blank(8000, 6300).png().toBuffer()).expect(400);
-    expect(body.fields.file.code).toBe('photo_too_many_pixels');
+  test.each([
+    ['50 megapixels', blank(8000, 6300).png()],
+    ['10,000 pixels wide', blank(10_001, 10).png()],
+    ['13 megapixels', blank(4400, 3000).webp({ lossless: true, effort: 0 })],
+  ])('a small file of more than %s is refused', async (limit, image) => {
+    const { body } = await upload(await image.toBuffer()).expect(400);
+    expect(body.fields.file).toEqual({
+      code: 'photo_too_many_pixels',
+      message: expect.stringContaining(limit),
+    });
   });
+
+  // Held whole, each takes over 140 MB. Only Linux tells another process's peak.
+  (process.platform === 'linux' ? test : test.skip).each([
+    ['progressive JPEG', (image) => image.jpeg({ progressive: true, chromaSubsampling: '4:4:4' })],
+    [
+      'interlaced 16-bit PNG',
+      (image) => image.toColourspace('rgb16').png({ progressive: true, compressionLevel: 1 }),
+    ],
+  ])('a large %s is never held whole', async (_name, encode) => {
+    const heavy = await encode(
+      blank(6000, 4000, 'red').withMetadata({ orientation: 6 }),
+    ).toBuffer();
+    const peakMb = async () =>
+      (await readFile(`/proc/${server.pid}/status`, 'utf8')).match(/VmHWM:\s+(\d+)/)[1] / 1024;
+    await writeFile(`/proc/${server.pid}/clear_refs`, RESET_PEAK);
+    const before = await peakMb();
+
+    const photo = await roundTrip(heavy);
+    expect((await peakMb()) - before).toBeLessThan(100);
+    expect(await sharp(photo).metadata()).toMatchObject({ width: 1365, height: 2048 });
+    expect(await pixelAt(photo, 1360, 2040)).toEqual([true, false, false]);
+  });
+});
+
+test("a shop's receipt as PDF is downloaded unchanged, under its name, up to 10 MB", async () => {
+  const receipt = Buffer.from('\n%PDF-1.4\n%%EOF');
+  const { url } = await bodyOf(user.post('/media').attach('file', receipt, 'Paragon żółć.pdf'));
+  const { body, type, headers } = await download(url);
+  expect([body, type]).toEqual([receipt, 'application/pdf']);
+  expect(decodeURI(headers['content-disposition'])).toMatch(/^attachment;.*Paragon żółć\.pdf$/);
+
+  await upload(paddedTo(receipt, MEDIA_LIMITS.documentBytes)).expect(201);
+  await upload(paddedTo(receipt, MEDIA_LIMITS.documentBytes + 1)).expect(413);
 });
 
 describe('videos', () => {
@@ -161,9 +203,11 @@ describe('bad uploads', () => {
 });
 
 describe('serving', () => {
-  test('files are cached for good and served in ranges', async () => {
+  test('files are served in ranges, on connections that are kept for 65 s', async () => {
     const { url } = await bodyOf(upload(await fixture('with-location.mp4')));
-    const whole = await download(url).expect('Cache-Control', /immutable/);
+    const whole = await download(url)
+      .set('Connection', 'keep-alive')
+      .expect('Keep-Alive', 'timeout=65');
     const part = await download(url).set('Range', 'bytes=10-19').expect(206);
     expect(part.type).toBe('video/mp4');
     expect(part.body).toEqual(whole.body.subarray(10, 20));
