@@ -7,6 +7,7 @@ import { ClockModule } from './clock/clock.module';
 import { DatabaseModule } from './database/database.module';
 import { ConnectionDrain } from './http/connection-drain';
 import { GeocodingModule } from './geocoding/geocoding.module';
+import { EarningsModule } from './earnings/earnings.module';
 import { HealthModule } from './health/health.module';
 import { ChatModule } from './chat/chat.module';
 import { ItemsModule } from './items/items.module';
@@ -19,6 +20,7 @@ import { ClaimsModule } from './claims/claims.module';
 import { DocumentsModule } from './documents/documents.module';
 import { JobsModule } from './jobs/jobs.module';
 import { loadSettings } from './settings/settings';
+import { UnknownOrdersModule } from './unknown-orders/unknown-orders.module';
 import { UsersModule } from './users/users.module';
 import { VerificationModule } from './verification/verification.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -48,6 +50,8 @@ import { SupportQueueModule } from './support-queue/support-queue.module';
     UsersModule,
     AccountDeletionModule,
     BookingsModule,
+    EarningsModule,
+    UnknownOrdersModule,
     ClaimsModule,
     DocumentsModule,
     JobsModule,

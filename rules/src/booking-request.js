@@ -13,6 +13,7 @@ import {
 } from './checks.js';
 import { amountCheck } from './money.js';
 import { MAX_END_DAYS_AHEAD, NOTICE_DAYS } from './notice.js';
+import { findUnpayableProblem } from './payment-limits.js';
 
 const MAX_START_DAYS_AHEAD = 180;
 const MAX_OPEN_REQUESTS = 20;
@@ -72,11 +73,13 @@ export function findEndProblem(endDate, startDate) {
 }
 
 /** Every problem with a request, by field. `listing` needs `freeAreaM2` and `timeZone`. */
-export const validateBookingRequest = (request, { listing, now }) =>
+export const validateBookingRequest = (request, { listing, now, paymentLimits }) =>
   findProblems(bookingRequestChecks, request, {
     listingId: () =>
       isAbsent(listing) ? problem('unknown_listing', 'This space is not listed') : undefined,
-    areaM2: (areaM2) => findAreaProblem(areaM2, listing?.freeAreaM2),
+    areaM2: (areaM2) =>
+      findAreaProblem(areaM2, listing?.freeAreaM2) ??
+      (listing && findUnpayableProblem(areaM2, listing, paymentLimits)),
     startDate: (startDate) => listing && findStartProblem(startDate, listing, now),
     endDate: (endDate) => findEndProblem(endDate, request.startDate),
   });

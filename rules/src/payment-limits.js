@@ -14,8 +14,8 @@ export function findCurrencyProblem(currency, limits) {
 /** Why a month of this area could never be charged or paid out. */
 export function findUnpayableProblem(areaM2, { pricePerM2Month, currency }, limits) {
   const { monthlyPrice, hostPayout } = priceBooking(areaM2, pricePerM2Month);
-  const findShortfall = (what, amount, minimum = 0) => {
-    if (amount >= minimum) return undefined;
+  const findShortfall = (what, amount, minimum) => {
+    if (minimum === undefined || amount >= minimum) return undefined;
     const [actual, least] = [amount, minimum].map((each) => formatMoney(each, currency));
     const reason = `The monthly ${what} for ${areaM2} m² would be ${actual}`;
     return problem('below_minimum', `${reason}, and it must be at least ${least}`);

@@ -10,6 +10,9 @@ export const SILENT_GATEWAY_HOURS = 1;
 export const isLeftToSupport = (orderedAt, now) =>
   toMs(now) - toMs(orderedAt) >= SILENT_GATEWAY_HOURS * HOUR_MS;
 
+/** What support can find out about such an order. */
+export const ORDER_FINDINGS = ['succeeded', 'failed', 'not_received'];
+
 export const earliestOf = (times) => (times.length > 0 ? Math.min(...times) : undefined);
 
 /** Oldest first. */

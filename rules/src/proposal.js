@@ -12,6 +12,7 @@ import { upcomingVisit } from './booking-visits.js';
 import { addDaysTo, dateInZone, formatDate, laterDate, toIso, toMs } from './calendar.js';
 import { findProblems, hasProblems, instantCheck, optional, problem, textCheck } from './checks.js';
 import { MAX_END_DAYS_AHEAD, NOTICE_DAYS } from './notice.js';
+import { findUnpayableProblem } from './payment-limits.js';
 
 export const PROPOSAL_HOURS = 48;
 export const MAX_PROPOSALS_PER_BOOKING = 500;
@@ -91,9 +92,10 @@ const CHANGE_RULES = {
       : problem('needs_notice', 'To end the stay sooner, give notice');
   },
 
-  areaM2: (areaM2, { booking, freeAreaM2 }) =>
+  areaM2: (areaM2, { booking, freeAreaM2, paymentLimits }) =>
     booking.checkInAt
-      ? findAreaProblem(areaM2, freeAreaM2, booking.areaM2)
+      ? (findAreaProblem(areaM2, freeAreaM2, booking.areaM2) ??
+        findUnpayableProblem(areaM2, booking, paymentLimits))
       : problem('fixed', 'The area can change after check-in'),
 
   visitAt: (visitAt, { booking, ahead, now }) =>
@@ -103,10 +105,10 @@ const CHANGE_RULES = {
 };
 
 /** Every problem with a proposal, by field. `freeAreaM2` is the listing's. */
-export function validateProposal(draft, { booking, freeAreaM2, now }) {
+export function validateProposal(draft, { booking, freeAreaM2, now, paymentLimits }) {
   const changes = changesOf(booking, draft, now);
   const { visitDate: ahead } = proposalRanges(booking, draft, now);
-  const context = { booking, changes, freeAreaM2, ahead, now };
+  const context = { booking, changes, freeAreaM2, ahead, now, paymentLimits };
   const problems = findProblems(proposalChecks, draft);
   for (const [field, value] of Object.entries(changes)) {
     const found = value !== null && CHANGE_RULES[field](value, context);

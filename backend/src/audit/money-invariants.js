@@ -39,8 +39,28 @@ export const MONEY_INVARIANTS = {
 
   'Money that is owed or unanswered has a next look scheduled': `
     ${PAYMENTS} WHERE b."dueAt" IS NULL AND (
-      p.status = 'pending' OR
+      p.status = 'pending' OR (p.period > 0 AND p."retryAt" IS NOT NULL) OR
       (p.status = 'paid' AND b.state <> 'accepted' AND ${moved('payout', 'count(*)')} = 0))`,
+
+  'Unpaid rent has a try to come, until it is flagged or written off or its tenant is gone': `
+    ${PAYMENTS} JOIN "User" tenant ON tenant.id = b."tenantId"
+    WHERE p.period > 0 AND p.status = 'failed' AND p."retryAt" IS NULL
+      AND p.failures < 2 AND p."writtenOffAt" IS NULL AND tenant.status <> 'deleted'`,
+
+  'Written-off rent is on the timeline, and has had no order since': `
+    SELECT id FROM (
+      SELECT "bookingId" AS id, sum(amount) AS amount, bool_or(EXISTS (
+        SELECT FROM "Transfer" t WHERE t."bookingId" = p."bookingId" AND t."paymentId" = p.id
+          AND t."createdAt" > p."writtenOffAt")) AS tried
+      FROM "Payment" p WHERE "writtenOffAt" IS NOT NULL GROUP BY 1) rent
+    FULL JOIN (
+      SELECT "bookingId" AS id, sum((detail ->> 'amount')::bigint) AS amount
+      FROM "BookingEvent" WHERE type = 'written_off' GROUP BY 1) shown USING (id)
+    WHERE tried OR rent.amount IS DISTINCT FROM shown.amount`,
+
+  'A name and email are kept only of a deleted user who has a sum open': `
+    SELECT id FROM "KeptContact" k JOIN "User" ON id = k."userId"
+    WHERE status <> 'deleted' OR NOT EXISTS (SELECT FROM "OpenSum" s WHERE s."userId" = k."userId")`,
 };
 
 export const UNANSWERED_TRANSFERS = `SELECT count(*) FROM ${UNANSWERED}`;

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ClockService } from '../clock/clock.service';
 import { MediaService } from '../media/media.service';
+import { GatewayService } from '../payments/gateway.service';
 import { PaymentMethodsService } from '../payments/payment-methods.service';
 import { ReceiptsService } from '../receipts/receipts.service';
 import { roleIn } from '../users/sides';
@@ -29,14 +30,15 @@ const HANDLERS = { ...STAY_ACTIONS, ...CHECK_ACTIONS, ...PROPOSAL_ACTIONS, ...MO
   MediaService,
   ClockService,
   PaymentMethodsService,
+  GatewayService,
 )
 export class BookingActionsService {
-  constructor(engine, reader, bookings, receipts, media, clock, paymentMethods) {
+  constructor(engine, reader, bookings, receipts, media, clock, paymentMethods, gateway) {
     this.engine = engine;
     this.bookings = bookings;
     this.receipts = receipts;
     this.clock = clock;
-    this.services = { reader, media, paymentMethods, paymentLimits: paymentMethods.gateway.limits };
+    this.services = { reader, media, paymentMethods, paymentLimits: gateway.limits };
   }
 
   perform(action, sender, id, body = {}) {

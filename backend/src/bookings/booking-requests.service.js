@@ -13,6 +13,7 @@ import {
 } from '@storage/rules';
 import { ClockService } from '../clock/clock.service';
 import { assertNoProblems, assertNotSuspended, conflict, forbidden } from '../http/refusals';
+import { GatewayService } from '../payments/gateway.service';
 import { ReceiptsService } from '../receipts/receipts.service';
 import { presentBooking } from './booking.presenter';
 import { BookingsService } from './bookings.service';
@@ -46,15 +47,17 @@ function assertPriceAsExpected({ expectedMonthlyPrice, expectedCurrency }, quote
   OpenRequestsService,
   ClockService,
   ReceiptsService,
+  GatewayService,
 )
 export class BookingRequestsService {
-  constructor(engine, reader, bookings, openRequests, clock, receipts) {
+  constructor(engine, reader, bookings, openRequests, clock, receipts, gateway) {
     this.engine = engine;
     this.reader = reader;
     this.bookings = bookings;
     this.openRequests = openRequests;
     this.clock = clock;
     this.receipts = receipts;
+    this.paymentLimits = gateway.limits;
   }
 
   async quote(user, request) {
@@ -99,7 +102,7 @@ export class BookingRequestsService {
       : undefined;
     const now = this.clock.now();
     assertNoProblems({
-      ...validateBookingRequest(request, { listing, now }),
+      ...validateBookingRequest(request, { listing, now, paymentLimits: this.paymentLimits }),
       ...findProblems(expectedPriceChecks, request),
     });
     if (listing.state !== 'active' || listing.suspendedAt || parties.host.status !== 'active') {

@@ -3,6 +3,7 @@ import { ConfigService } from '@nestjs/config';
 import { ApiTags } from '@nestjs/swagger';
 import { Public } from '../http/access';
 import { Described } from '../http/replies';
+import { GatewayService } from '../payments/gateway.service';
 import { operatorOf } from '../settings/settings';
 import { ClientConfig } from './dto/client-config.reply';
 
@@ -15,9 +16,9 @@ const withoutSecret = ({ id, name, issuer, clientId }) => ({ id, name, issuer, c
 @ApiTags('Config')
 @Public()
 @Controller('config')
-@Dependencies(ConfigService, FIND_DEMO)
+@Dependencies(ConfigService, GatewayService, FIND_DEMO)
 export class ClientConfigController {
-  constructor(config, findDemo) {
+  constructor(config, gateway, findDemo) {
     this.settings = {
       sandbox: config.get('SANDBOX'),
       hasTestGateway: config.get('SANDBOX') && !config.get('PAYMENT_GATEWAY'),
@@ -25,6 +26,7 @@ export class ClientConfigController {
       usesNominatim: Boolean(config.get('NOMINATIM_URL')),
       socialProviders: config.get('OIDC_PROVIDERS').map(withoutSecret),
       supportEmail: config.get('SUPPORT_EMAIL') ?? null,
+      paymentLimits: gateway.limits,
       operator: operatorOf(config),
     };
     this.findDemo = findDemo;
@@ -37,4 +39,4 @@ export class ClientConfigController {
   }
 }
 
-Optional()(ClientConfigController, undefined, 1);
+Optional()(ClientConfigController, undefined, 2);

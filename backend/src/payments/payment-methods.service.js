@@ -5,6 +5,7 @@ import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
 import { badFields, conflict, notFound, notSignedIn, Refusal } from '../http/refusals';
 import { notify } from '../notifications/notify';
+import { lockUser } from '../users/lock-user';
 import { GatewayService } from './gateway.service';
 import { describeTotal, openSumsOf, unpaidRentOf, wakeBookingsWithOpen } from './open-sums';
 
@@ -25,12 +26,10 @@ const presentCard = ({ id, brand, last4 }, defaultId) => ({
   isDefault: id === defaultId,
 });
 
-/** Makes changes to a user's cards and account take turns, with each other and with deletion. */
-async function lockUser(tx, id) {
-  const [user] = await tx.$queryRaw`
-    SELECT "payoutReady" FROM "User" WHERE id = ${id}::uuid AND status <> 'deleted'
-    FOR NO KEY UPDATE`;
-  if (!user) throw notSignedIn();
+/** The account may have been deleted while the gateway was asked. */
+async function lockOwner(tx, id) {
+  const user = await lockUser(tx, id);
+  if (user.status === 'deleted') throw notSignedIn();
   return user;
 }
 
@@ -65,7 +64,7 @@ export class PaymentMethodsService {
         where: { ...unpaidRentOf(owing), retryAt: null },
         data: { retryAt: new Date(retryTimeAfter(now)) },
       });
-      await lockUser(tx, userId);
+      await lockOwner(tx, userId);
       const paymentCustomerId = customerId?.toString();
       await tx.user.update({ where: { id: userId }, data: { paymentCustomerId } });
       return tx.card.create({ data: { userId, providerRef, brand, last4, createdAt: now } });
@@ -80,7 +79,7 @@ export class PaymentMethodsService {
 
   removeCard({ id: userId }, id) {
     return this.prisma.$transaction(async (tx) => {
-      await lockUser(tx, userId);
+      await lockOwner(tx, userId);
       const { count } = await tx.card.deleteMany({ where: { id, userId } });
       if (count === 0) throw notFound('Card');
       if (await tx.card.count({ where: { userId } })) return;
@@ -112,9 +111,9 @@ export class PaymentMethodsService {
     const now = this.clock.now();
     await this.prisma.$transaction(async (tx) => {
       await wakeBookingsWithOpen(tx, userId, ['payout'], now);
-      const { payoutReady: hadOne } = await lockUser(tx, userId);
-      await tx.$executeRaw`UPDATE "User" SET "payoutAccountSavedAt" = ${now} WHERE id = ${userId}::uuid`;
-      await tx.user.update({ where: { id: userId }, data: account });
+      const { payoutReady: hadOne } = await lockOwner(tx, userId);
+      const data = { ...account, payoutAccountSavedAt: now };
+      await tx.user.update({ where: { id: userId }, data });
       if (hadOne) await notify(tx, { userId, type: 'payout_account_changed', createdAt: now });
     });
     return account;

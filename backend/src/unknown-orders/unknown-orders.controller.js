@@ -1,6 +1,6 @@
 import { Bind, Controller, Dependencies, Get, HttpCode, Post } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
-import { choiceCheck, optional, textCheck } from '@storage/rules';
+import { choiceCheck, optional, ORDER_FINDINGS, textCheck } from '@storage/rules';
 import { SupportOnly } from '../http/access';
 import { defineDto, IdParam, Sender, ValidBody, ValidQuery } from '../http/input';
 import { PageQuery } from '../http/paging';
@@ -11,7 +11,7 @@ import { UnknownOrdersService } from './unknown-orders.service';
 
 const FindingDto = defineDto('OrderFinding', {
   agent: agentCheck,
-  outcome: choiceCheck('Outcome', ['succeeded', 'failed', 'not_received']),
+  outcome: choiceCheck('Outcome', ORDER_FINDINGS),
   ref: optional(textCheck('Reference', { max: 500 })),
 });
 

@@ -18,11 +18,24 @@ export class SupportUsersService {
     this.clock = clock;
   }
 
+  /** A deleted user keeps their name and email here, for as long as a sum is open. */
   async search(query) {
-    const { status, idStatus, email } = query;
-    const filter = { status, idStatus, email: email && normalizeEmail(email) };
-    const users = await this.prisma.user.findMany(newestFirst(query, filter));
-    return toPage(users, query, presentUserForSupport);
+    const { status, idStatus } = query;
+    const byEmail = query.email && (await this.whereEmailIs(normalizeEmail(query.email)));
+    const users = await this.prisma.user.findMany(
+      newestFirst(query, { status, idStatus, ...byEmail }),
+    );
+    const kept = await this.prisma.keptContact.findMany({
+      where: { userId: { in: users.map(({ id }) => id) } },
+    });
+    return toPage(users, query, (user) =>
+      presentUserForSupport({ ...user, ...kept.find(({ userId }) => userId === user.id) }),
+    );
+  }
+
+  async whereEmailIs(email) {
+    const kept = await this.prisma.keptContact.findMany({ where: { email } });
+    return { OR: [{ email }, { id: { in: kept.map(({ userId }) => userId) } }] };
   }
 
   async documentOf(userId) {

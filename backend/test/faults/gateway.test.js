@@ -21,7 +21,9 @@ test("a production server takes a booking to its payout through the operator's m
     const deal = await dealIn(server, 'active');
     expect(rig.provider.ledger(deal.id)).toEqual([CHARGE, PAYOUT]);
     // The module's setupUrl is not async.
-    const { url } = await bodyOf(deal.tenant.get('/payment-setup?kind=card&returnUrl=app://done'));
+    const { url } = await bodyOf(
+      deal.tenant.get('/payment-setup?kind=card&returnUrl=storagemarketplace://'),
+    );
     expect(url).toBe(`${rig.provider.env.PROVIDER_URL}/setup/card`);
   } finally {
     await server.stop();

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
-import { skipHours } from '../support/bookings';
+import { serverNow, skipHours } from '../support/bookings';
 import { bodyOf } from '../support/client';
+import { saveCard, writeOff } from '../support/money';
+import { checkArrears, checkRenewalWait } from './owed-expectations';
 import { areaOfMonth } from './proposal-steps';
 
 const TOKENS = ['sandbox_ok', 'sandbox_declined', 'sandbox_lost_reply'];
@@ -24,8 +26,8 @@ function monthsAfter(date, months) {
     .slice(0, 10);
 }
 
-function checkBilling(deal, booking, today) {
-  const { payments, state, endDate } = booking;
+function checkBilling(deal, booking, clock) {
+  const { payments } = booking;
   const firstDay = payments[0]?.periodStart;
   payments.forEach((payment, period) => {
     const periodStart = firstDay && monthsAfter(firstDay, period);
@@ -37,10 +39,7 @@ function checkBilling(deal, booking, today) {
   });
   if (!firstDay) return expect(payments.length).toBeLessThanOrEqual(1);
 
-  expect(payments.at(-1).periodStart <= today).toBe(true);
-  const isPaused = state === 'ended' || (booking.submittedAt && !booking.sentBackAt);
-  const unbilled = monthsAfter(firstDay, payments.length);
-  if (!isPaused) expect(unbilled > today || (unbilled === today && today === endDate)).toBe(true);
+  checkRenewalWait(deal.last, booking, monthsAfter(firstDay, payments.length), clock);
 }
 
 function checkLedger(booking, ledger) {
@@ -59,25 +58,60 @@ function checkLedger(booking, ledger) {
   }
 }
 
-async function changeCard({ host }, { tenant }, { token, pick }) {
-  const [client, path] = pick % 4 === 3 ? [host, '/payout-account'] : [tenant, '/payment-methods'];
-  await bodyOf(client.post(path, { token }));
+async function changeCard(history, deal, { token, pick }) {
+  const { host, server, deals } = history;
+  const isHosts = pick % 4 === 3;
+  await (isHosts ? bodyOf(host.post('/payout-account', { token })) : saveCard(deal, token));
+  // Lets the sweep finish what the change has made due.
+  await skipHours(server, 0.001);
+  await history.verify(deals);
+  for (const { last, tenant } of deals.filter(({ last }) => last.checkInAt)) {
+    if (isHosts && token !== 'sandbox_declined') expect(payoutsOf(last)).toEqual(sharesOf(last));
+    if (isHosts || tenant !== deal.tenant) continue;
+    const owed = withStatus(last, 'failed').filter(({ writtenOffAt }) => !writtenOffAt);
+    expect(owed.filter(({ retryAt }) => !retryAt)).toEqual([]);
+  }
+}
+
+/** A renewal meets a bad card. Then support may write the debt off. */
+async function fallBehind(history, deal, { pick }) {
+  if (['active', 'ending'].includes(deal.last.state)) {
+    await saveCard(deal, 'sandbox_declined');
+    await skipHours(history.server, 24 * (31 + (pick % 5)));
+    await history.verify(history.deals);
+  }
+  if (pick % 2) expect((await writeOff(deal)).status).toBe(deal.last.amountDue > 0 ? 200 : 409);
+}
+
+/** After a few declines the tenant finds a good card, and so stays within the day's tries. */
+export async function pay(deal, role) {
+  const reply = await deal[role].post(deal.path('pay'));
+  if (reply.body.amountDue > 0) deal.declines += 1;
+  if (deal.declines >= 2) await saveCard(deal, 'sandbox_ok');
+  return reply;
 }
 
 export const MONEY = {
   steps: {
     changeCard: { weight: 3, fields: { token: fc.constantFrom(...TOKENS) }, run: changeCard },
+    fallBehind: { weight: 1, run: fallBehind },
   },
-  async check(_history, deal, booking, today) {
-    checkBilling(deal, booking, today);
+  begin: (deal) => (deal.declines = 0),
+  async check({ server }, deal, booking, today) {
+    const now = booking.sentBackAt && (await serverNow(server));
+    checkBilling(deal, booking, { today, now });
+    checkArrears(deal.last, booking);
     checkLedger(booking, await deal.ledger());
   },
+  /** Good cards and a good account are all that it takes for every debt to be settled. */
   async finish(history) {
-    // Payouts that failed are tried for ever, so let them through.
     await bodyOf(history.host.post('/payout-account', { token: 'sandbox_ok' }));
+    for (const tenant of history.tenants) await saveCard({ tenant }, 'sandbox_ok');
     await skipHours(history.server, 72);
     await history.verify(history.deals);
-    for (const { last } of history.deals) expect(payoutsOf(last)).toEqual(sharesOf(last));
+    for (const { last } of history.deals) {
+      expect([last.amountDue, payoutsOf(last)]).toEqual([0, sharesOf(last)]);
+    }
   },
-  mustSee: ['payment_failed', 'payment_refunded', 'payout_sent'],
+  mustSee: ['payment_failed', 'payment_refunded', 'payout_sent', 'flagged', 'written_off'],
 };

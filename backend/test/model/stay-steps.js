@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { supportClient } from '../support/actors';
 import { skipHours } from '../support/bookings';
 import { bodyOf } from '../support/client';
+import { pay } from './money-steps';
 
 const ACTIONS = [
   'accept',
@@ -23,6 +24,7 @@ const REACHABLE = {
 };
 
 function send(deal, role, action) {
+  if (action === 'pay') return pay(deal, role);
   const { photoUrls } = deal[role];
   const evidence = role === 'host' ? { photoUrls } : { items: [{ id: deal.item.id, photoUrls }] };
   const bodies = {

@@ -59,7 +59,10 @@ describe('settings', () => {
   });
 
   test.each([
-    ['half-gateway.mjs', 'createGateway() must give savePayoutAccount, lookUp, refund, payOut.'],
+    [
+      'half-gateway.mjs',
+      'createGateway() must give savePayoutAccount, refund, payOut. currencies must be a list',
+    ],
     ['no-gateway.mjs', 'PAYMENT_GATEWAY: there is no file at'],
   ])('what is wrong with the gateway module %s is named', async (name, explanation) => {
     const PAYMENT_GATEWAY = path.join(__dirname, '../fixtures', name);

@@ -38,13 +38,18 @@ function applyTerms(change, { proposedBy, changes }, acceptedBy) {
 }
 
 export const PROPOSAL_ACTIONS = {
-  propose(change, { role, body }) {
+  propose(change, { role, body, paymentLimits }) {
     const { booking, now } = change;
     const changes = changesOf(booking, body, now);
     const blocker = changesTerms(changes) && findChangeBlocker(booking, now, role);
     if (blocker) throw refusalFor(blocker);
     assertNoProblems(
-      validateProposal(body, { booking, freeAreaM2: freeArea(booking.listing), now }),
+      validateProposal(body, {
+        booking,
+        freeAreaM2: freeArea(booking.listing),
+        now,
+        paymentLimits,
+      }),
     );
 
     if (booking.proposal) closeProposal(change, 'replaced');

@@ -1,5 +1,6 @@
 import { ROLES } from '@storage/rules';
 import * as is from '../../http/replies';
+import { PaymentLimits } from '../../payments/dto/payment.reply';
 
 const provider = is.shape({ id: is.text, name: is.text, issuer: is.text, clientId: is.text });
 const account = is.shape({ role: is.oneOf(ROLES), email: is.text, password: is.text });
@@ -13,6 +14,7 @@ export const ClientConfig = is.shape({
   usesNominatim: is.flag,
   socialProviders: is.listOf(provider),
   supportEmail: setting,
+  paymentLimits: PaymentLimits,
   operator: is.shape({ name: setting, termsUrl: setting, privacyUrl: setting, policyUrl: setting }),
   demo: is.orNull(is.shape({ accounts: is.listOf(account), cities: is.listOf(city) })),
 });

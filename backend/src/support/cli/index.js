@@ -4,6 +4,7 @@ import { addAuditCommand } from './commands/audit';
 import { addBookingCommands } from './commands/bookings';
 import { addClaimCommands } from './commands/claims';
 import { addListingCommands } from './commands/listings';
+import { addOrderCommands } from './commands/orders';
 import { addQueueCommand } from './commands/queue';
 import { addUserCommands } from './commands/users';
 import { SupportApi } from './support-api';
@@ -13,6 +14,7 @@ const COMMAND_GROUPS = [
   addQueueCommand,
   addClaimCommands,
   addBookingCommands,
+  addOrderCommands,
   addUserCommands,
   addListingCommands,
   addAuditCommand,

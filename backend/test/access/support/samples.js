@@ -8,6 +8,7 @@ import { bodyOf } from '../../support/client';
 import { ACCOUNT_SAMPLES, withNewPeople } from './account-samples';
 import { BOOKING_SAMPLES, SUPPORT_BOOKING_SAMPLES } from './booking-samples';
 import { CLAIM_SAMPLES } from './claim-samples';
+import { MONEY_SAMPLES, SUPPORT_MONEY_SAMPLES } from './money-samples';
 import { ITEM, PLACE } from './world';
 
 const PAGE = { limit: 100 };
@@ -54,6 +55,7 @@ const LISTING = {
 export const SAMPLES = {
   // First, because they move the clock, which takes longer the more bookings there are.
   ...SUPPORT_BOOKING_SAMPLES,
+  ...SUPPORT_MONEY_SAMPLES,
   'POST /sandbox/clock': async (world) => ({ as: world.support, body: { now: toIso((await serverNow(world.server)) + HOUR_MS) } }),
   'GET /sandbox/ledger': by('support', { query: PAGE }),
   'GET /support/audit': by('support'),
@@ -91,12 +93,7 @@ export const SAMPLES = {
   'POST /media': async ({ tenant }) => ({ as: tenant, file: await makePhoto() }),
   'GET /media/{name}': ({ tenant }) => ({ as: tenant, params: { name: tenant.photoUrls[0].split('/').pop() } }),
 
-  'GET /payment-setup': by('tenant', { query: { kind: 'card', returnUrl: 'storage://done' } }),
-  'POST /payment-methods': by('tenant', { body: { token: 'sandbox_ok' } }),
-  'GET /payment-methods': by('tenant', { query: PAGE }),
-  'DELETE /payment-methods/{id}': async ({ tenant }) => ({ as: tenant, params: await bodyOf(tenant.post('/payment-methods', { token: 'sandbox_ok' })) }),
-  'POST /payout-account': by('host', { body: { token: 'sandbox_ok' } }),
-  'GET /payouts': by('host', { query: PAGE }),
+  ...MONEY_SAMPLES,
 
   'GET /geocode': by('tenant', { query: { q: 'Berlin' } }),
   'GET /geocode/network': by('tenant', { headers: { 'X-Forwarded-For': '81.2.69.142' } }),

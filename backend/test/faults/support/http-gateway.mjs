@@ -10,6 +10,7 @@ export function createGateway() {
     return response.json();
   };
   return {
+    keyLifetimeHours: Infinity,
     setupUrl: ({ kind }) => `${base}/setup/${kind}`,
     saveCard: call('saveCard'),
     savePayoutAccount: call('savePayoutAccount'),
