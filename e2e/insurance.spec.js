@@ -23,7 +23,7 @@ import {
   fileClaim,
   goOn,
   openBooking,
-  openClaims,
+  openClaim,
   picture,
   STORY,
 } from './support/claimSteps';
@@ -65,7 +65,9 @@ for (const theme of ['dark', 'light']) {
 
     await requestWithDeclaredValue(page, deal, async () => {
       await expect(picture(page, 'Covered: €5,000.00. Not insured: €1,200.00')).toBeVisible();
-      await text(page, '€5,000.00 is covered and €1,200.00 is not').scrollIntoViewIfNeeded();
+      const summary = text(page, '€5,000.00 is covered and €1,200.00 is not');
+      await expect(summary).toContainText('starts when the host confirms');
+      await summary.scrollIntoViewIfNeeded();
       await look('booking-form');
     });
 
@@ -90,7 +92,7 @@ for (const theme of ['dark', 'light']) {
     await page.getByRole('checkbox', { name: 'Chair, 4 × €200.00 = €800.00' }).click();
     await look('items');
     await goOn(page);
-    await expect(field(page, 'Amount')).toHaveValue('3800.00');
+    await expect(group(page, 'Total of 2 items: €3,800.00')).toBeVisible();
     await expect(group(page, 'Left after this claim: €1,200.00')).toBeVisible();
     await look('amount');
     await goOn(page);
@@ -106,7 +108,7 @@ for (const theme of ['dark', 'light']) {
     expect(claim.itemIds).toHaveLength(2);
 
     await page.getByRole('button', { name: 'View coverage' }).click();
-    await expect(picture(page, 'Pending: €3,800.00. Remaining: €1,200.00')).toBeVisible();
+    await expect(picture(page, 'Remaining: €1,200.00. Pending: €3,800.00')).toBeVisible();
     await button(page, 'File a claim').click();
     await describeIncident(page, await today(server));
     await field(page, 'Amount').fill('1200.01');
@@ -118,7 +120,7 @@ for (const theme of ['dark', 'light']) {
     const reason = 'The chairs can be repaired.';
     await decideClaim(server, claim.id, { status: 'approved', approvedAmount: 300_000, reason });
     await expect(
-      picture(page, 'Approved: €3,000.00. Pending: €0.00. Remaining: €2,000.00'),
+      picture(page, 'Remaining: €2,000.00. Pending: €0.00. Approved: €3,000.00'),
     ).toBeVisible();
     const decided = page.getByRole('button', { name: `${claim.reference}, Partly approved` });
     await expect(decided).toBeVisible();
@@ -151,7 +153,7 @@ test('says "Not insured yet" and why, also after a restart offline', async ({
   await screenshot(page, 'insurance-not-started');
 });
 
-test('one tap closes a gap before check-in, and none can after it', async ({ server, openApp }) => {
+test('one tap closes a gap before check-in, and after it', async ({ server, openApp }) => {
   const deal = await dealIn(server, 'accepted', { request: { declaredValue: 100_000 } });
   await deal.addItem({ quantity: 2, value: 80_000 });
   const page = await openApp(deal.tenant);
@@ -167,7 +169,8 @@ test('one tap closes a gap before check-in, and none can after it', async ({ ser
   await page.reload();
   await openTab(page, 'Inventory');
   await expect(text(page, '€0.01 is not insured')).toBeVisible();
-  await expect(text(page, 'The €1,600.00 you declared was fixed at check-in')).toBeVisible();
+  await button(page, 'Declare €1,600.01').click();
+  await expect(text(page, '€0.01 is not insured yet')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Declare/ })).toBeHidden();
 });
 
@@ -191,7 +194,7 @@ test('a claim opened from an item has it picked, at its check-in value', async (
   await expect(page.getByRole('checkbox', { name: 'Bicycle, €800.00' })).toBeChecked();
   await expect(page.getByRole('checkbox', { name: 'Lamp' })).toContainText('Added after check-in');
   await goOn(page);
-  await expect(field(page, 'Amount')).toHaveValue('800.00');
+  await expect(field(page, 'Amount: Bicycle')).toHaveValue('800.00');
 });
 
 test('the tenant adds evidence and withdraws, and the host sees only how it stands', async ({
@@ -201,10 +204,7 @@ test('the tenant adds evidence and withdraws, and the host sees only how it stan
   const deal = await dealIn(server, 'active');
   const claim = await deal.claim();
   const [page, hostPage] = [await openApp(deal.tenant), await openApp(deal.host)];
-  for (const each of [page, hostPage]) {
-    await openClaims(each);
-    await each.getByRole('button', { name: claim.reference }).click();
-  }
+  for (const each of [page, hostPage]) await openClaim(each, claim);
 
   await button(page, 'Add evidence').click();
   const sheet = page.getByRole('dialog');
@@ -228,7 +228,7 @@ test('the tenant adds evidence and withdraws, and the host sees only how it stan
   await screenshot(hostPage, 'insurance-host');
 
   await hostPage.getByRole('button', { name: 'View coverage' }).click();
-  await expect(picture(hostPage, 'Pending: €0.00. Remaining: €5,000.00')).toBeVisible();
+  await expect(picture(hostPage, 'Remaining: €5,000.00. Pending: €0.00')).toBeVisible();
   await expect(button(hostPage, 'File a claim')).toBeHidden();
 });
 
@@ -256,12 +256,14 @@ test('a claim can be filed with the keyboard alone', async ({ server, openApp })
   await press(button(page, 'Continue'));
   await press(page.getByRole('checkbox', { name: 'Bicycle' }), 'Space');
   await press(button(page, 'Continue'));
-  await press(field(page, 'Amount'));
+  await tabTo(field(page, 'Amount: Bicycle'));
+  await press(button(page, 'Continue'));
   const chooser = page.waitForEvent('filechooser');
   await press(button(page, 'Choose from library: Photos'));
   await (await chooser).setFiles(await photoFile());
   await expect(button(page, 'Remove photo 1')).toBeVisible();
   await press(button(page, 'Continue'));
+  await expect(button(page, 'File claim')).toBeEnabled();
   await press(button(page, 'File claim'));
 
   await expect(text(page, 'Your claim is filed')).toBeVisible();
@@ -283,4 +285,9 @@ test('a limit that approved claims have used up no longer reads as insured', asy
   await decideClaim(server, claim.id, { status: 'approved' });
   await expect(heading(page, 'Coverage is used up')).toBeVisible();
   await expect(group(page, 'Insurance')).not.toContainText('Insured up to');
+
+  await deal.addItem({ name: 'Piano', value: 500_000 });
+  await button(page, 'View coverage').click();
+  await expect(text(page, 'Claims take up your whole limit')).toBeVisible();
+  await expect(text(page, /not insured/i)).toHaveCount(0);
 });

@@ -12,12 +12,24 @@ export const goOn = (page) =>
 export const addPhotos = (scope, files) =>
   chooseFiles(button(scope, 'Choose from library: Photos'), files);
 
+export async function addReceipts(scope, names) {
+  const buffer = Buffer.from('%PDF-1.4\n1 0 obj\n<< /Type /Catalog >>\nendobj\n%%EOF\n');
+  const files = names.map((name) => ({ name, mimeType: 'application/pdf', buffer }));
+  await chooseFiles(button(scope, 'Add PDF: Receipts and quotes'), files);
+  await expect(button(scope, `Remove ${names.at(-1)}`)).toBeVisible();
+}
+
 export const claimsOf = async (deal) =>
   (await bodyOf(deal.tenant.get(`/claims?bookingId=${deal.id}`))).items;
 
 export async function openClaims(page) {
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Insurance claims' }).click();
+}
+
+export async function openClaim(page, { reference }) {
+  await openClaims(page);
+  await page.getByRole('button', { name: reference }).click();
 }
 
 export async function openChooser(page) {

@@ -61,7 +61,7 @@ export function MediaField({ value, onChange, max = 10, allowVideo, error, subje
 }
 
 /** As MediaField, for PDFs. */
-export function DocumentField({ value, onChange, max = 10, error, ...field }) {
+export function DocumentField({ value, onChange, max = 10, names = {}, error, ...field }) {
   const files = useFileList({ value, onChange, max, key: field.label });
 
   return (
@@ -70,6 +70,7 @@ export function DocumentField({ value, onChange, max = 10, error, ...field }) {
         <DocumentRow
           key={reference}
           source={reference}
+          name={names[reference]}
           number={index + 1}
           onRemove={() => files.remove(reference)}
         />

@@ -4,15 +4,30 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useHasClaimDraft } from '../../services/drafts/claimDrafts';
 import { showMoney } from '../../utils/format';
-import { Button, Card, Column, Row, ValueRow } from '../ui';
-import { CoverageMeter } from './CoverageMeter';
-import { CoverageStatus } from './CoverageStatus';
-import { explainNoClaim } from './coverageWords';
+import { Button, Card, Column, Fill, IconTile, Row, Text, ValueRow } from '../ui';
+import { describeCoverage, explainNoClaim, nameClaimEntry } from './coverageWords';
+import { CoverageMeter } from './Meters';
+
+export function CoverageStatus({ booking, now }) {
+  const { title, detail, tone, icon } = describeCoverage(booking, now);
+  return (
+    <Row gap={12} align="flex-start">
+      <IconTile icon={icon} tone={tone} />
+      <Fill>
+        <Text variant="heading">{title}</Text>
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      </Fill>
+    </Row>
+  );
+}
 
 export function CoverageCard({ booking }) {
   const navigation = useNavigation();
   const now = useNow();
   const hasDraft = useHasClaimDraft(booking.id);
+  const obstacle = explainNoClaim(booking, now);
   const coverage = coverageOf(booking, now);
   const { status, limit, remaining, uninsured } = coverage;
   const isTenant = booking.role === 'tenant';
@@ -25,7 +40,10 @@ export function CoverageCard({ booking }) {
       {remaining < limit && <CoverageMeter coverage={coverage} currency={booking.currency} />}
       {status === 'not_started' && (
         <Column gap={6}>
-          <ValueRow label="Covered from check-in" value={money(limit)} />
+          <ValueRow
+            label={`Covered once ${isTenant ? 'the host confirms' : 'you confirm'}`}
+            value={money(limit)}
+          />
           {uninsured > 0 && (
             <ValueRow label="Above the cap, not insured" value={money(uninsured)} />
           )}
@@ -39,11 +57,11 @@ export function CoverageCard({ booking }) {
           onPress={() => open('Coverage')}
           style={styles.action}
         />
-        {isTenant && (hasDraft || !explainNoClaim(booking, now)) && (
+        {isTenant && (hasDraft || !obstacle) && (
           <Button
             pill
             variant="secondary"
-            title={hasDraft ? 'Continue claim' : 'File a claim'}
+            title={nameClaimEntry({ hasDraft, obstacle })}
             onPress={() => open('ClaimForm')}
             style={styles.action}
           />

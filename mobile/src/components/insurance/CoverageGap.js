@@ -1,43 +1,59 @@
-import { coverageGap, coverageOf } from '@storage/rules';
+import { coverageGap, coverageOf, previewDeclaredValue } from '@storage/rules';
+import { showToast } from '../../device/toast';
 import { useCorrectDeclaredValue } from '../../hooks/bookings';
 import { useNow } from '../../hooks/useNow';
 import { useOfflineReason } from '../../hooks/useOnline';
-import { showToast } from '../../device/toast';
-import { showMoney } from '../../utils/format';
+import { showDate, showMoney } from '../../utils/format';
 import { Notice } from '../ui';
+import { describeNewValue, FROM_CONFIRMATION } from './coverageWords';
 
-/** Warns when the stored items are worth more than the limit. Draws nothing otherwise. */
+/** Warns when the stored items are worth more than the limit, and offers to raise it. */
 export function CoverageGap({ booking, items }) {
   const now = useNow();
   const correction = useCorrectDeclaredValue(booking.id);
   const offlineReason = useOfflineReason();
-  const { status, limit, cap } = coverageOf(booking, now);
-  const { itemsValue, gap, canRaiseLimit } = coverageGap(booking, items, now);
+  const { status, limit, remaining, cap } = coverageOf(booking, now);
+  const { itemsValue, gap, canRaiseLimit, nextPeriod } = coverageGap(booking, items, now);
   if (gap === 0 || status === 'claims_only' || status === 'closed') return null;
 
   const money = (amount) => showMoney(amount, booking.currency);
+  const isClosing = nextPeriod?.limit >= itemsValue && remaining > 0;
 
   async function declareItemsValue() {
-    const { coverage } = await correction.mutateAsync({ declaredValue: itemsValue });
-    const message = `Insured up to ${money(coverage.limit)} from check-in.`;
-    showToast('Declared value corrected', { message });
+    const changed = await correction.mutateAsync({ declaredValue: itemsValue });
+    const { title, message } = describeNewValue(changed, now);
+    showToast(title, { message });
   }
 
-  function explainLimit() {
-    if (limit === cap) return `Insurance is capped at ${money(cap)} per booking.`;
-    if (!canRaiseLimit) return `The ${money(limit)} you declared was fixed at check-in.`;
-    const capNote = itemsValue > cap ? `, up to the cap of ${money(cap)}` : '';
-    return `You declared ${money(limit)}. Raising it is free until check-in${capNote}.`;
+  function nameGap() {
+    // With nothing left, a figure would suggest that the rest of the items are insured.
+    if (remaining === 0) return 'Claims take up your whole limit';
+    return `${money(gap)} is not insured${isClosing ? ' yet' : ''}`;
   }
 
+  function explainRemedy() {
+    if (canRaiseLimit) {
+      const raised = previewDeclaredValue(booking, itemsValue, now);
+      const start = raised.from ? `for incidents from ${showDate(raised.from)}` : FROM_CONFIRMATION;
+      return `Declaring that is free, and makes the limit ${money(raised.limit)} ${start}.`;
+    }
+    return nextPeriod && `It rises to ${money(nextPeriod.limit)} on ${showDate(nextPeriod.from)}.`;
+  }
+
+  const sentences = [
+    `Your items add up to ${money(itemsValue)}, above your limit of ${money(limit)}.`,
+    explainRemedy(),
+    itemsValue > cap && `Insurance is capped at ${money(cap)} per booking.`,
+  ];
   return (
     <Notice
-      tone="warning"
-      title={`${money(gap)} is not insured`}
-      message={`Your items add up to ${money(itemsValue)}. ${explainLimit()}`}
+      tone={isClosing ? 'info' : 'warning'}
+      title={nameGap()}
+      message={sentences.filter(Boolean).join(' ')}
       action={
         canRaiseLimit && {
           title: `Declare ${money(itemsValue)}`,
+          guarded: true,
           disabledReason: offlineReason,
           onPress: declareItemsValue,
         }

@@ -21,8 +21,10 @@ const STATUS_LOOKS = {
   withdrawn: { label: 'Withdrawn', tone: 'neutral', icon: 'arrow-undo' },
 };
 
+const UNDER_APPEAL = { label: 'Under appeal', tone: 'warning', icon: 'hourglass' };
+
 /** How a claim stands, as `{ outcome, label, tone, icon }`. */
 export function describeClaim(claim) {
   const outcome = claimOutcome(claim);
-  return { outcome, ...STATUS_LOOKS[outcome] };
+  return { outcome, ...(claim.underAppeal ? UNDER_APPEAL : STATUS_LOOKS[outcome]) };
 }

@@ -1,6 +1,15 @@
 import { checkOutDate, coverageOf, findClaimBlocker } from '@storage/rules';
 import { showDate, showMoney } from '../../utils/format';
 
+export const FROM_CONFIRMATION = 'from when the host confirms your check-in';
+
+/** A sentence to append if a raise is waiting for its first day. */
+function mentionRaise({ currency }, { limit, periods }) {
+  const coming = periods.find((period) => period.limit > limit);
+  if (!coming) return '';
+  return ` The limit rises to ${showMoney(coming.limit, currency)} on ${showDate(coming.from)}.`;
+}
+
 function whyNotStarted({ state, role, submittedAt }) {
   const isHost = role === 'host';
   if (state === 'requested') {
@@ -50,7 +59,7 @@ const WORDS_BY_STATUS = {
 
 const usedUp = ({ currency }, { limit }) => ({
   title: 'Coverage is used up',
-  detail: `Approved claims have taken the whole limit of ${showMoney(limit, currency)}. No further loss is covered.`,
+  detail: `Approved claims have taken the whole limit of ${showMoney(limit, currency)}. It covers no further loss.`,
   tone: 'warning',
   icon: 'shield-outline',
 });
@@ -59,7 +68,20 @@ const usedUp = ({ currency }, { limit }) => ({
 export function describeCoverage(booking, now) {
   const coverage = coverageOf(booking, now);
   const isUsedUp = coverage.approved === coverage.limit && coverage.status !== 'closed';
-  return (isUsedUp ? usedUp : WORDS_BY_STATUS[coverage.status])(booking, coverage, now);
+  const words = (isUsedUp ? usedUp : WORDS_BY_STATUS[coverage.status])(booking, coverage, now);
+  return { ...words, detail: words.detail + mentionRaise(booking, coverage) };
+}
+
+/** What to tell a tenant whose new declared value is saved, as `{ title, message }`. */
+export function describeNewValue(booking, now) {
+  const coverage = coverageOf(booking, now);
+  const limit = showMoney(coverage.limit, booking.currency);
+  if (!booking.checkInAt) {
+    const message = `Insured up to ${limit}, ${FROM_CONFIRMATION}.`;
+    return { title: 'Declared value corrected', message };
+  }
+  const message = mentionRaise(booking, coverage).trim() || `The limit stays ${limit}.`;
+  return { title: 'Declared value raised', message };
 }
 
 /** Why the tenant can't file a claim now, as `{ title, message }`, or undefined if they can. */
@@ -76,4 +98,10 @@ export function explainNoClaim(booking, now) {
     title: 'Nothing left to claim',
     message: `Your claims take up the whole limit of ${showMoney(limit, booking.currency)}.${comeback}`,
   };
+}
+
+/** The title of a button that opens the claim form. */
+export function nameClaimEntry({ hasDraft, obstacle }) {
+  if (!hasDraft) return 'File a claim';
+  return obstacle ? 'Read your draft' : 'Continue claim';
 }

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { fetchBooking } from '../../api/bookings';
+import { claimFactsQuery } from '../../api/claims';
 import { findListed } from '../../api/findListed';
 import { queryClient } from '../../api/queryClient';
 
@@ -18,6 +19,9 @@ export function keepOnDevice(listed) {
   const saved = queryClient.getQueryData(query.queryKey);
   const isCurrent = isEqual({ ...saved, ...listed }, saved);
   if (!isCurrent) queryClient.prefetchQuery(query);
+  // Only when they are missing, or a change has made them stale.
+  if (listed.checkInAt)
+    queryClient.prefetchQuery({ ...claimFactsQuery(listed.id), staleTime: Infinity });
 }
 
 const replaceIn = (list, booking) =>

@@ -1,5 +1,6 @@
-export { useAddEvidence, useWithdrawClaim } from './useClaimChanges';
+export { useUnansweredClaims } from './arrivals';
+export { describeLine, describeLoss, draftFromClaim, readDraft, shrinkToFit } from './draftClaim';
+export { useSendEvidence, useWithdrawClaim } from './useClaimChanges';
 export { useClaimDraft } from './useClaimDraft';
 export { useClaimFiling } from './useClaimFiling';
-export { useClaim, useClaims } from './useClaims';
-export { useUnansweredClaims } from './useUnansweredClaims';
+export { useClaim, useClaimFacts, useClaims } from './useClaims';

@@ -1,31 +1,43 @@
-import { useMutation } from '@tanstack/react-query';
-import { fetchClaim, postEvidence, postWithdrawal } from '../../api/claims';
+import { fetchClaim, postClaimAction } from '../../api/claims';
+import { evidenceDrafts, isEvidenceStarted } from '../../services/drafts/claimDrafts';
 import { ensureAllUploaded } from '../../services/media';
-import { evidenceDrafts } from '../../services/drafts/claimDrafts';
-import { showClaim } from './claimCache';
+import { useCommand } from '../useCommand';
+import { retireEvidence, sendDraft } from './arrivals';
+import { cacheClaim } from './useClaims';
 
-/** Takes an evidence draft. The server ignores a repeat, so a lost reply is safe to retry. */
-export function useAddEvidence(claimId) {
-  return useMutation({
-    mutationFn: async ({ note, photos }) =>
-      postEvidence(claimId, { note, photoUrls: await ensureAllUploaded(photos) }),
-    onSuccess: async (claim) => {
-      await showClaim(claim);
-      evidenceDrafts.discard(claimId);
-    },
+/** Waits for every picked file, also those that are still being prepared. */
+export async function uploadFilesOf({ photos, documents }) {
+  const uploads = [photos, documents].map(ensureAllUploaded);
+  const [photoUrls, documentUrls] = await Promise.all(uploads).catch((cause) => {
+    throw new Error(`A file didn't upload. ${cause.message}`, { cause });
   });
+  return { photoUrls, documentUrls };
 }
 
-/** After a lost reply, or the refusal of a repeat, the claim itself tells what happened. */
-async function confirmWithdrawal(claimId, error) {
-  const claim = await fetchClaim(claimId).catch(() => undefined);
-  if (claim?.withdrawnAt) return claim;
-  throw error;
-}
-
-export function useWithdrawClaim(claimId) {
-  return useMutation({
-    mutationFn: () => postWithdrawal(claimId).catch((error) => confirmWithdrawal(claimId, error)),
-    onSuccess: showClaim,
+/** Gives the function that sends a claim's evidence draft. `action` is evidence or appeal. */
+export function useSendEvidence(claimId, action) {
+  const command = useCommand({
+    send: ({ body }, key) => postClaimAction(claimId, action, body, key),
+    keyOf: ({ key }) => key,
+    onEarlier: fetchClaim,
+    onSuccess: (claim, { key }) => retireEvidence(claim, key),
   });
+
+  return async () => {
+    const files = await uploadFilesOf(evidenceDrafts.find(claimId));
+    // Read again, as it may have been added to or discarded during the wait.
+    const draft = evidenceDrafts.find(claimId);
+    if (!draft) return;
+    const body = { note: draft.note, ...files };
+    await sendDraft(evidenceDrafts, claimId, () => command.mutateAsync({ body, key: draft.key }));
+    if (isEvidenceStarted(evidenceDrafts.find(claimId))) {
+      throw new Error('What you sent first has arrived. This came later, and is not sent yet.');
+    }
+  };
 }
+
+export const useWithdrawClaim = (claimId) =>
+  useCommand({
+    send: (_input, key) => postClaimAction(claimId, 'withdraw', {}, key),
+    onSuccess: cacheClaim,
+  });

@@ -1,56 +1,76 @@
-import { coverageOf, totalValue, validateClaim } from '@storage/rules';
-import { BLANK_CLAIM_DRAFT, claimDrafts, useClaimDrafts } from '../../services/drafts/claimDrafts';
-import { amountAsText, deviceLocale, readAmount } from '../../utils/format';
-import { useUploadedUrls } from '../useMedia';
+import { coverageOf, flagClaim, remainingFor, validateClaim } from '@storage/rules';
+import { BLANK_CLAIM_DRAFT, claimDrafts, newLine } from '../../services/drafts/claimDrafts';
+import { deviceLocale } from '../../utils/format';
+import { usePlannedUrls } from '../useMedia';
 import { useNow } from '../useNow';
-import { useClaimableItems } from './useClaimableItems';
+import { readDraft } from './draftClaim';
+import { useClaimFacts } from './useClaims';
 
-/** A booking's saved draft, the claim that it makes, and that claim's problems by field. */
+/** The rules' problems, without those that the tenant can't or needn't act on. */
+function findProblems({ claim, isItemised, misread }, draft, context) {
+  const all = { ...validateClaim(claim, context), ...misread };
+  const isMoot = ([path, { code }]) =>
+    // A list repeats its first problem, and a total follows from its lines.
+    (path === 'lines' && code !== 'too_many') ||
+    (path === 'amount' && isItemised && code !== 'above_coverage') ||
+    // An unanswered claim may itself be what has lowered the remaining coverage.
+    (path === 'amount' && draft.isUnanswered && claim.amount === draft.sentAmount) ||
+    (code === 'unknown_item' && !context.isLoaded);
+  return Object.fromEntries(Object.entries(all).filter((entry) => !isMoot(entry)));
+}
+
+function editorsFor({ id: bookingId, listing, currency }) {
+  const edit = (changes) =>
+    claimDrafts.edit(bookingId, { listingTitle: listing.title, currency, ...changes });
+  const saved = () => claimDrafts.find(bookingId) ?? BLANK_CLAIM_DRAFT;
+  return {
+    edit,
+    addLine(item) {
+      const { lines, hasOneAmount } = saved();
+      // Something unlisted can be named only by a line with an amount.
+      edit({ lines: [...lines, newLine(item)], hasOneAmount: hasOneAmount && Boolean(item) });
+    },
+    editLine(id, changes) {
+      edit({
+        lines: saved().lines.map((line) => (line.id === id ? { ...line, ...changes } : line)),
+      });
+    },
+    removeLine: (id) => edit({ lines: saved().lines.filter((line) => line.id !== id) }),
+  };
+}
+
+/** A booking's saved draft, the claim that it makes, and that claim's flags and problems. */
 export function useClaimDraft(booking) {
   const now = useNow();
-  const draft = useClaimDrafts(({ claims }) => claims[booking.id]) ?? BLANK_CLAIM_DRAFT;
-  const items = useClaimableItems(booking);
-  const uploads = useUploadedUrls(draft.photos);
-
-  const pickedIds = new Set(draft.itemIds);
-  const pickedItems = items.filter(({ id }) => pickedIds.has(id));
-  const itemsValue = totalValue(pickedItems);
-  const suggestion = itemsValue > 0 ? amountAsText(itemsValue, booking.currency) : '';
-  const amountText = draft.amountText ?? suggestion;
-  const reading = readAmount(amountText, booking.currency);
-
-  const claim = {
-    amount: reading.value,
-    description: draft.description.trim(),
-    photoUrls: uploads.urls,
-    incidentDate: draft.incidentDate,
-    cause: draft.cause,
-    itemIds: pickedItems.map(({ id }) => id),
-    policeReference: (draft.cause === 'theft' && draft.policeReference.trim()) || null,
-  };
-
-  const knownItemIds = items.map(({ id }) => id);
-  const problems = validateClaim(claim, { booking, now, knownItemIds, locale: deviceLocale });
-  if (reading.problem) problems.amount = reading.problem;
-  // A photo that is still on its way counts: sending waits for it.
-  if (!uploads.isComplete) delete problems.photoUrls;
-  // An unanswered claim may itself be what has lowered the remaining coverage.
-  if (draft.isUnanswered && claim.amount === draft.sentAmount) delete problems.amount;
+  const draft = claimDrafts.useDraft(booking.id) ?? BLANK_CLAIM_DRAFT;
+  const facts = useClaimFacts(booking.id);
+  const context = { booking, now, locale: deviceLocale, ...facts };
+  const reading = readDraft(draft, {
+    items: facts.items,
+    currency: booking.currency,
+    photoUrls: usePlannedUrls(draft.photos),
+    documentUrls: usePlannedUrls(draft.documents),
+  });
+  const { claim, isItemised } = reading;
+  const flagged = flagClaim(claim, context);
+  const coverage = coverageOf(booking, now);
 
   return {
     booking,
     now,
-    coverage: coverageOf(booking, now),
+    coverage,
+    available: claim.incidentDate ? remainingFor(claim.incidentDate, context) : coverage.remaining,
     draft,
-    edit: (changes) => claimDrafts.edit(booking.id, changes),
-    setAmount: (amount) =>
-      claimDrafts.edit(booking.id, { amountText: amountAsText(amount, booking.currency) }),
-    items,
-    pickedItems,
-    itemsValue,
-    amountText,
-    failedPhotos: uploads.failedCount,
+    items: facts.items,
     claim,
-    problems,
+    isItemised,
+    lines: reading.lines.map((line, index) => ({
+      ...line,
+      path: `lines.${index}`,
+      flags: flagged.lines[index] ?? flagged.items[line.itemId],
+    })),
+    flags: flagged.flags,
+    problems: findProblems(reading, draft, context),
+    ...editorsFor(booking),
   };
 }

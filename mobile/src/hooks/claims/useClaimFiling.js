@@ -1,68 +1,77 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { findSimilarClaim } from '@storage/rules';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { claimFactsQuery, fetchClaim, postClaim } from '../../api/claims';
 import { showToast } from '../../device/toast';
 import { claimDrafts } from '../../services/drafts/claimDrafts';
-import { fetchRecentClaims, fileDraft, findClaimMadeBy, retireDraft } from './filing';
-import { useOpenClaimForm } from './useUnansweredClaims';
-
-const LOOK_AGAIN_MS = 2000;
+import { useCommand } from '../useCommand';
+import { isFormOpen, retireDraft, retireIfArrived, sendDraft, useOnFiled } from './arrivals';
+import { readDraft } from './draftClaim';
+import { uploadFilesOf } from './useClaimChanges';
+import { refreshCoverage } from './useClaims';
 
 /** With no draft left, the claim has turned up meanwhile. */
 function reportUnfiled(draft, { message }) {
   if (draft?.isUnanswered) {
-    showToast('No answer to your claim yet', { message: 'We keep checking.', tone: 'warning' });
+    const promise = "We'll tell you if it has arrived.";
+    showToast('No answer to your claim yet', { message: promise, tone: 'warning' });
   } else if (draft) {
     showToast('Your claim is still a draft', { message, tone: 'danger' });
   }
 }
 
 /**
- * Sends the draft of `useClaimDraft`, and calls `onFiled(claim, { wasEdited })` once, whether the
- * claim came as the answer or turned up later.
+ * Sends the draft of `useClaimDraft`, and calls `onFiled(claim)` once, whether the claim came as
+ * the answer or turned up later.
  */
-export function useClaimFiling({ booking, draft, claim, problems }, onFiled) {
-  const bookingId = booking.id;
-  const isDone = useRef(false);
-  const { isClosed } = useOpenClaimForm(bookingId);
+export function useClaimFiling({ booking, draft, items, claim, problems }, onFiled) {
+  const { id: bookingId, currency } = booking;
+  useOnFiled(bookingId, onFiled);
 
-  function finish(filed) {
-    if (isDone.current) return;
-    isDone.current = true;
-    onFiled(filed, { wasEdited: retireDraft(filed, claim) });
+  const command = useCommand({
+    send: ({ body }, key) => postClaim(bookingId, body, key),
+    keyOf: ({ key }) => key,
+    onEarlier: fetchClaim,
+    onSuccess: (filed, { key }) => retireDraft(filed, key),
+    onError: () => refreshCoverage(bookingId),
+  });
+
+  /** Resolves to an earlier claim if the tenant must first say that this is another one. */
+  async function file({ allowSimilar }) {
+    const { key } = draft;
+    if (draft.isUnanswered && (await retireIfArrived(key, retireDraft))) return undefined;
+    const { claims } = await claimFactsQuery(bookingId).queryFn();
+    const similar = !allowSimilar && findSimilarClaim(claim, claims);
+    if (similar) return similar;
+
+    const { claim: body } = readDraft(draft, { items, currency, ...(await uploadFilesOf(draft)) });
+    if (claimDrafts.find(bookingId)?.key !== key) return undefined;
+    claimDrafts.edit(bookingId, { sentAmount: body.amount });
+    return sendDraft(claimDrafts, bookingId, () => command.mutateAsync({ body, key }));
   }
 
-  const sending = useMutation({
-    mutationFn: ({ allowSimilar }) => fileDraft({ bookingId, draft, claim, allowSimilar }),
-    onSuccess: ({ filed }) => filed && finish(filed),
-    onError: (error) => isClosed() && reportUnfiled(claimDrafts.find(bookingId), error),
+  // Named, so that a form which is closed and opened again still knows that it is sending.
+  const mutationKey = ['fileClaim', bookingId];
+  const isSending = useIsMutating({ mutationKey }) > 0;
+  const filing = useMutation({
+    mutationKey,
+    mutationFn: file,
+    onError: (error) => isFormOpen(bookingId) || reportUnfiled(claimDrafts.find(bookingId), error),
   });
 
   // The form's own figure follows the coverage from here, and the server's would go stale.
-  const { reset } = sending;
-  const isRefusalKnown = Boolean(sending.error?.fields?.amount && problems.amount);
+  const { reset } = filing;
+  const isRefusalKnown = Boolean(filing.error?.fields?.amount && problems.amount);
   useEffect(() => {
     if (isRefusalKnown) reset();
   }, [isRefusalKnown, reset]);
 
-  const isUnanswered = draft.isUnanswered && !sending.isPending;
-  const { data: recentClaims = [] } = useQuery({
-    queryKey: ['claims', 'recent', bookingId],
-    queryFn: () => fetchRecentClaims(bookingId),
-    enabled: isUnanswered,
-    refetchInterval: LOOK_AGAIN_MS,
-    meta: { persist: false },
-  });
-  const found = findClaimMadeBy(draft, recentClaims);
-  useEffect(() => {
-    if (found) finish(found);
-  });
-
   return {
-    send: ({ allowSimilar = false } = {}) => sending.mutate({ allowSimilar }),
+    send: ({ allowSimilar = false } = {}) => filing.mutate({ allowSimilar }),
     dismiss: reset,
-    isSending: sending.isPending,
-    isUnanswered,
-    similar: sending.data?.similar,
-    failure: sending.error,
+    isSending,
+    isUnanswered: draft.isUnanswered && !isSending,
+    similar: filing.data,
+    failure: filing.error,
   };
 }

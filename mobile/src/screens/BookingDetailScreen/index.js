@@ -4,6 +4,7 @@ import { mainActionOf } from '../../components/bookings/actions';
 import { SpentDrafts } from '../../components/bookings/UnsentDrafts';
 import { QueryView } from '../../components/data';
 import { CoverageCard } from '../../components/insurance/CoverageCard';
+import { BookingDocuments } from '../../components/insurance/Documents';
 import { Screen } from '../../components/layout';
 import { ContactSupport } from '../../components/support/ContactSupport';
 import { MenuCard, Row, Text } from '../../components/ui';
@@ -12,6 +13,7 @@ import { Access } from './components/Access';
 import { ActionList } from './components/ActionList';
 import { CheckPhotos } from './components/CheckPhotos';
 import { DetailFooter } from './components/DetailFooter';
+import { Fold } from './components/Fold';
 import { HistoryCard } from './components/HistoryCard';
 import { NextStep } from './components/NextStep';
 import { PaymentsCard } from './components/PaymentsCard';
@@ -21,11 +23,13 @@ import { SummaryCard } from './components/SummaryCard';
 /** What is rarely needed, a row for each. */
 function Records({ booking, hasAccess }) {
   const hasChecks = booking.checkEvents.length > 0;
-  if (!hasAccess && !hasChecks) return null;
   return (
     <MenuCard>
       {hasAccess && <Access booking={booking} />}
       {hasChecks && <CheckPhotos booking={booking} />}
+      <Fold icon="document-text-outline" title="Documents">
+        <BookingDocuments booking={booking} />
+      </Fold>
     </MenuCard>
   );
 }

@@ -1,55 +1,48 @@
-import { isUndecided } from '@storage/rules';
 import { QueryView } from '../../components/data';
+import { DocumentEntry } from '../../components/insurance/Documents';
 import { Screen } from '../../components/layout';
-import { MenuCard, MenuRow, Notice } from '../../components/ui';
+import { MenuCard, MenuRow } from '../../components/ui';
 import { useMe } from '../../hooks/account/useMe';
 import { useClaim } from '../../hooks/claims';
-import { AddEvidence } from './components/AddEvidence';
-import { ClaimContents } from './components/ClaimContents';
-import { ClaimHistory } from './components/ClaimHistory';
+import { ClaimContents, ClaimHistory } from './components/ClaimContents';
 import { ClaimSummary } from './components/ClaimSummary';
-import { WithdrawClaim } from './components/WithdrawClaim';
-
-const ARRIVAL_NOTICES = {
-  filed: { tone: 'success', title: 'Your claim is filed' },
-  filed_before_edit: {
-    tone: 'warning',
-    title: 'Your claim had already arrived',
-    message:
-      'It is filed as you first sent it, without your later changes. New words and photos are waiting under Add evidence. To change anything else, withdraw it and file again.',
-  },
-};
+import { purposeOf, SendEvidence } from './components/Evidence';
+import { ArrivalNotice, UnsentEvidence } from './components/NotInClaim';
+import { StartAnew, WithdrawClaim } from './components/WithdrawClaim';
 
 export function ClaimDetailScreen({ route, navigation }) {
-  const { claimId, arrival } = route.params;
+  const { claimId, isNew } = route.params;
   const query = useClaim(claimId);
   const isTenant = useMe().id === query.data?.tenantId;
-  const canChange = isTenant && isUndecided(query.data);
+  const purpose = query.data && purposeOf(query.data);
   const openCoverage = ({ bookingId }) =>
     navigation.navigate('Coverage', { bookingId }, { pop: true });
 
+  // The key closes an open evidence sheet on a decision, so that it never turns into an appeal.
+  const footer = purpose && (
+    <SendEvidence key={`${claimId} ${purpose.action}`} claim={query.data} purpose={purpose} />
+  );
   return (
-    <Screen
-      title="Claim"
-      onRefresh={query.refetch}
-      footer={canChange && <AddEvidence key={claimId} claimId={claimId} />}
-    >
+    <Screen title="Claim" onRefresh={query.refetch} footer={footer}>
       <QueryView query={query}>
         {(claim) => (
           <>
-            {arrival && claim.status === 'open' && <Notice {...ARRIVAL_NOTICES[arrival]} />}
+            <ArrivalNotice claim={claim} isNew={isNew} />
             <ClaimSummary claim={claim} isTenant={isTenant} />
+            {isTenant && Boolean(claim.withdrawnAt) && <StartAnew claim={claim} />}
+            <UnsentEvidence claim={claim} purpose={purpose} />
             <ClaimHistory claim={claim} />
             {isTenant && <ClaimContents claim={claim} />}
             <MenuCard>
+              <DocumentEntry kind="claim" subject={claim} />
               <MenuRow
-                icon="shield-checkmark"
+                icon="shield-checkmark-outline"
                 title="View coverage"
                 subtitle={claim.listingTitle}
                 onPress={() => openCoverage(claim)}
               />
             </MenuCard>
-            {canChange && <WithdrawClaim claim={claim} />}
+            {claim.actions.includes('withdraw') && <WithdrawClaim claim={claim} />}
           </>
         )}
       </QueryView>

@@ -1,24 +1,33 @@
 import { coverageOf, wasNeverStored } from '@storage/rules';
+import { OperatorLinks } from '../../components/account/OperatorLinks';
 import { QueryView } from '../../components/data';
-import { CoverageMeter } from '../../components/insurance/CoverageMeter';
-import { CoverageStatus } from '../../components/insurance/CoverageStatus';
-import { explainNoClaim } from '../../components/insurance/coverageWords';
+import { CoverageStatus } from '../../components/insurance/CoverageCard';
+import { CoverageGap } from '../../components/insurance/CoverageGap';
+import { explainNoClaim, nameClaimEntry } from '../../components/insurance/coverageWords';
+import { BookingDocuments } from '../../components/insurance/Documents';
+import { CoverageMeter } from '../../components/insurance/Meters';
 import { Screen } from '../../components/layout';
-import { Button, Card, Text } from '../../components/ui';
+import { Button, Card, Section, Text } from '../../components/ui';
 import { useListedBooking } from '../../hooks/bookings';
+import { useInventory } from '../../hooks/inventory/useInventory';
 import { useNow } from '../../hooks/useNow';
 import { useHasClaimDraft } from '../../services/drafts/claimDrafts';
 import { BookingClaims } from './components/BookingClaims';
-import { CoverageDates } from './components/CoverageDates';
-import { CoverageLimit } from './components/CoverageLimit';
-import { InventoryGap } from './components/InventoryGap';
+import { CoverageLimit, LimitOverTime } from './components/CoverageLimit';
+import { CoverageDates, CoverageScope } from './components/CoverageTerms';
+
+function InventoryGap({ booking }) {
+  const { items } = useInventory(booking.id);
+  return <CoverageGap booking={booking} items={items} />;
+}
 
 function ClaimButton({ booking, now, onPress }) {
   const hasDraft = useHasClaimDraft(booking.id);
+  const obstacle = explainNoClaim(booking, now);
   return (
     <Button
-      title={hasDraft ? 'Continue claim' : 'File a claim'}
-      disabledReason={!hasDraft && explainNoClaim(booking, now)?.message}
+      title={nameClaimEntry({ hasDraft, obstacle })}
+      disabledReason={!hasDraft && obstacle?.message}
       onPress={onPress}
     />
   );
@@ -27,7 +36,6 @@ function ClaimButton({ booking, now, onPress }) {
 function CoverageDetails({ booking, now }) {
   const coverage = coverageOf(booking, now);
   const hasBegun = Boolean(booking.checkInAt);
-  const wasNeverInsured = wasNeverStored(booking);
   return (
     <>
       <Card>
@@ -39,8 +47,22 @@ function CoverageDetails({ booking, now }) {
       </Card>
       {booking.role === 'tenant' && <InventoryGap booking={booking} />}
       {hasBegun && <BookingClaims bookingId={booking.id} />}
-      {!wasNeverInsured && <CoverageLimit booking={booking} coverage={coverage} />}
-      {!wasNeverInsured && <CoverageDates booking={booking} coverage={coverage} />}
+      {!wasNeverStored(booking) && (
+        <>
+          <CoverageLimit booking={booking} coverage={coverage} />
+          {coverage.periods.length > 1 && (
+            <LimitOverTime booking={booking} coverage={coverage} now={now} />
+          )}
+          <CoverageDates booking={booking} coverage={coverage} />
+          {booking.role === 'tenant' && !booking.checkOutAt && <CoverageScope />}
+        </>
+      )}
+      {hasBegun && (
+        <Section title="Documents">
+          <BookingDocuments booking={booking} />
+        </Section>
+      )}
+      <OperatorLinks />
     </>
   );
 }

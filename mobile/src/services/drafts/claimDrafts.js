@@ -1,56 +1,105 @@
 import { randomUUID } from 'expo-crypto';
-import { discardAttachments } from '../media';
-import { showCount } from '../../utils/format';
 import { createUserStore } from '../../stores/persistedStore';
+import { showCount } from '../../utils/format';
+import { discardAttachments } from '../media';
 
 export const BLANK_CLAIM_DRAFT = {
   step: 0,
+  // The booking's, so that a draft can be read where its booking can't be loaded.
+  listingTitle: null,
+  currency: null,
   cause: null,
   incidentDate: null,
   description: '',
   policeReference: '',
-  itemIds: [],
-  // Null until the tenant types an amount. Till then, the picked items suggest one.
-  amountText: null,
+  lines: [],
+  // The lines only name items, and `amountText` is for all of them.
+  hasOneAmount: false,
+  amountText: '',
   photos: [],
+  documents: [],
+  // By URL, for documents that were taken over from a withdrawn claim.
+  documentNames: {},
   hasReviewed: false,
-  // What remained when the amount was settled, to point out a later change.
+  // What could be claimed when the amount was settled, to point out a later change.
   remainingSeen: null,
-  // Photos are uploaded for one draft only, so a claim that has one of these came from it.
-  sentPhotoUrls: [],
   sentAmount: null,
   isUnanswered: false,
 };
 
-export const BLANK_EVIDENCE_DRAFT = { note: '', photos: [] };
+export const BLANK_EVIDENCE_DRAFT = { note: '', photos: [], documents: [], isUnanswered: false };
 
-export const isDraftStarted = (draft) =>
+/**
+ * A line for an item, or with none for something unlisted. While a text is null, it follows what
+ * was recorded. `photos` are those of the draft's photos that show this thing.
+ */
+export const newLine = ({ id = null, name = '', quantity = 1, value = 0 } = {}) => ({
+  id: id ?? randomUUID(),
+  itemId: id,
+  name,
+  recorded: { quantity, value },
+  quantityText: null,
+  loss: 'lost',
+  amountText: null,
+  photos: [],
+});
+
+const filesOf = ({ photos, documents }) => [...photos, ...documents];
+
+export const isDraftStarted = (draft = BLANK_CLAIM_DRAFT) =>
   Boolean(
-    draft?.cause ||
-    draft?.incidentDate ||
-    draft?.description.trim() ||
-    draft?.policeReference.trim() ||
-    draft?.amountText ||
-    draft?.photos.length,
+    draft.cause ||
+    draft.incidentDate ||
+    draft.description.trim() ||
+    draft.policeReference.trim() ||
+    draft.amountText ||
+    filesOf(draft).length,
   );
+
+export const isEvidenceStarted = (draft = BLANK_EVIDENCE_DRAFT) =>
+  Boolean(draft.note.trim() || filesOf(draft).length);
 
 function describeUnsent({ claims, evidence }) {
   const count =
     Object.values(claims).filter(isDraftStarted).length +
-    Object.values(evidence).filter(({ note, photos }) => note.trim() || photos.length).length;
+    Object.values(evidence).filter(isEvidenceStarted).length;
   return count > 0 && showCount(count, 'claim draft');
 }
 
-/** `claims` are by booking id, and `evidence` for a filed claim is by claim id. */
-export const useClaimDrafts = createUserStore('claimDrafts', () => ({ claims: {}, evidence: {} }), {
-  describeUnsent,
+// A draft keeps one idempotency key for life, so it can never be carried out twice.
+const withOwnKey = (blank) => ({ ...blank, key: randomUUID() });
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([id, value]) => [id, change(value)]));
+
+const addLinesAndDocuments = ({ claims = {}, evidence = {} }) => ({
+  claims: mapValues(claims, ({ itemIds = [], amountText = null, sentPhotoUrls, ...draft }) => ({
+    ...withOwnKey(BLANK_CLAIM_DRAFT),
+    ...draft,
+    lines: itemIds.map((id) => newLine({ id })),
+    hasOneAmount: itemIds.length > 0 && amountText !== null,
+    amountText: amountText ?? '',
+  })),
+  evidence: mapValues(evidence, (draft) => ({ ...withOwnKey(BLANK_EVIDENCE_DRAFT), ...draft })),
+  omissions: {},
 });
+
+/**
+ * `claims` are by booking id. By claim id are `evidence`, and `omissions`: the `changes` to a draft
+ * that came too late for its claim.
+ */
+export const useClaimDrafts = createUserStore(
+  'claimDrafts',
+  () => ({ claims: {}, evidence: {}, omissions: {} }),
+  { describeUnsent, migrations: [addLinesAndDocuments] },
+);
 
 function draftsIn(shelf, makeBlank) {
   const find = (id) => useClaimDrafts.getState()[shelf][id];
   const keep = (drafts) => useClaimDrafts.setState({ [shelf]: drafts });
   return {
     find,
+    useDraft: (id) => useClaimDrafts((shelves) => shelves[shelf][id]),
     edit(id, changes) {
       const draft = { ...(find(id) ?? makeBlank()), ...changes };
       keep({ ...useClaimDrafts.getState()[shelf], [id]: draft });
@@ -58,14 +107,14 @@ function draftsIn(shelf, makeBlank) {
     discard(id) {
       const { [id]: draft, ...others } = useClaimDrafts.getState()[shelf];
       keep(others);
-      discardAttachments(draft?.photos ?? []);
+      if (draft?.photos) discardAttachments(filesOf(draft));
     },
   };
 }
 
-// A draft keeps one idempotency key for life, so it can never become two claims.
-export const claimDrafts = draftsIn('claims', () => ({ ...BLANK_CLAIM_DRAFT, key: randomUUID() }));
-export const evidenceDrafts = draftsIn('evidence', () => BLANK_EVIDENCE_DRAFT);
+export const claimDrafts = draftsIn('claims', () => withOwnKey(BLANK_CLAIM_DRAFT));
+export const evidenceDrafts = draftsIn('evidence', () => withOwnKey(BLANK_EVIDENCE_DRAFT));
+export const claimOmissions = draftsIn('omissions', () => ({ changes: [] }));
 
 export const useHasClaimDraft = (bookingId) =>
   useClaimDrafts(({ claims }) => isDraftStarted(claims[bookingId]));

@@ -1,19 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { Loading } from '../../../components/data';
+import { EmptyState, Loading } from '../../../components/data';
 import { explainNoClaim } from '../../../components/insurance/coverageWords';
 import { Screen } from '../../../components/layout';
 import { StepProgress } from '../../../components/ui';
-import { useClaimDraft, useClaimFiling } from '../../../hooks/claims';
 import { showToast } from '../../../device/toast';
-import { claimDrafts, isDraftStarted } from '../../../services/drafts/claimDrafts';
+import { useClaimDraft, useClaimFiling } from '../../../hooks/claims';
+import { claimDrafts, isDraftStarted, newLine } from '../../../services/drafts/claimDrafts';
 import { FORM_TITLE, stepOf, STEPS } from '../steps';
 import { useClaimSteps } from '../useClaimSteps';
 import { AmountStep } from './AmountStep';
-import { DiscardDraft } from './DiscardDraft';
 import { IncidentStep } from './IncidentStep';
 import { ItemsStep } from './ItemsStep';
-import { NoClaimPossible } from './NoClaimPossible';
+import { DiscardDraft, KeptDraft } from './KeptDraft';
 import { PhotosStep } from './PhotosStep';
 import { ReviewStep } from './ReviewStep';
 import { SimilarClaimSheet } from './SimilarClaimSheet';
@@ -23,63 +22,72 @@ import { StepQuestion } from './StepQuestion';
 const STEP_BODIES = [IncidentStep, ItemsStep, AmountStep, PhotosStep, ReviewStep];
 const STEP_NAMES = STEPS.map(({ name }) => name);
 
-function usePreselectedItem(bookingId, itemId) {
+function usePreselectedItem({ booking: { id: bookingId }, items }, itemId) {
+  const [item] = useState(() => items.find(({ id }) => id === itemId));
   useEffect(() => {
     if (!itemId) return;
     const draft = claimDrafts.find(bookingId);
-    const earlierIds = isDraftStarted(draft) ? draft.itemIds : [];
-    if (earlierIds.includes(itemId)) return;
+    const earlier = isDraftStarted(draft) ? draft.lines : [];
+    if (earlier.some((line) => line.itemId === itemId)) return;
     // The amount was settled without this item, so the tenant gets to see it again.
     const step = Math.min(draft?.step ?? 0, stepOf('amount'));
-    claimDrafts.edit(bookingId, { itemIds: [...earlierIds, itemId], step });
-  }, [bookingId, itemId]);
+    claimDrafts.edit(bookingId, { lines: [...earlier, newLine({ ...item, id: itemId })], step });
+  }, [bookingId, itemId, item]);
+}
+
+/** The filed claim takes the form's place, as soon as no other screen lies over it. */
+function useHandOverToClaim() {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [claim, setClaim] = useState(null);
+  useEffect(() => {
+    if (claim && isFocused) navigation.replace('ClaimDetail', { claimId: claim.id, isNew: true });
+  }, [claim, isFocused, navigation]);
+  return [Boolean(claim), setClaim];
 }
 
 export function GuidedClaim({ booking, itemId }) {
   const navigation = useNavigation();
   const scrollRef = useRef();
-  const [isFiled, setIsFiled] = useState(false);
+  const [isFiled, onFiled] = useHandOverToClaim();
   const form = useClaimDraft(booking);
-  const filing = useClaimFiling(form, (claim, { wasEdited }) => {
-    setIsFiled(true);
-    const arrival = wasEdited ? 'filed_before_edit' : 'filed';
-    if (navigation.isFocused()) navigation.replace('ClaimDetail', { claimId: claim.id, arrival });
-  });
+  const filing = useClaimFiling(form, onFiled);
   const steps = useClaimSteps(form, filing);
-  usePreselectedItem(booking.id, itemId);
+  usePreselectedItem(form, itemId);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [steps.step]);
 
   const hasDraft = isDraftStarted(form.draft);
-  const frame = {
-    modal: true,
-    title: FORM_TITLE,
-    action: hasDraft && !filing.isSending && <DiscardDraft form={form} />,
-    onBack: () => {
-      if (hasDraft && !filing.isSending) showToast('Draft saved on this device');
-      navigation.goBack();
-    },
-  };
-
   // An unanswered claim may itself be what has used up the coverage.
-  const obstacle = !form.draft.isUnanswered && explainNoClaim(booking, form.now);
-  if (isFiled || obstacle) {
+  const obstacle = !isFiled && !form.draft.isUnanswered && explainNoClaim(booking, form.now);
+  if (obstacle && hasDraft) {
+    return <KeptDraft bookingId={booking.id} currency={booking.currency} obstacle={obstacle} />;
+  }
+  if (obstacle || isFiled) {
     return (
-      <Screen {...frame}>
-        {isFiled ? (
-          <Loading />
-        ) : (
-          <NoClaimPossible bookingId={booking.id} hasDraft={hasDraft} {...obstacle} />
-        )}
+      <Screen modal title={FORM_TITLE}>
+        {isFiled ? <Loading /> : <EmptyState icon="shield-outline" tone="warning" {...obstacle} />}
       </Screen>
     );
   }
 
+  const isEditing = hasDraft && !filing.isSending;
+  function close() {
+    if (isEditing) showToast('Draft saved on this device');
+    navigation.goBack();
+  }
+
   const StepBody = STEP_BODIES[steps.step];
-  const footer = <StepFooter form={form} steps={steps} filing={filing} />;
   return (
-    <Screen {...frame} scrollRef={scrollRef} footer={footer}>
+    <Screen
+      modal
+      title={FORM_TITLE}
+      action={isEditing && <DiscardDraft bookingId={booking.id} draft={form.draft} />}
+      onBack={close}
+      scrollRef={scrollRef}
+      footer={<StepFooter form={form} steps={steps} filing={filing} />}
+    >
       <StepProgress steps={STEP_NAMES} current={steps.step} />
       <StepQuestion key={steps.step} {...STEPS[steps.step]} />
       <StepBody form={form} steps={steps} filing={filing} />

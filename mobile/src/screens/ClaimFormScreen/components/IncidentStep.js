@@ -10,7 +10,7 @@ function describeCoveredDays({ first, last }) {
   return `Covered days: ${showDate(first)} to ${showDate(last)}. Not sure? Pick the last day it could have been.`;
 }
 
-export function IncidentStep({ form: { booking, now, draft, edit }, steps: { errorOf } }) {
+export function IncidentStep({ form: { booking, now, draft, edit }, steps: { errors } }) {
   const styles = useStyles();
   const days = coveredDates(booking, now);
   const length = countCharacters(draft.description);
@@ -24,7 +24,7 @@ export function IncidentStep({ form: { booking, now, draft, edit }, steps: { err
         label="Cause"
         options={CAUSE_OPTIONS}
         value={draft.cause}
-        error={errorOf('cause')}
+        error={errors.cause}
         onChange={(cause) => edit({ cause })}
       />
       {draft.cause === 'theft' && (
@@ -35,7 +35,7 @@ export function IncidentStep({ form: { booking, now, draft, edit }, steps: { err
           autoCapitalize="characters"
           autoCorrect={false}
           value={draft.policeReference}
-          error={errorOf('policeReference')}
+          error={errors.policeReference}
           onChangeText={(policeReference) => edit({ policeReference })}
         />
       )}
@@ -45,7 +45,7 @@ export function IncidentStep({ form: { booking, now, draft, edit }, steps: { err
         min={days.first}
         max={days.last}
         value={draft.incidentDate}
-        error={errorOf('incidentDate')}
+        error={errors.incidentDate}
         onChange={(incidentDate) => edit({ incidentDate })}
       />
       <TextField
@@ -58,7 +58,7 @@ export function IncidentStep({ form: { booking, now, draft, edit }, steps: { err
             : `${showNumber(length)} of ${showNumber(maxText)}`
         }
         value={draft.description}
-        error={errorOf('description')}
+        error={errors.description}
         onChangeText={(description) => edit({ description })}
       />
     </Column>

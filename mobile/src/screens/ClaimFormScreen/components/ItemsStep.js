@@ -1,46 +1,86 @@
 import { useState } from 'react';
 import { FieldError, TextField } from '../../../components/form';
-import { ClaimedItem, describeItemWorth } from '../../../components/insurance/ClaimedItem';
-import { Button, Card, Column, Icon, Text, ValueRow } from '../../../components/ui';
-import { showCount, showMoney } from '../../../utils/format';
+import { ClaimFlags, describeItemWorth, ThingRow } from '../../../components/insurance/ClaimParts';
+import { Button, Card, Column, Icon, IconButton, Text } from '../../../components/ui';
 import { foldForSearch } from '../../../utils/search';
 import { useStyles } from '../ClaimFormScreen.styles';
 
-const SEARCH_ABOVE = 6;
+const SEARCH_ABOVE = 8;
 const BATCH = 25;
 
-function ItemChoice({ item, currency, isPicked, onToggle }) {
+function ItemChoice({ item, form: { booking, lines, addLine, removeLine } }) {
   const styles = useStyles();
+  const line = lines.find(({ itemId }) => itemId === item.id);
+  const worth = describeItemWorth(item, booking.currency);
+  const remarks = [item.addedAfterCheckIn && 'Added after check-in', item.removedAt && 'Taken out'];
   return (
     <Card
       role="checkbox"
-      aria-checked={isPicked}
-      label={`${item.name}, ${describeItemWorth(item, currency)}`}
-      onPress={onToggle}
-      style={[styles.item, isPicked && styles.pickedItem]}
+      aria-checked={Boolean(line)}
+      label={`${item.name}, ${worth}`}
+      onPress={() => (line ? removeLine(line.id) : addLine(item))}
+      style={[styles.item, line && styles.pickedItem]}
     >
-      <ClaimedItem item={item} currency={currency}>
+      <ThingRow
+        photo={item.photoUrls?.[0]}
+        name={item.name}
+        detail={worth}
+        remark={remarks.filter(Boolean).join(' · ')}
+      >
         <Icon
-          name={isPicked ? 'checkbox' : 'square-outline'}
-          tone={isPicked ? 'accent' : 'muted'}
+          name={line ? 'checkbox' : 'square-outline'}
+          tone={line ? 'accent' : 'muted'}
           size={24}
         />
-      </ClaimedItem>
+      </ThingRow>
+      <ClaimFlags flags={line?.flags} />
     </Card>
   );
 }
 
-export function ItemsStep({ form: { booking, items, itemsValue, claim, edit }, steps }) {
+function UnlistedThings({ form: { lines, addLine, editLine, removeLine }, errors }) {
+  const styles = useStyles();
+  return (
+    <>
+      {lines
+        .filter(({ itemId }) => !itemId)
+        .map(({ id, name, path }, index) => (
+          <TextField
+            key={id}
+            label={`Unlisted thing ${index + 1}`}
+            placeholder="What is it?"
+            autoFocus={!name}
+            value={name}
+            error={errors[`${path}.name`]}
+            onChangeText={(typed) => editLine(id, { name: typed })}
+            suffix={
+              <IconButton
+                guarded
+                icon="close"
+                tone="muted"
+                label={`Remove unlisted thing ${index + 1}`}
+                onPress={() => removeLine(id)}
+                style={styles.edgeButton}
+              />
+            }
+          />
+        ))}
+      <Button
+        variant="secondary"
+        icon="add"
+        title="Add something unlisted"
+        onPress={() => addLine()}
+      />
+    </>
+  );
+}
+
+export function ItemsStep({ form, steps: { errors } }) {
   const [search, setSearch] = useState('');
   const [shownCount, setShownCount] = useState(BATCH);
-  const { itemIds } = claim;
+  const isPicked = ({ id }) => form.lines.some(({ itemId }) => itemId === id);
+  const items = form.items.filter((item) => !item.deleted || isPicked(item));
   const matches = items.filter(({ name }) => foldForSearch(name).includes(foldForSearch(search)));
-
-  const toggle = (id) =>
-    edit({
-      itemIds: itemIds.includes(id) ? itemIds.filter((each) => each !== id) : [...itemIds, id],
-      ...(claim.amount === itemsValue && { amountText: null }),
-    });
 
   return (
     <Column>
@@ -54,15 +94,9 @@ export function ItemsStep({ form: { booking, items, itemsValue, claim, edit }, s
           onChangeText={setSearch}
         />
       )}
-      <FieldError error={steps.errorOf('itemIds')} />
+      <FieldError error={errors.itemIds ?? errors.lines} />
       {matches.slice(0, shownCount).map((item) => (
-        <ItemChoice
-          key={item.id}
-          item={item}
-          currency={booking.currency}
-          isPicked={itemIds.includes(item.id)}
-          onToggle={() => toggle(item.id)}
-        />
+        <ItemChoice key={item.id} item={item} form={form} />
       ))}
       {matches.length === 0 && (
         <Text tone="muted">
@@ -78,13 +112,7 @@ export function ItemsStep({ form: { booking, items, itemsValue, claim, edit }, s
           onPress={() => setShownCount(shownCount + BATCH)}
         />
       )}
-      {itemIds.length > 0 && (
-        <ValueRow
-          strong
-          label={`${showCount(itemIds.length, 'item')} picked`}
-          value={showMoney(itemsValue, booking.currency)}
-        />
-      )}
+      <UnlistedThings form={form} errors={errors} />
     </Column>
   );
 }

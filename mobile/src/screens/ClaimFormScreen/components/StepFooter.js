@@ -1,18 +1,27 @@
 import { hasProblems } from '@storage/rules';
-import { Button, Notice, Row, Text } from '../../../components/ui';
+import { Button, Notice, Row, Text, ValueRow } from '../../../components/ui';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useOnline } from '../../../hooks/useOnline';
+import { showCount, showMoney } from '../../../utils/format';
 import { useStyles } from '../ClaimFormScreen.styles';
+import { nameOf, stepOf } from '../steps';
+import { canBeFitted, FitToCoverage } from './FitToCoverage';
 
-const FIELD_NAMES = {
-  cause: 'cause',
-  policeReference: 'police reference',
-  incidentDate: 'date',
-  description: 'description',
-  itemIds: 'items',
-  amount: 'amount',
-  photoUrls: 'photos',
-};
+/** Stays in view while the lines scroll. */
+function RunningTotal({ form: { booking, claim, lines, available } }) {
+  const money = (amount) => showMoney(amount, booking.currency);
+  const excess = claim.amount - available;
+  const limit = `the ${money(available)} you can claim`;
+  return (
+    <ValueRow
+      strong
+      label={`Total of ${showCount(lines.length, 'item')}`}
+      value={money(claim.amount)}
+      tone={excess > 0 ? 'danger' : 'text'}
+      hint={excess > 0 ? `${money(excess)} above ${limit}` : `Within ${limit}`}
+    />
+  );
+}
 
 function FilingNotice({ filing: { isUnanswered, failure }, steps }) {
   if (isUnanswered) {
@@ -20,7 +29,7 @@ function FilingNotice({ filing: { isUnanswered, failure }, steps }) {
       <Notice
         tone="warning"
         title="No answer yet"
-        message="It may have arrived, so we keep checking. Sending again won't file it twice."
+        message="It may have arrived, and we'll tell you if so. Sending again won't file it twice."
       />
     );
   }
@@ -30,9 +39,9 @@ function FilingNotice({ filing: { isUnanswered, failure }, steps }) {
 }
 
 /** A bad field may be scrolled out of sight, so the footer names it. */
-function whyWaiting({ isReview, blockingFields }, isOnline) {
-  if (blockingFields.length > 0) {
-    return `Check the ${blockingFields.map((field) => FIELD_NAMES[field]).join(' and the ')}.`;
+function whyWaiting({ isReview, blockingPaths }, isOnline) {
+  if (blockingPaths.length > 0) {
+    return `Check the ${[...new Set(blockingPaths.map(nameOf))].join(' and the ')}.`;
   }
   if (isReview && !isOnline) return "You're offline. Your draft is saved until you reconnect.";
 }
@@ -42,6 +51,7 @@ export function StepFooter({ form, steps, filing }) {
   const reason = whyWaiting(steps, useOnline());
   const previous = () => steps.goTo(steps.step - 1);
   useAndroidBack(steps.step > 0 && !filing.isSending && previous);
+  const mustTrim = form.isItemised && steps.step === stepOf('lines') && canBeFitted(form);
   const action = steps.isReview
     ? {
         title: filing.isUnanswered ? 'Send again' : 'File claim',
@@ -54,6 +64,9 @@ export function StepFooter({ form, steps, filing }) {
   return (
     <>
       {steps.isReview && <FilingNotice filing={filing} steps={steps} />}
+      {form.isItemised && [stepOf('itemIds'), stepOf('lines')].includes(steps.step) && (
+        <RunningTotal form={form} />
+      )}
       <Row gap={12}>
         {steps.step > 0 && (
           <Button
@@ -63,7 +76,11 @@ export function StepFooter({ form, steps, filing }) {
             onPress={previous}
           />
         )}
-        <Button {...action} style={styles.mainAction} />
+        {mustTrim ? (
+          <FitToCoverage isMainAction form={form} />
+        ) : (
+          <Button {...action} style={styles.mainAction} />
+        )}
       </Row>
       {Boolean(reason) && (
         <Text center variant="caption" tone="muted">

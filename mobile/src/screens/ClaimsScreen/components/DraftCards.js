@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, Fill, Icon, IconTile, Row, Text } from '../../../components/ui';
+import { useListedBooking } from '../../../hooks/bookings';
 import { isDraftStarted, useClaimDrafts } from '../../../services/drafts/claimDrafts';
 
 function DraftCard({ bookingId, draft }) {
   const navigation = useNavigation();
+  const booking = useListedBooking(bookingId).data;
+  const place = booking ? `${booking.listing.title} · ${booking.reference}` : draft.listingTitle;
   const title = draft.isUnanswered ? 'Sent, with no answer yet' : 'Draft, not filed yet';
   return (
     <Card onPress={() => navigation.navigate('ClaimForm', { bookingId })}>
@@ -11,6 +14,7 @@ function DraftCard({ bookingId, draft }) {
         <IconTile icon="create" tone="neutral" />
         <Fill>
           <Text variant="strong">{title}</Text>
+          {Boolean(place) && <Text variant="label">{place}</Text>}
           <Text variant="small" tone="muted" numberOfLines={1}>
             {draft.description.trim() || 'Pick up where you left off'}
           </Text>

@@ -61,6 +61,24 @@ export function SegmentedMeter({ label, parts, currency }) {
   );
 }
 
+/** A gauge of a booking's limit: full at first, and emptied by claims. */
+export function CoverageMeter({ coverage, currency }) {
+  const { status, limit, approved, reserved, remaining } = coverage;
+  const isClosed = status === 'closed';
+  const parts = [
+    {
+      label: isClosed ? 'Not claimed' : 'Remaining',
+      amount: remaining,
+      pattern: 'solid',
+      tone: isClosed ? 'neutral' : 'success',
+    },
+    { label: 'Pending', amount: reserved, pattern: 'striped', tone: 'warning' },
+    { label: 'Approved', amount: approved, pattern: 'hollow', tone: 'neutral' },
+  ];
+  const label = `Limit: ${showMoney(limit, currency)}`;
+  return <SegmentedMeter label={label} parts={parts} currency={currency} />;
+}
+
 const styles = StyleSheet.create({
   pattern: { overflow: 'hidden', borderWidth: 1.5, borderRadius: radii.small / 2 },
   segment: { height: 14, minWidth: 8, flexBasis: 0 },

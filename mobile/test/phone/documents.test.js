@@ -1,0 +1,20 @@
+import { pickedFile } from '../support/device';
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { shareDocument } from '../../src/services/documents';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('../../src/api/claims', () => ({ fetchClaimFile: async (id) => `<p>${id}</p>` }));
+
+test("a document is printed on the region's paper, and shared under its own name", async () => {
+  printToFileAsync.mockImplementation(async ({ html }) => pickedFile(html).assets[0]);
+  await shareDocument('claim', { id: 'claim', reference: 'CL-0A1B2C3D' });
+
+  expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(decodeURI(uri)).toMatch(/^file:.*\/Claim file CL-0A1B2C3D\.pdf$/);
+  expect(options).toMatchObject({ mimeType: 'application/pdf' });
+  expect(await new File(uri).text()).toBe('<p>claim</p>');
+});
