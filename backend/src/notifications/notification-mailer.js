@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { describeNews, isNewsWanted, NOTIFICATION_TYPES, SECURITY_NEWS } from '@storage/rules';
@@ -7,6 +8,8 @@ import { DueWorkService } from '../jobs/due-work.service';
 import { Outbox } from '../mail/outbox';
 import { presentNotification, withPersonAndCurrency } from './notification.presenter';
 
+const PAUSE_MS = 20;
+
 const NEXT_DUE = 'SELECT min("mailDueAt") AS "dueAt" FROM "Notification"';
 
 // Takes each due notification once. A message that was read in time needs no mail.
@@ -14,7 +17,8 @@ const TAKE_DUE = `
   WITH taken AS (
     UPDATE "Notification" SET "mailDueAt" = NULL
     WHERE id = ANY (ARRAY(
-      SELECT id FROM "Notification" WHERE "mailDueAt" <= $1 ORDER BY "mailDueAt" LIMIT 500 FOR UPDATE))
+      SELECT id FROM "Notification" WHERE "mailDueAt" <= $1
+      ORDER BY "mailDueAt" LIMIT 500 FOR UPDATE SKIP LOCKED))
     RETURNING *)
   ${withPersonAndCurrency(`
     SELECT taken.*, u.id AS "readerId", email, "notificationSettings"
@@ -43,13 +47,18 @@ export class NotificationMailer {
 
   async run(closing) {
     const now = this.clock.now();
-    while (!closing?.aborted && ((await this.nextDueAt()) ?? Infinity) <= now) {
-      await this.database.prisma.$transaction(async (tx) => {
-        const due = (await tx.$queryRawUnsafe(TAKE_DUE, now)).map(presentNotification).reverse();
-        const wanted = due.filter((news) => isNewsWanted(news, news.notificationSettings));
-        await this.outbox.add(tx, ...wanted.map((news) => this.mailOf(news)));
-      });
+    const isAnyDue = async () => ((await this.nextDueAt()) ?? Infinity) <= now;
+    for (let round = 0; !closing?.aborted && (await isAnyDue()); round += 1) {
+      // What is left may be in another process's hands.
+      if (round > 0) await sleep(PAUSE_MS);
+      await this.database.prisma.$transaction((tx) => this.mailBatch(tx, now));
     }
+  }
+
+  async mailBatch(tx, now) {
+    const due = (await tx.$queryRawUnsafe(TAKE_DUE, now)).map(presentNotification).reverse();
+    const wanted = due.filter((news) => isNewsWanted(news, news.notificationSettings));
+    await this.outbox.add(tx, ...wanted.map((news) => this.mailOf(news)));
   }
 
   /** `news` is a notification with its reader's `readerId` and `email`. */

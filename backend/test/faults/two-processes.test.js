@@ -1,7 +1,8 @@
-import { makeHost, publishListing, updateAsSupport } from '../support/actors';
+import { makeHost, publishListing, signUp, updateAsSupport } from '../support/actors';
 import { notificationTypes } from '../support/bookings';
-import { joinThread, startThread } from '../support/chat';
+import { joinLive, joinThread, startThread } from '../support/chat';
 import { clientFor } from '../support/client';
+import { confirmEmail, mailTo, resetTokenOf } from '../support/mail';
 import { answer, propose } from '../support/proposals';
 import { startServer } from '../support/server';
 import { refusalOf, statusesOf } from '../support/suite';
@@ -122,6 +123,40 @@ test('a message and a suspension cross between the processes', async () => {
   expect(await theirs.next('message.new')).toEqual(sent);
   await updateAsSupport(host, { status: 'suspended' });
   expect(await theirs.closed).toBe(4403);
+});
+
+test('signing out at one process ends the token and the socket at the other', async () => {
+  const client = await signUp(rig.server);
+  const live = await joinLive(client, second);
+  await client.post('/auth/logout', { refreshToken: client.refreshToken }).expect(200);
+  await byTurns(client, 1).get('/me').expect(401);
+  expect(await live.closed).toBe(4401);
+});
+
+test('a reset link works once and for an hour, and the news of it is mailed once', async () => {
+  const client = await signUp(rig.server);
+  await confirmEmail(client);
+  const reset = (token, turn) =>
+    byTurns(client, turn).post('/auth/password-reset/confirm', { token, password: 'purple attic' });
+  const old = await resetTokenOf(client);
+  await rig.sql(`UPDATE "MailedLink" SET "expiresAt" = "expiresAt" - interval '1 hour'`);
+  await reset(old).expect(400);
+
+  const token = await resetTokenOf(client);
+  expect(await statusesOf(times(4, (turn) => reset(token, turn)))).toEqual([200, 400, 400, 400]);
+  const boxes = await Promise.all([rig.server, second].map((at) => mailTo(at, client.user.email)));
+  const subjects = boxes.map((mails) => mails.map(({ subject }) => subject));
+  expect(subjects.map((each) => tally(each, 'Your password was changed'))).toEqual([1, 1]);
+});
+
+test('a user keeps their 50 newest devices', async () => {
+  const client = await signUp(rig.server);
+  const tokens = times(52, (turn) => `device ${100 + turn}`);
+  for (const [turn, token] of tokens.entries()) {
+    await byTurns(client, turn).post('/devices', { token }).expect(201);
+  }
+  const kept = await rig.sql('SELECT token FROM "Device" ORDER BY token');
+  expect(kept.map(({ token }) => token)).toEqual(tokens.slice(2));
 });
 
 test('after losing the database, sockets are told to catch up and are fed again', async () => {
