@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { ApiError } from '../src/api/ApiError';
-import { renewAccessToken } from '../src/api/client';
+import { http, renewAccessToken } from '../src/api/client';
 import { queryClient } from '../src/api/queryClient';
 import {
   dropMessage,
   queueMessage,
   retryMessage,
   runChatConnections,
+  standInIdOf,
   watchThread,
 } from '../src/services/chat';
 import { messagesKey } from '../src/services/chat/history';
@@ -16,7 +17,11 @@ import { useChatOutbox } from '../src/stores/chatOutbox';
 import { emptyUserStores, listUnsentWork } from '../src/stores/persistedStore';
 import { installFakeSocket } from './support/fakeSocket';
 
-jest.mock('../src/api/client', () => ({ renewAccessToken: jest.fn(async () => 'fresh') }));
+jest.mock('../src/api/client', () => ({
+  ...jest.requireActual('../src/api/client'),
+  http: { post: jest.fn() },
+  renewAccessToken: jest.fn(async () => 'fresh'),
+}));
 jest.mock('../src/services/media', () => ({
   ensureUploaded: jest.fn(),
   discardAttachments: jest.fn(),
@@ -124,6 +129,25 @@ test('a file cancelled while it uploads is not sent', async () => {
   dropMessage(outbox()[0].clientId);
   await pass(1000);
   expect(contents(server.received)).toEqual(['Never mind']);
+});
+
+test('a thread first written to offline is started, and then gets its messages', async () => {
+  onlineManager.setOnline(false);
+  const standIn = { listingId: 'garage', tenantId: 'tess' };
+  for (const text of ['one', 'two']) queueMessage(standInIdOf(standIn), { text, standIn });
+  http.post
+    .mockRejectedValueOnce(new ApiError({ status: 503 }))
+    .mockRejectedValueOnce(new ApiError({ status: 403, message: 'Suspended' }))
+    .mockResolvedValueOnce({ id: 't1' });
+  onlineManager.setOnline(true);
+  await pass(60_000);
+  expect(outbox().map(({ problem }) => problem)).toEqual(['Suspended', 'Suspended']);
+
+  outbox().forEach(({ clientId }) => retryMessage(clientId));
+  await pass();
+  expect(server.messages).toMatchObject([{ text: 'one' }, { text: 'two' }]);
+  expect(server.sockets).toHaveLength(1);
+  expect(outbox()).toEqual([]);
 });
 
 test('an expired token is renewed, and sending carries on', async () => {

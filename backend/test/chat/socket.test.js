@@ -189,6 +189,18 @@ test('a suspension is told to open sockets and closes them', async () => {
   expect(await history()).toEqual([]);
 });
 
+test('a suspended user clears an unread thread by opening it', async () => {
+  await updateAsSupport(tenant, { status: 'suspended' });
+  await (await joinThread(host, thread.id)).say({ text: 'Are you there?' });
+  const unreadIds = async () => (await bodyOf(tenant.get('/notifications/unread'))).threadIds;
+  expect(await unreadIds()).toEqual([thread.id]);
+
+  const socket = await openSocket(server, thread.id);
+  socket.emit('auth', { token: tenant.token });
+  expect(await socket.closed).toBe(4403);
+  expect(await unreadIds()).toEqual([]);
+});
+
 test('deleting an account closes its sockets, and the other side is told on sending', async () => {
   const [mine, theirs] = [await joinThread(tenant, thread.id), await joinThread(host, thread.id)];
   await bodyOf(tenant.delete('/me'));

@@ -2,8 +2,9 @@ import { showCount } from '../utils/format';
 import { createUserStore } from './persistedStore';
 
 /**
- * `messages`: { clientId, threadId, text | attachmentId, problem? }, oldest first, until the server
- * confirms them. One with a `problem` waits for the user. `drafts`: thread id → typed text.
+ * `messages`: { clientId, threadId, text | attachmentId, problem?, standIn? }, oldest first, until
+ * the server confirms them. One with a `problem` waits for the user. `standIn` describes a thread
+ * that the server has yet to name. `drafts`: thread id → typed text.
  */
 export const useChatOutbox = createUserStore('chatOutbox', () => ({ messages: [], drafts: {} }), {
   describeUnsent: ({ messages }) =>

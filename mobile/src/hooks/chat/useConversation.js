@@ -9,16 +9,19 @@ import { useMe } from '../account/useMe';
 import { usePagedQuery } from '../usePagedQuery';
 
 /** A thread's messages, newest first, kept live while the screen is in front. Unsent ones lead. */
-export function useConversation(threadId) {
+export function useConversation({ id: threadId, isStandIn }) {
   const myId = useMe().id;
   const query = usePagedQuery({
     queryKey: messagesKey(threadId),
     fetchPage: (cursor) => fetchMessages(threadId, cursor),
+    enabled: !isStandIn,
   });
   const queued = useChatOutbox(
     useShallow(({ messages }) => messages.filter((message) => message.threadId === threadId)),
   );
-  useFocusEffect(useCallback(() => watchThread(threadId), [threadId]));
+  useFocusEffect(
+    useCallback(() => (isStandIn ? undefined : watchThread(threadId)), [threadId, isStandIn]),
+  );
 
   const messages = useMemo(() => {
     // The history can hold a message whose acknowledgement is still on its way.

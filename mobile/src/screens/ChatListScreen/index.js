@@ -1,10 +1,8 @@
 import { EmptyState, PagedList } from '../../components/data';
 import { TabScreen } from '../../components/layout';
 import { useActiveRole } from '../../hooks/account/useMe';
-import { useUnread } from '../../hooks/account/useNotifications';
 import { useThreads } from '../../hooks/chat/useThreads';
 import { openTab } from '../../services/navigationRef';
-import { useChatOutbox } from '../../stores/chatOutbox';
 import { ThreadRow } from './components/ThreadRow';
 
 const FIRST_STEPS = {
@@ -19,18 +17,10 @@ const FIRST_STEPS = {
 };
 
 export function ChatListScreen({ navigation }) {
-  const query = useThreads();
+  const { query, threads } = useThreads();
   const role = useActiveRole();
-  const unreadThreadIds = useUnread().threadIds;
-  const outbox = useChatOutbox(({ messages }) => messages);
-  // Opening a conversation starts its thread. It is listed once someone has written.
-  const threads = query.items
-    .map((thread) => ({
-      ...thread,
-      isUnread: unreadThreadIds.includes(thread.id),
-      unsent: outbox.filter(({ threadId }) => threadId === thread.id),
-    }))
-    .filter(({ lastMessage, unsent }) => lastMessage || unsent.length > 0);
+  const open = ({ id, isStandIn, listingId, tenantId }) =>
+    navigation.navigate('Conversation', isStandIn ? { listingId, tenantId } : { threadId: id });
 
   return (
     <TabScreen title="Chat" scroll={false}>
@@ -41,12 +31,7 @@ export function ChatListScreen({ navigation }) {
         empty={
           <EmptyState icon="chatbubbles-outline" title="No messages yet" {...FIRST_STEPS[role]} />
         }
-        renderItem={({ item }) => (
-          <ThreadRow
-            thread={item}
-            onPress={() => navigation.navigate('Conversation', { threadId: item.id })}
-          />
-        )}
+        renderItem={({ item }) => <ThreadRow thread={item} onPress={() => open(item)} />}
       />
     </TabScreen>
   );

@@ -10,8 +10,7 @@ import { useStyles } from './ConversationScreen.styles';
 export function ConversationScreen({ route }) {
   const styles = useStyles();
   const me = useMe();
-  const query = useThread(route.params);
-  const thread = query.data;
+  const { query, thread } = useThread(route.params);
 
   if (!thread) {
     return (
@@ -30,7 +29,7 @@ export function ConversationScreen({ route }) {
       {obstacle}
     </Text>
   ) : (
-    <Composer threadId={thread.id} />
+    <Composer thread={thread} />
   );
 
   return (
@@ -38,7 +37,7 @@ export function ConversationScreen({ route }) {
       <Text center variant="caption" tone="muted" numberOfLines={1} style={styles.subject}>
         {thread.listingTitle}
       </Text>
-      <MessageList key={thread.id} threadId={thread.id} partner={partner} />
+      <MessageList key={thread.id} thread={thread} threadQuery={query} partner={partner} />
     </Screen>
   );
 }

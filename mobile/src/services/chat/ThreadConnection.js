@@ -1,13 +1,12 @@
 import { CHAT_CLOSE_CODE_BASE } from '@storage/rules';
 import { openChatSocket } from '../../api/chat';
 import { renewAccessToken } from '../../api/client';
-import { queryClient } from '../../api/queryClient';
 import { waitingMessages } from '../../stores/chatOutbox';
 import { backoffMs } from '../../utils/backoff';
 import { ensureUploaded } from '../media';
 import { currentTokens } from '../../device/tokens';
 import { addToHistory, catchUp } from './history';
-import { dropMessage, setMessageProblem } from './outbox';
+import { dropMessage, setMessageProblem, startThread } from './outbox';
 
 const ANSWER_MS = 15_000;
 /** Suspended, or not this user's thread: trying again won't help. */
@@ -29,14 +28,28 @@ export class ThreadConnection {
   }
 
   connect() {
-    const token = currentTokens()?.accessToken;
     this.isRefused = false;
+    const standIn = this.waiting()[0]?.standIn;
+    if (standIn) return this.startThread(standIn);
+
+    const token = currentTokens()?.accessToken;
     this.socket = Object.assign(openChatSocket(this.threadId), {
       onopen: () => this.emit('auth', { token, sendOnly: this.sendOnly }),
       onmessage: ({ data }) => this.receive(JSON.parse(data)),
       onclose: ({ code }) => this.handleClose(code - CHAT_CLOSE_CODE_BASE, token),
     });
     this.expectAnswer();
+  }
+
+  /** Success moves the messages to the real thread, which gets a connection of its own. */
+  startThread(standIn) {
+    const attempt = {};
+    this.sending = attempt;
+    startThread(standIn).catch((error) => {
+      if (this.sending !== attempt) return;
+      if (error.isTemporary) this.reconnectLater();
+      else this.giveUp(error.message);
+    });
   }
 
   close() {
@@ -99,8 +112,6 @@ export class ThreadConnection {
     // With messages waiting, only an acknowledgement proves that the trouble is over.
     if (this.waiting().length === 0) this.failures = 0;
     catchUp(this.threadId);
-    // Joining has marked the thread as read.
-    if (!this.sendOnly) queryClient.invalidateQueries({ queryKey: ['notifications'] });
     this.sendNext();
   }
 
@@ -117,16 +128,16 @@ export class ThreadConnection {
   }
 
   handleClose(status, token) {
-    if (FINAL_STATUSES.includes(status)) {
-      this.close();
-      this.waiting().forEach(({ clientId }) => setMessageProblem(clientId, this.reasonForClosing));
-      this.isRefused = true;
-      queryClient.invalidateQueries({ queryKey: ['me'] });
-      return;
-    }
+    if (FINAL_STATUSES.includes(status)) return this.giveUp(this.reasonForClosing);
     // If this fails, the next try is refused as well and asks again.
     if (status === 401) renewAccessToken(token).catch(() => {});
     this.reconnectLater();
+  }
+
+  giveUp(reason) {
+    this.close();
+    this.waiting().forEach(({ clientId }) => setMessageProblem(clientId, reason));
+    this.isRefused = true;
   }
 
   reconnectLater() {

@@ -14,6 +14,8 @@ export function watchThread(threadId) {
   };
 }
 
+export const isThreadShown = (threadId) => shown.getState().threadId === threadId;
+
 // In the background nobody is reading, and a new message should become a notification.
 const threadBeingRead = () => focusManager.isFocused() && shown.getState().threadId;
 

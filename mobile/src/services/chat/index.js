@@ -1,2 +1,2 @@
-export { runChatConnections, watchThread } from './connections';
-export { dropMessage, queueMessage, retryMessage } from './outbox';
+export { isThreadShown, runChatConnections, watchThread } from './connections';
+export { dropMessage, queueMessage, retryMessage, standInIdOf, startThread } from './outbox';

@@ -1,5 +1,6 @@
 import { markRead } from './markRead';
 import { useSession } from '../../stores/session';
+import { isThreadShown } from '../chat';
 import { navigationRef, openTab } from '../navigationRef';
 
 const ACCESS_CHANGES = ['address_changed', 'access_hours_changed'];
@@ -31,6 +32,5 @@ export function openNotification(notification) {
 export function isAlreadyOnScreen({ threadId, claimId }) {
   const route = navigationRef.getCurrentRoute();
   if (route?.name === 'ClaimDetail') return route.params.claimId === claimId;
-  if (!threadId || route?.name !== 'Conversation') return false;
-  return (route.params.threadId ?? threadId) === threadId;
+  return Boolean(threadId) && isThreadShown(threadId);
 }

@@ -10,26 +10,28 @@ import { useStyles } from '../ConversationScreen.styles';
 
 const FILES_AT_ONCE = 10;
 
-export function Composer({ threadId }) {
+export function Composer({ thread }) {
   const styles = useStyles();
   const { colors, name: themeName } = useTheme();
-  const draft = useChatOutbox(({ drafts }) => drafts[threadId] ?? '');
+  const draft = useChatOutbox(({ drafts }) => drafts[thread.id] ?? '');
+  const standIn = thread.isStandIn ? thread : undefined;
+  const queue = (content) => queueMessage(thread.id, { ...content, standIn });
   const picker = useFilePicker({
     key: 'chat',
     allowVideo: true,
     limit: FILES_AT_ONCE,
-    onAdd: (ids) => ids.forEach((attachmentId) => queueMessage(threadId, { attachmentId })),
+    onAdd: (ids) => ids.forEach((attachmentId) => queue({ attachmentId })),
   });
   const text = draft.trim();
   const textProblem = text && messageChecks.text(text);
 
   function type(typed) {
     picker.setProblem(undefined);
-    setDraft(threadId, typed);
+    setDraft(thread.id, typed);
   }
 
   function send() {
-    queueMessage(threadId, { text });
+    queue({ text });
     type('');
   }
 

@@ -3,9 +3,17 @@ import { FlatList, View } from 'react-native';
 import { EmptyState, Loading, QueryPlaceholder, StaleBanner } from '../../../components/data';
 import { Text } from '../../../components/ui';
 import { useConversation } from '../../../hooks/chat/useConversation';
+import { useOnline } from '../../../hooks/useOnline';
 import { showDay } from '../../../utils/format';
 import { useStyles } from '../ConversationScreen.styles';
 import { MessageBubble } from './MessageBubble';
+
+const NOT_SAVED = {
+  tone: 'warning',
+  icon: 'cloud-offline-outline',
+  title: "You're offline",
+  message: 'You can still write. It is sent, and earlier messages load, when you reconnect.',
+};
 
 // The same before and after sending, so that a bubble stays in place.
 const keyOf = ({ senderId, clientId }) => `${senderId} ${clientId}`;
@@ -13,12 +21,14 @@ const keyOf = ({ senderId, clientId }) => `${senderId} ${clientId}`;
 const opensDay = (message, earlier) =>
   !message.isUnsent && !(earlier && isSameDay(message.createdAt, earlier.createdAt));
 
-export function MessageList({ threadId, partner }) {
+export function MessageList({ thread, threadQuery, partner }) {
   const styles = useStyles();
-  const { messages, query } = useConversation(threadId);
+  const isOnline = useOnline();
+  const { messages, query } = useConversation(thread);
 
   if (messages.length === 0) {
-    if (!query.data) return <QueryPlaceholder query={query} />;
+    if (!query.data && !isOnline) return <EmptyState {...NOT_SAVED} />;
+    if (!query.data) return <QueryPlaceholder query={thread.isStandIn ? threadQuery : query} />;
     return (
       <EmptyState
         icon="chatbubble-ellipses-outline"

@@ -1,8 +1,12 @@
+import { useEffect, useState } from 'react';
 import { FieldError } from '../../../components/form';
 import { Button, Row, Text } from '../../../components/ui';
 import { useUploadStatus } from '../../../hooks/useMedia';
 import { useOnline } from '../../../hooks/useOnline';
 import { dropMessage, retryMessage } from '../../../services/chat';
+
+// Most messages are confirmed sooner, and a button would only flash.
+const SLOW_MS = 1500;
 
 function describeWait({ status, progress }, isOnline) {
   if (status === 'preparing') return 'Preparing…';
@@ -15,6 +19,12 @@ export function UnsentStatus({ message: { clientId, attachmentId, problem } }) {
   const upload = useUploadStatus(attachmentId);
   const isUnusable = upload.status === 'unusable';
   const drop = () => dropMessage(clientId);
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   if (problem || isUnusable) {
     return (
@@ -35,7 +45,9 @@ export function UnsentStatus({ message: { clientId, attachmentId, problem } }) {
       <Text variant="caption" tone="muted">
         {describeWait(upload, isOnline)}
       </Text>
-      <Button pill guarded variant="ghost" title="Cancel" onPress={drop} />
+      {(isSlow || !isOnline || upload.status !== 'done') && (
+        <Button pill guarded variant="ghost" title="Cancel" onPress={drop} />
+      )}
     </Row>
   );
 }
