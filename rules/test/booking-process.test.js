@@ -1,7 +1,7 @@
 import { findMove, nextDeadline } from '../src/booking-moves.js';
 import { BOOKING_PROCESS } from '../src/booking-process.js';
 import { nextStepOf } from '../src/booking-next-step.js';
-import { toIso, toMs } from '../src/calendar.js';
+import { toMs } from '../src/calendar.js';
 import { BOOKING_STATES, OPEN_STATES } from '../src/enums.js';
 
 const now = toMs('2027-03-01T12:00:00Z');

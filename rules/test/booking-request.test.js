@@ -17,26 +17,39 @@ const valid = {
   declaredValue: 1,
 };
 
+// prettier-ignore
 test.each([
-  ['areaM2', 0.5, undefined],
-  ['areaM2', 3, undefined],
-  ['areaM2', 0, 'too_small'],
-  ['areaM2', 2.25, 'not_a_step'],
-  ['areaM2', 3.5, 'above_free_area'],
-  ['startDate', '2027-02-28', 'in_past'],
-  ['startDate', '2027-08-28', undefined],
-  ['startDate', '2027-08-29', 'too_late'],
-  ['endDate', '2027-03-14', 'too_early'],
-  ['endDate', '2027-03-15', undefined],
-  ['endDate', null, undefined],
-  ['endDate', '2099-01-01', 'too_late'],
-  ['contents', '', undefined],
-  ['contents', '🚲'.repeat(500), undefined],
-  ['contents', 'x'.repeat(501), 'too_long'],
-  ['declaredValue', 0, 'too_small'],
-])('%s %#', (field, value, code) => {
+  ['listingId', 'garage', 'invalid', 'Listing must be a UUID'],
+  ['areaM2', 0.5],
+  ['areaM2', 3],
+  ['areaM2', 0, 'too_small', 'Area must be at least 0.5'],
+  ['areaM2', 2.25, 'not_a_step', 'Area goes in steps of 0.5 m²'],
+  ['areaM2', 3.5, 'above_free_area', 'Only 3 m² is free'],
+  ['startDate', null, 'required', 'Start date is required'],
+  ['startDate', '2027-02-28', 'in_past', 'Start date has passed. Pick 1 Mar 2027 or later'],
+  ['startDate', '2027-08-28'],
+  ['startDate', '2027-08-29', 'too_late', 'Start date can be 28 Aug 2027 at the latest'],
+  ['endDate', 'soon', 'invalid', 'End date must be a date as YYYY-MM-DD'],
+  ['endDate', '2027-03-14', 'too_early', 'End date must be at least 14 days after the start. Pick 15 Mar 2027 or later'],
+  ['endDate', '2027-03-15'],
+  ['endDate', null],
+  ['endDate', '2037-02-26'],
+  ['endDate', '2037-02-27', 'too_late', 'End date is too far ahead. Leave it empty to stay open-ended'],
+  ['contents', ''],
+  ['contents', '🚲'.repeat(500)],
+  ['contents', 'x'.repeat(501), 'too_long', 'Contents can have 500 characters. Remove 1'],
+  ['declaredValue', 0, 'too_small', 'Declared value must be above zero'],
+])('%s %#', (field, value, ...[code, message]) => {
   const problems = validateBookingRequest({ ...valid, [field]: value }, context);
-  expect(problems).toEqual(code ? { [field]: expect.objectContaining({ code }) } : {});
+  expect(problems).toEqual(code ? { [field]: { code, message } } : {});
+});
+
+test('a field that rests on a bad one is not blamed', () => {
+  expect(validateBookingRequest(valid, { now: context.now })).toEqual({
+    listingId: { code: 'unknown_listing', message: 'This space is not listed' },
+  });
+  const request = { ...valid, startDate: 'soon', endDate: '2027-03-02' };
+  expect(Object.keys(validateBookingRequest(request, context))).toEqual(['startDate']);
 });
 
 test('all that stops a tenant is named', () => {

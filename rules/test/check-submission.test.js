@@ -1,4 +1,11 @@
-import { freezeInventory, validateSubmission } from '../src/check-submission.js';
+import {
+  confirmationChecks,
+  freezeInventory,
+  sendBackChecks,
+  submissionChecks,
+  validateSubmission,
+} from '../src/check-submission.js';
+import { findProblems } from '../src/checks.js';
 
 const item = (digit, name, fields) => ({
   id: `00000000-0000-4000-8000-00000000000${digit}`,
@@ -43,4 +50,19 @@ test('a check-out tells apart what is there, missing and deleted', () => {
 test('a retrieved item is kept only with a photo, and so is never missing', () => {
   expect(freezeInventory([skis], [noted(skis)], [])).toEqual([]);
   expect(freezeInventory([skis], [photo(skis)], [])).toMatchObject([{ missing: false }]);
+});
+
+const elevenPhotos = [...'0123456789a'].map((digit) => `/media/${digit.repeat(32)}.jpg`);
+
+test.each([
+  [submissionChecks, { note: '' }, 'Items is required'],
+  [submissionChecks, { items: ['bike'] }, 'An item must be an object'],
+  [submissionChecks, { items: [{}] }, 'An item id is required'],
+  [submissionChecks, { items: [{ id: bike.id, photoUrls: elevenPhotos }] }, /10/],
+  [confirmationChecks, { photoUrls: [] }, /at least/],
+  [confirmationChecks, { photoUrls, note: 'x'.repeat(1001) }, 'Note can have 1,000 characters'],
+  [sendBackChecks, { note: ' ' }, 'Note is required'],
+  [sendBackChecks, { note: 'x'.repeat(1001) }, 'Note can have 1,000 characters'],
+])('bad input is named %#', (checks, input, message) => {
+  expect(Object.values(findProblems(checks, input)).pop().message).toMatch(message);
 });

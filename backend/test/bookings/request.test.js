@@ -147,7 +147,7 @@ test('a tenant has 20 open requests, 3 on one listing, also when they are sent a
   const limited = await startServer({ env: { RATE_LIMITS: 'on' } });
   try {
     const deal = await Deal.open(limited);
-    const body = await deal.requestBody();
+    const body = await deal.requestBody({ startDate: await deal.dateAhead(5) });
     const send = ({ id }) => deal.tenant.post('/bookings', { ...body, listingId: id });
     const times = (count, value) => Array(count).fill(value);
     expect(await statusesOf(times(5, deal.listing).map(send))).toEqual([201, 201, 201, 409, 409]);

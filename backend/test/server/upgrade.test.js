@@ -69,6 +69,17 @@ test('every reply still has its released fields and values, in every booking sta
   expect(await brokenInvariants(server)).toEqual([]);
 });
 
+test('a booking gains its terms and its count of send-backs', async () => {
+  const read = (name) => bodyOf(clients.support.get(`/support/bookings/${story.bookings[name]}`));
+  const { terms, sendBacks, areaM2, endDate, hostAcceptedAt } = await read('sentBack');
+  expect(terms).toMatchObject([
+    { areaM2, proposedBy: 'tenant', acceptedBy: 'host', effectiveAt: hostAcceptedAt },
+    { areaM2, endDate, acceptedBy: null },
+  ]);
+  expect(sendBacks).toBe(1);
+  expect(await read('requested')).toMatchObject({ terms: [], sendBacks: 0, proposal: null });
+});
+
 test('a password still signs in', async () => {
   const credentials = { email: 'tess@example.com', password: PASSWORD };
   const { user } = await bodyOf(clientFor(server).post('/auth/login', credentials));
