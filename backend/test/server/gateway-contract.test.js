@@ -35,6 +35,13 @@ afterAll(() => {
 });
 
 const support = () => supportClient(server());
+// The command line would look for the server at PUBLIC_URL.
+const runOrders = (...args) =>
+  runSupport(
+    { url: server().url, env: { SUPPORT_TOKEN: server().supportToken } },
+    'orders',
+    ...args,
+  );
 const unknownOrders = async () => (await bodyOf(support().get('/support/orders'))).items;
 const settle = ({ key }, finding) =>
   support().post(`/support/orders/${key}/settle`, { agent: 'Sam', ...finding });
@@ -156,11 +163,9 @@ test('an order whose key is forgotten is not sent again, and support settles it'
     400,
     { ref: 'required' },
   ]);
-  expect((await runSupport(server(), 'orders', 'list')).output).toMatch(
-    new RegExp(`${order.key} +charge +€30.00`),
-  );
+  expect((await runOrders('list')).output).toMatch(new RegExp(`${order.key} +charge +€30.00`));
   const finding = ['succeeded', '--ref', provider.books.at(-1).id, '--agent', 'Sam'];
-  expect(await runSupport(server(), 'orders', 'settle', order.key, ...finding)).toMatchObject({
+  expect(await runOrders('settle', order.key, ...finding)).toMatchObject({
     code: 0,
   });
   expect(await refusalOf(settle(order, { outcome: 'failed' }))).toEqual([409, 'already_answered']);

@@ -21,6 +21,13 @@ const TEST_CHOICES = [
     subtitle: 'Saves, then every payment fails',
   },
   {
+    token: 'sandbox_needs_confirmation',
+    icon: 'shield-half',
+    tone: 'warning',
+    title: 'Needs confirming',
+    subtitle: 'Saves, then the bank asks for its owner',
+  },
+  {
     token: 'sandbox_lost_reply',
     icon: 'cloud-offline',
     tone: 'neutral',

@@ -1,31 +1,42 @@
+import { usePayoutAccountLook } from '../../components/account/payoutAccountLooks';
 import { EmptyState, PagedList } from '../../components/data';
 import { TabScreen } from '../../components/layout';
-import { MenuCard, MenuRow, TestModeBadge } from '../../components/ui';
-import { useMe } from '../../hooks/account/useMe';
-import { usePayouts } from '../../hooks/account/usePayments';
+import { MenuCard, MenuRow, TestModeBadge, Text } from '../../components/ui';
+import { refetchEarnings, useEarnings, usePayouts } from '../../hooks/account/usePayments';
 import { PayoutCard } from './components/PayoutCard';
+import { NextPayouts, Totals } from './components/Summary';
 
 export function EarningsScreen({ navigation }) {
-  const { payoutReady } = useMe();
+  const { icon, tone, summary } = usePayoutAccountLook();
   const payouts = usePayouts();
+  const earnings = useEarnings();
 
-  const account = (
-    <MenuCard>
-      <MenuRow
-        icon={payoutReady ? 'checkmark-circle' : 'wallet'}
-        tone={payoutReady ? 'success' : 'warning'}
-        title="Payout account"
-        subtitle={payoutReady ? 'Ready to receive payouts' : 'Set it up to publish a space'}
-        onPress={() => navigation.navigate('PayoutAccount')}
-      />
-    </MenuCard>
+  const header = (
+    <>
+      <MenuCard>
+        <MenuRow
+          icon={icon}
+          tone={tone === 'success' ? tone : 'warning'}
+          title="Payout account"
+          subtitle={summary}
+          onPress={() => navigation.navigate('PayoutAccount')}
+        />
+      </MenuCard>
+      {earnings.data && <Totals totals={earnings.data.totals} />}
+      {earnings.data && <NextPayouts payouts={earnings.data.next} />}
+      {payouts.items.length > 0 && <Text variant="heading">Payouts</Text>}
+    </>
   );
 
   return (
     <TabScreen title="Earnings" action={<TestModeBadge />} scroll={false}>
       <PagedList
-        query={payouts}
-        header={account}
+        query={{
+          ...payouts,
+          isError: payouts.isError || earnings.isError,
+          refetch: refetchEarnings,
+        }}
+        header={header}
         renderItem={({ item }) => (
           <PayoutCard
             payout={item}

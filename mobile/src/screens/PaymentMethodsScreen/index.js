@@ -1,3 +1,4 @@
+import { RETRY_DAYS } from '@storage/rules';
 import { useState } from 'react';
 import { GatewaySetupButton } from '../../components/account/GatewaySetupButton';
 import { EmptyState, PagedList } from '../../components/data';
@@ -19,7 +20,7 @@ export function PaymentMethodsScreen() {
       <TestModeBadge />
       {cards.items.length > 0 && (
         <Text variant="small" tone="muted">
-          Rent is charged to your newest card.
+          {`Rent is charged to your newest card. Any overdue rent is tried on a new card within ${RETRY_DAYS} days.`}
         </Text>
       )}
     </>

@@ -1,5 +1,6 @@
 import { FEE_PERCENT } from '@storage/rules';
 import { GatewaySetupButton } from '../../components/account/GatewaySetupButton';
+import { usePayoutAccountLook } from '../../components/account/payoutAccountLooks';
 import { EmptyState } from '../../components/data';
 import { Screen } from '../../components/layout';
 import { Button, Notice, TestModeBadge } from '../../components/ui';
@@ -7,20 +8,10 @@ import { useMe } from '../../hooks/account/useMe';
 import { useSavePayoutAccount } from '../../hooks/account/usePayments';
 import { showToast } from '../../device/toast';
 
-const READY = {
-  tone: 'success',
-  icon: 'checkmark-circle',
-  title: 'Payouts are set up',
-  message: 'Your share of each payment goes to this account.',
-};
-const MISSING = {
-  icon: 'wallet-outline',
-  title: 'Where should your rent go?',
-  message: 'You need a payout account before you can publish a space.',
-};
-
 export function PayoutAccountScreen({ navigation }) {
   const { payoutReady } = useMe();
+  const { tone, icon, title, message } = usePayoutAccountLook();
+  const isWorking = tone === 'success';
   const saving = useSavePayoutAccount();
 
   async function save(token) {
@@ -30,11 +21,11 @@ export function PayoutAccountScreen({ navigation }) {
 
   const footer = (
     <>
-      {payoutReady && <Button title="Done" onPress={() => navigation.goBack()} />}
+      {isWorking && <Button title="Done" onPress={() => navigation.goBack()} />}
       <GatewaySetupButton
         kind="payout"
         title={payoutReady ? 'Change account' : 'Set up payouts'}
-        variant={payoutReady ? 'secondary' : 'primary'}
+        variant={isWorking ? 'secondary' : 'primary'}
         onToken={save}
       />
     </>
@@ -43,7 +34,7 @@ export function PayoutAccountScreen({ navigation }) {
   return (
     <Screen title="Payout account" footer={footer}>
       <TestModeBadge />
-      <EmptyState {...(payoutReady ? READY : MISSING)} />
+      <EmptyState tone={tone} icon={icon} title={title} message={message} />
       <Notice
         message={`You receive the rent less a ${FEE_PERCENT}% fee: first at check-in, then each month.`}
       />

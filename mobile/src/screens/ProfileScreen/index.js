@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 import { ID_STATUS_LOOKS } from '../../components/account/idStatusLooks';
 import { DataCredits, OperatorLinks } from '../../components/account/OperatorLinks';
+import { usePayoutAccountLook } from '../../components/account/payoutAccountLooks';
 import { QueryView } from '../../components/data';
 import { TabScreen } from '../../components/layout';
 import { IconButton, MenuCard, MenuRow, Notice } from '../../components/ui';
@@ -16,6 +17,7 @@ function AccountMenu({ me, navigation }) {
   const isHost = useActiveRole() === 'host';
   const unreadCount = useUnread().count;
   const { supportEmail } = useConfig();
+  const payoutAccount = usePayoutAccountLook();
   const opens = (name, params) => () => navigation.navigate(name, params);
 
   return (
@@ -38,7 +40,7 @@ function AccountMenu({ me, navigation }) {
         <MenuRow
           icon="wallet"
           title="Payout account"
-          value={me.payoutReady ? 'Ready' : 'Not set up'}
+          value={payoutAccount.label}
           onPress={opens('PayoutAccount')}
         />
       )}
@@ -48,7 +50,7 @@ function AccountMenu({ me, navigation }) {
         title="Notification settings"
         onPress={opens('NotificationSettings')}
       />
-      <MenuRow icon="at" title="Email" subtitle={me.email} onPress={opens('Email')} />
+      <MenuRow icon="at" title="Email" onPress={opens('Email')} />
       {me.hasPassword && <MenuRow icon="key" title="Change password" onPress={opens('Password')} />}
       {Boolean(supportEmail) && (
         <MenuRow

@@ -1,41 +1,49 @@
-import { useNavigation } from '@react-navigation/native';
-import { unpaidPayments } from '@storage/rules';
-import { useCards } from '../../../hooks/account/usePayments';
+import { explainArrears, unpaidPayments } from '@storage/rules';
+import { useState } from 'react';
+import { useCards, useSaveCard } from '../../../hooks/account/usePayments';
 import { showToast } from '../../../device/toast';
 import { showMoney } from '../../../utils/format';
-import { Button, Card, Divider, TestModeBadge, ValueRow } from '../../ui';
+import { GatewaySetupButton } from '../../account/GatewaySetupButton';
+import { ChipGroup } from '../../form';
+import { Card, Divider, TestModeBadge, ValueRow } from '../../ui';
 import { showPeriod } from '../bookingWords';
 import { ActionSheet } from './ActionSheet';
 
-function explainDebt({ state, coverage }) {
-  if (state === 'requested') {
-    return "The host said yes, but the charge was declined. The space isn't held for you until this is paid.";
-  }
-  const comfort = coverage.status === 'in_force' ? ' Your things stay insured meanwhile.' : '';
-  return `The charge for this rent was declined.${comfort}`;
+function explainFailure(booking) {
+  const { cause, remedy } = explainArrears(booking);
+  return `${cause}. ${remedy}.`;
 }
 
-function reportOutcome({ amountDue, payments }) {
-  if (amountDue > 0) throw new Error('The card was declined. Try another card.');
-  const isUnderWay = payments.some(({ status }) => status === 'pending');
+function explainStakes({ state, coverage }) {
+  if (state === 'requested') return " The space isn't held for you until this is paid.";
+  return coverage.status === 'in_force' ? ' Your things stay insured meanwhile.' : '';
+}
+
+function reportOutcome(booking) {
+  if (booking.amountDue > 0) throw new Error(explainFailure(booking));
+  const isUnderWay = booking.payments.some(({ status }) => status === 'pending');
   showToast(isUnderWay ? 'The payment is under way' : 'Payment made');
 }
 
+const asOption = ({ id, brand, last4 }) => ({ value: id, label: `${brand} •••• ${last4}` });
+
 export function PaySheet({ booking, onClose }) {
-  const navigation = useNavigation();
   const cards = useCards();
-  const card = cards.items.find(({ isDefault }) => isDefault);
-  const hasNoCard = cards.isSuccess && !card;
+  const saving = useSaveCard();
+  const [pickedId, setPickedId] = useState(null);
+  const card = cards.items.find(({ id }) => id === pickedId) ?? cards.items[0];
+  const needsSaving = explainArrears(booking).needsSaving && !saving.isSuccess;
   const money = (amount) => showMoney(amount, booking.currency);
 
   return (
     <ActionSheet
       booking={booking}
       action="pay"
+      body={{ cardId: card?.id }}
       title="Pay now"
-      message={explainDebt(booking)}
+      message={explainFailure(booking) + explainStakes(booking)}
       confirmLabel={`Pay ${money(booking.amountDue)}`}
-      disabledReason={hasNoCard && 'Save a card first'}
+      disabledReason={cards.isSuccess && !card && 'Save a card first'}
       onDone={reportOutcome}
       onClose={onClose}
     >
@@ -43,16 +51,24 @@ export function PaySheet({ booking, onClose }) {
         {unpaidPayments(booking).map((payment) => (
           <ValueRow key={payment.id} label={showPeriod(payment)} value={money(payment.amount)} />
         ))}
-        {card && <ValueRow label="Card" value={`${card.brand} •••• ${card.last4}`} />}
         <Divider />
         <ValueRow strong label="To pay" value={money(booking.amountDue)} />
         <TestModeBadge />
       </Card>
-      <Button
+      {card && (
+        <ChipGroup
+          label="Pay with"
+          options={cards.items.map(asOption)}
+          value={card.id}
+          onChange={setPickedId}
+        />
+      )}
+      <GatewaySetupButton
+        kind="card"
         variant="secondary"
         icon="card-outline"
-        title={hasNoCard ? 'Save a card' : 'Use another card'}
-        onPress={() => navigation.navigate('PaymentMethods')}
+        title={needsSaving ? 'Save the card again' : 'Add a card'}
+        onToken={async (token) => setPickedId((await saving.mutateAsync(token)).id)}
       />
     </ActionSheet>
   );

@@ -10,10 +10,14 @@ import { useActiveRole } from '../../../hooks/account/useMe';
 import { useNow } from '../../../hooks/useNow';
 import { styles } from '../BookingDetailScreen.styles';
 
-function lookOf({ nextStep, role, state, amountDue }) {
+const hasFailedPayout = ({ payments }) =>
+  payments.some(({ payout }) => payout?.status === 'failed');
+
+function lookOf(booking) {
+  const { nextStep, role, state, amountDue } = booking;
   if (nextStep.actor === role) {
-    const isDebt = role === 'tenant' && amountDue > 0;
-    return { tone: isDebt ? 'danger' : 'info', icon: 'hand-left', title: 'Your turn' };
+    const hasFailed = role === 'tenant' ? amountDue > 0 : hasFailedPayout(booking);
+    return { tone: hasFailed ? 'danger' : 'info', icon: 'hand-left', title: 'Your turn' };
   }
   if (CLOSED_STATES.includes(state)) return { tone: 'neutral' };
   return state === 'active' && !nextStep.actor
@@ -55,6 +59,15 @@ function Tasks({ booking }) {
         icon="cube-outline"
         title="List your things"
         onPress={listItems}
+      />
+    ),
+    hasFailedPayout(booking) && (
+      <Button
+        key="payouts"
+        {...look}
+        icon="wallet-outline"
+        title="Fix payout account"
+        onPress={() => navigation.navigate('PayoutAccount')}
       />
     ),
     contactSupport && <ContactSupport key="support" reference={booking.reference} />,

@@ -2,71 +2,43 @@ import {
   formatInstant,
   nextRenewal,
   OPEN_STATES,
+  priceOfMonth,
   RUNNING_STATES,
+  SEND_BACK_WAIT_HOURS,
+  waitsAfterSendBack,
   wasNeverStored,
 } from '@storage/rules';
-import { showPeriod } from '../../../components/bookings/bookingWords';
 import { PayoutPreview } from '../../../components/bookings/PayoutPreview';
-import {
-  Badge,
-  Card,
-  Divider,
-  Fill,
-  Row,
-  Section,
-  TestModeBadge,
-  Text,
-  ValueRow,
-} from '../../../components/ui';
+import { Card, Divider, Section, TestModeBadge, Text, ValueRow } from '../../../components/ui';
 import { showArea, showDate, showMoney } from '../../../utils/format';
 import { Latest } from './Latest';
+import { PaymentRow } from './PaymentRow';
 
-const STATUS_LOOKS = {
-  pending: { label: 'Under way', tone: 'warning' },
-  paid: { label: 'Paid', tone: 'success' },
-  failed: { label: 'Failed', tone: 'danger' },
-  refunded: { label: 'Refunded', tone: 'neutral' },
-};
-
-function PaymentRow({ payment, timeZone }) {
-  const look = STATUS_LOOKS[payment.status];
-  const amount = showMoney(payment.amount, payment.currency);
-  const period = showPeriod(payment);
-  return (
-    <Row role="group" aria-label={`${period}: ${amount}, ${look.label}`}>
-      <Fill>
-        <Text variant="small">{period}</Text>
-        {Boolean(payment.retryAt) && (
-          <Text variant="caption" tone="muted">
-            {`Next try ${formatInstant(payment.retryAt, timeZone)}`}
-          </Text>
-        )}
-      </Fill>
-      <Badge {...look} />
-      <Text variant="label">{amount}</Text>
-    </Row>
-  );
+function describePause(booking) {
+  const when = waitsAfterSendBack(booking)
+    ? `unless new ones are sent within ${SEND_BACK_WAIT_HOURS} hours`
+    : 'at once';
+  return {
+    value: 'Paused for check-out',
+    hint: `If the photos are sent back, any month that began meanwhile is charged ${when}.`,
+  };
 }
 
 function describeNextCharge(booking) {
-  const { state, nextCharge, monthlyPrice, currency, hostAcceptedAt } = booking;
-  const chargeOn = (date) => `${showMoney(monthlyPrice, currency)} on ${showDate(date)}`;
-  if (nextCharge) return { value: chargeOn(nextCharge.date) };
+  const { state, nextCharge, currency, hostAcceptedAt, timeZone } = booking;
   if (state === 'requested' && !hostAcceptedAt) return { value: 'When the request is accepted' };
   if (state === 'accepted') return { value: 'A month after check-in' };
   if (!RUNNING_STATES.includes(state)) return undefined;
 
   const renewal = nextRenewal(booking);
-  if (!renewal) {
-    return {
-      value: 'Paused for check-out',
-      hint: 'If the photos are sent back, any month that began meanwhile is charged at once.',
-    };
-  }
-  const step = booking.sentBackAt ? 'the check-out is confirmed' : 'the check-out photos are sent';
+  if (!renewal) return describePause(booking);
+  const price = showMoney(priceOfMonth(booking, renewal.periodStart).monthlyPrice, currency);
+  const value = nextCharge ? `${price} on ${showDate(nextCharge.date)}` : 'None, if out in time';
+  if (state === 'active') return { value };
+  const deadline = formatInstant(renewal.dueAt, timeZone);
   return {
-    value: 'None, if out in time',
-    hint: `Rent goes on with ${chargeOn(renewal.dueDate)}, unless ${step} before then.`,
+    value,
+    hint: `Rent goes on with ${price} on ${deadline}, unless the check-out photos are sent before then.`,
   };
 }
 

@@ -1,5 +1,5 @@
 import { Badge, Card, Fill, Row, Text } from '../../../components/ui';
-import { showDate, showMoney } from '../../../utils/format';
+import { showDate, showMoment, showMoney } from '../../../utils/format';
 
 const STATUS_BADGES = {
   pending: { label: 'On its way', tone: 'warning' },
@@ -8,14 +8,15 @@ const STATUS_BADGES = {
 };
 
 export function PayoutCard({ payout, onPress }) {
-  const { listingTitle, amount, fee, currency, periodStart, status } = payout;
+  const { listingTitle, tenantName, amount, fee, currency, periodStart, status, nextTryAt } =
+    payout;
   return (
     <Card onPress={onPress}>
       <Row align="flex-start" gap={12}>
         <Fill>
           <Text variant="strong">{listingTitle}</Text>
           <Text variant="small" tone="muted">
-            Month from {showDate(periodStart)}
+            {[tenantName, `Month from ${showDate(periodStart)}`].filter(Boolean).join(' · ')}
           </Text>
         </Fill>
         <Badge {...STATUS_BADGES[status]} />
@@ -26,6 +27,7 @@ export function PayoutCard({ payout, onPress }) {
           after a {showMoney(fee, currency)} fee
         </Text>
       </Row>
+      {Boolean(nextTryAt) && <Text variant="small">{`Next try ${showMoment(nextTryAt)}`}</Text>}
     </Card>
   );
 }
