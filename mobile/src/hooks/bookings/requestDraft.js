@@ -6,7 +6,7 @@ import { readAmount, readArea } from '../../utils/format';
 const BLANK = { areaText: '', valueText: '', contents: '', endDate: null, counts: {} };
 
 /** Turns what was typed into the request, its problems by field, and its price. */
-export function readRequestDraft(draft, listing, now) {
+export function readRequestDraft(draft, { listing, now, paymentLimits }) {
   const values = { ...BLANK, startDate: startDateRange(listing, now).first, ...draft };
   const area = readArea(values.areaText);
   const worth = readAmount(values.valueText, listing.currency);
@@ -19,7 +19,7 @@ export function readRequestDraft(draft, listing, now) {
     contents: values.contents.trim() || undefined,
   };
   const problems = {
-    ...validateBookingRequest(request, { listing, now }),
+    ...validateBookingRequest(request, { listing, now, paymentLimits }),
     ...(area.problem && { areaM2: area.problem }),
     ...(worth.problem && { declaredValue: worth.problem }),
   };

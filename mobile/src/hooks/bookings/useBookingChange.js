@@ -13,6 +13,7 @@ import {
 } from '@storage/rules';
 import { changeDrafts } from '../../services/drafts/bookingDrafts';
 import { areaAsText, readArea } from '../../utils/format';
+import { useConfig } from '../account/useConfig';
 import { useNow } from '../useNow';
 
 export const visitOf = (instant, timeZone) =>
@@ -27,6 +28,7 @@ function readVisit({ date, time }, timeZone) {
 /** The form for a proposal. A new one replaces the open one, so it starts from that. */
 export function useBookingChange(booking) {
   const now = useNow();
+  const { paymentLimits } = useConfig();
   const draft = changeDrafts.useDraft(booking.id);
   const { timeZone, proposal, role, listing } = booking;
   const base = { ...booking, visitAt: upcomingVisit(booking, now), ...proposal };
@@ -50,7 +52,12 @@ export function useBookingChange(booking) {
   const visit = draft.visit ? readVisit(draft.visit, timeZone) : { value: base.visitAt };
   const { startDate, endDate, note } = values;
   const wanted = { startDate, endDate, areaM2: area.value, visitAt: visit.value, note };
-  const found = validateProposal(wanted, { booking, freeAreaM2: listing.freeAreaM2, now });
+  const found = validateProposal(wanted, {
+    booking,
+    freeAreaM2: listing.freeAreaM2,
+    now,
+    paymentLimits,
+  });
   const problems = {
     ...Object.fromEntries(Object.entries(found).filter(([, { code }]) => code !== 'no_change')),
     ...(area.problem && { areaM2: area.problem }),

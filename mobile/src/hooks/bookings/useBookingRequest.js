@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { fetchBooking, requestBooking } from '../../api/bookings';
 import { showToast } from '../../device/toast';
 import { requestDrafts } from '../../services/drafts/bookingDrafts';
+import { useConfig } from '../account/useConfig';
 import { useCommand, useReceipt } from '../useCommand';
 import { useNow } from '../useNow';
 import { showBooking } from './bookingCache';
@@ -29,10 +30,15 @@ export function useArrivedRequest(listingId, draft, enabled) {
 /** The booking form's state. Its draft holds the idempotency key. */
 export function useBookingRequest(listing) {
   const now = useNow();
+  const { paymentLimits } = useConfig();
   const queryClient = useQueryClient();
   const draft = requestDrafts.useDraft(listing.id);
   const changeDraft = (changes) => requestDrafts.change(listing.id, changes);
-  const { values, request, problems, price } = readRequestDraft(draft, listing, now);
+  const { values, request, problems, price } = readRequestDraft(draft, {
+    listing,
+    now,
+    paymentLimits,
+  });
 
   const sending = useCommand({
     keyOf: ({ key }) => key,
