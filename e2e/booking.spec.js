@@ -105,6 +105,17 @@ test('two taps on Accept, half a second apart, charge one tenant', async ({ serv
   await expect(heading(page, 'Accepted')).toBeVisible();
   expect(await first.ledger()).toHaveLength(1);
   expect(await second.ledger()).toEqual([]);
+
+  // A live update slides a third request's button to the same spot.
+  await dealIn(server, 'requested', { host, listing });
+  await expect(button(page, 'Accept')).toHaveCount(2);
+  await accept.click({ trial: true });
+  const afterMove = page.waitForFunction(() => {
+    const [only, other] = document.querySelectorAll('[aria-label="Accept"]');
+    return !other && { pointerEvents: getComputedStyle(only).pointerEvents };
+  });
+  await second.act('tenant', 'cancel');
+  expect(await (await afterMove).jsonValue()).toEqual({ pointerEvents: 'none' });
 });
 
 test('Acceptance check 6: Request expiry', async ({ startOwnServer, openApp }) => {
@@ -184,4 +195,19 @@ test('Acceptance check 9: Rating window', async ({ server, openApp }) => {
   expect((await deal.get()).ratings).toMatchObject([
     { stars: 4, comment: 'Dry and easy to reach.' },
   ]);
+});
+
+test('nobody is asked to rate a deleted user, and the draft stays', async ({ server, openApp }) => {
+  const deal = await dealIn(server, 'ended');
+  const page = await openBooking(openApp, deal, 'tenant');
+  await button(page, 'Rate').click();
+  await field(page, 'Comment').fill('Dry and easy to reach.');
+  await button(page, 'Not now').click();
+  await button(page, 'Back').click();
+  await bodyOf(deal.host.delete('/me'));
+
+  await bookingCard(page, '.*').getByRole('button').first().click();
+  await expect(text(page, 'Your host has deleted their account')).toBeVisible();
+  await expect(button(page, 'Rate')).toHaveCount(0);
+  await expect(text(page, 'Dry and easy to reach.')).toBeVisible();
 });

@@ -94,7 +94,7 @@ export function NoticeSheet({ booking, onClose }) {
         min={first}
         max={last}
         error={error}
-        hint={`At least ${NOTICE_DAYS} days ahead. Moving it later takes you both.`}
+        hint={`At least ${NOTICE_DAYS} days ahead. To extend it, you must both agree.`}
         onChange={setEndDate}
       />
       <ZoneNote timeZone={booking.timeZone} />
