@@ -30,7 +30,6 @@ import {
 } from './support/claimSteps';
 
 const FILING = '**/bookings/*/claims';
-const DOUBLE_TAP_MS = 150;
 const RECEIPTS = /\/receipts\?/;
 
 async function startClaim({ server, openApp }) {
@@ -62,6 +61,20 @@ async function fileAfterRival(page, deal) {
   );
   await button(page, 'File claim').click();
 }
+
+/** Timed in the page, so that a slow machine can't stretch the gap. */
+const doubleTap = (control) =>
+  control.evaluate(async (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const [clientX, clientY] = [x + width / 2, y + height / 2];
+    const tap = () =>
+      document
+        .elementFromPoint(clientX, clientY)
+        .dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
+    tap();
+    await new Promise((resolve) => setTimeout(resolve, 150));
+    tap();
+  });
 
 const continueDraft = async (page) => {
   await openClaims(page);
@@ -123,11 +136,8 @@ test('a double tap files nothing, and sending waits for the photos just picked',
 }) => {
   const { deal, page, date } = await startClaim({ server, openApp });
   const large = await photoFile({ width: 4000, height: 3000 });
-  async function tapTwice(name) {
-    const { x, y, width, height } = await button(page, name).boundingBox();
-    await page.mouse.click(x + width / 2, y + height / 2);
-    await page.waitForTimeout(DOUBLE_TAP_MS);
-    await page.mouse.click(x + width / 2, y + height / 2);
+  async function expectReviewAfterDoubleTap(name) {
+    await doubleTap(button(page, name));
     await expect(button(page, 'File claim')).toBeEnabled();
     expect(await claimsOf(deal)).toEqual([]);
   }
@@ -137,9 +147,11 @@ test('a double tap files nothing, and sending waits for the photos just picked',
   await goOn(page);
   await addPhotos(page);
   await expect(button(page, 'Remove photo 1')).toBeVisible();
-  await tapTwice('Continue');
+  await expectReviewAfterDoubleTap('Continue');
   await button(page, 'Edit amount').click();
-  await tapTwice('Back to review');
+  await expectReviewAfterDoubleTap('Back to review');
+  await doubleTap(button(page, 'Discard draft'));
+  await button(page, 'Keep it').click();
 
   await button(page, 'Edit photos').click();
   await addPhotos(page, [large, large, large]);
@@ -238,6 +250,8 @@ test('after a lost reply and a restart, the claim says what is not in it until d
   await button(page, 'Send evidence').click();
   await expect(group(page, 'Unsent evidence')).toBeHidden();
   await expect(button(page, 'Evidence photo, 1 of 1')).toHaveCount(1);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('an edit after a lost reply makes no second claim, and is kept as evidence', async ({

@@ -7,9 +7,11 @@ export const fetchClaims = ({ bookingId, role, limit, cursor }) =>
   http.get('/claims', { bookingId, role, limit, cursor });
 
 /** The items and earlier claims that the rules check a new claim against. */
+export const fetchClaimFacts = (bookingId) => http.get(`/bookings/${bookingId}/claim-facts`);
+
 export const claimFactsQuery = (bookingId) => ({
   queryKey: ['claimFacts', bookingId],
-  queryFn: () => http.get(`/bookings/${bookingId}/claim-facts`),
+  queryFn: () => fetchClaimFacts(bookingId),
 });
 
 export const postClaim = (bookingId, claim, key) =>

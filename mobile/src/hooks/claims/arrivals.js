@@ -85,11 +85,9 @@ export async function sendDraft(drafts, id, send) {
   }
 }
 
-/** Resolves to whether the command with this key had arrived. */
-export async function retireIfArrived(key, retire) {
+async function retireIfArrived(key, retire) {
   const claimId = await fetchReceipt('claim', key);
   if (claimId) await retire(await fetchClaim(claimId), key);
-  return Boolean(claimId);
 }
 
 function useReceiptsOf(shelf, retire) {

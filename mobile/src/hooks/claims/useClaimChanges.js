@@ -1,5 +1,5 @@
 import { fetchClaim, postClaimAction } from '../../api/claims';
-import { evidenceDrafts, isEvidenceStarted } from '../../services/drafts/claimDrafts';
+import { evidenceDrafts } from '../../services/drafts/claimDrafts';
 import { ensureAllUploaded } from '../../services/media';
 import { useCommand } from '../useCommand';
 import { retireEvidence, sendDraft } from './arrivals';
@@ -30,9 +30,6 @@ export function useSendEvidence(claimId, action) {
     if (!draft) return;
     const body = { note: draft.note, ...files };
     await sendDraft(evidenceDrafts, claimId, () => command.mutateAsync({ body, key: draft.key }));
-    if (isEvidenceStarted(evidenceDrafts.find(claimId))) {
-      throw new Error('What you sent first has arrived. This came later, and is not sent yet.');
-    }
   };
 }
 

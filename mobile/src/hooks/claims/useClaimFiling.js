@@ -1,11 +1,11 @@
 import { findSimilarClaim } from '@storage/rules';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { claimFactsQuery, fetchClaim, postClaim } from '../../api/claims';
+import { fetchClaim, fetchClaimFacts, postClaim } from '../../api/claims';
 import { showToast } from '../../device/toast';
 import { claimDrafts } from '../../services/drafts/claimDrafts';
 import { useCommand } from '../useCommand';
-import { isFormOpen, retireDraft, retireIfArrived, sendDraft, useOnFiled } from './arrivals';
+import { isFormOpen, retireDraft, sendDraft, useOnFiled } from './arrivals';
 import { readDraft } from './draftClaim';
 import { uploadFilesOf } from './useClaimChanges';
 import { refreshCoverage } from './useClaims';
@@ -39,10 +39,12 @@ export function useClaimFiling({ booking, draft, items, claim, problems }, onFil
   /** Resolves to an earlier claim if the tenant must first say that this is another one. */
   async function file({ allowSimilar }) {
     const { key } = draft;
-    if (draft.isUnanswered && (await retireIfArrived(key, retireDraft))) return undefined;
-    const { claims } = await claimFactsQuery(bookingId).queryFn();
-    const similar = !allowSimilar && findSimilarClaim(claim, claims);
-    if (similar) return similar;
+    // A repeat would find its own first try.
+    const isRepeat = draft.isUnanswered && claim.amount === draft.sentAmount;
+    if (!allowSimilar && !isRepeat) {
+      const similar = findSimilarClaim(claim, (await fetchClaimFacts(bookingId)).claims);
+      if (similar) return fetchClaim(similar.id);
+    }
 
     const { claim: body } = readDraft(draft, { items, currency, ...(await uploadFilesOf(draft)) });
     if (claimDrafts.find(bookingId)?.key !== key) return undefined;

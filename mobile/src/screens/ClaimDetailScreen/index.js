@@ -10,6 +10,10 @@ import { purposeOf, SendEvidence } from './components/Evidence';
 import { ArrivalNotice, UnsentEvidence } from './components/NotInClaim';
 import { StartAnew, WithdrawClaim } from './components/WithdrawClaim';
 
+/** An open sheet closes once its evidence has arrived, and never turns into an appeal. */
+const sheetKeyOf = ({ id, timeline }, { action }) =>
+  [id, action, timeline.filter(({ type }) => type === 'evidence_added').length].join();
+
 export function ClaimDetailScreen({ route, navigation }) {
   const { claimId, isNew } = route.params;
   const query = useClaim(claimId);
@@ -18,9 +22,8 @@ export function ClaimDetailScreen({ route, navigation }) {
   const openCoverage = ({ bookingId }) =>
     navigation.navigate('Coverage', { bookingId }, { pop: true });
 
-  // The key closes an open evidence sheet on a decision, so that it never turns into an appeal.
   const footer = purpose && (
-    <SendEvidence key={`${claimId} ${purpose.action}`} claim={query.data} purpose={purpose} />
+    <SendEvidence key={sheetKeyOf(query.data, purpose)} claim={query.data} purpose={purpose} />
   );
   return (
     <Screen title="Claim" onRefresh={query.refetch} footer={footer}>

@@ -6,7 +6,11 @@ import { showToast } from '../../../device/toast';
 import { useSendEvidence } from '../../../hooks/claims';
 import { usePlannedUrls } from '../../../hooks/useMedia';
 import { useOfflineReason } from '../../../hooks/useOnline';
-import { BLANK_EVIDENCE_DRAFT, evidenceDrafts } from '../../../services/drafts/claimDrafts';
+import {
+  BLANK_EVIDENCE_DRAFT,
+  evidenceDrafts,
+  isEvidenceStarted,
+} from '../../../services/drafts/claimDrafts';
 
 const EVIDENCE = {
   action: 'evidence',
@@ -59,7 +63,8 @@ export function SendEvidence({ claim, purpose }) {
 
   async function send() {
     await sendEvidence();
-    showToast(purpose.done);
+    const warning = { tone: 'warning', message: 'What you added since is not sent yet.' };
+    showToast(purpose.done, isEvidenceStarted(evidenceDrafts.find(claim.id)) ? warning : {});
   }
 
   const { title, icon, variant, message, confirmLabel, placeholder } = purpose;
