@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { makeHost, makeTenant, uploadPhoto } from '../support/actors';
 import { brokenInvariants } from '../support/bookings';
+import { bodyOf } from '../support/client';
 import { startServer } from '../support/server';
 import { History, historyArbitrary, MUST_SEE } from './history';
 
@@ -19,7 +20,11 @@ async function castOn(server) {
   const clients = await Promise.all(
     [makeHost, makeTenant, makeTenant, makeTenant].map((make) => make(server)),
   );
-  for (const client of clients) client.photoUrls = [await uploadPhoto(client)];
+  for (const client of clients) {
+    // A photo that no record holds would be removed after a week.
+    const { photoUrl } = await bodyOf(client.patch('/me', { photoUrl: await uploadPhoto(client) }));
+    client.photoUrls = [photoUrl];
+  }
   const [host, ...tenants] = clients;
   return { server, host, tenants };
 }
