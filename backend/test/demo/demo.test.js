@@ -39,8 +39,8 @@ async function expectWholeDemo(server) {
     ending: { proposal: { proposedBy: 'tenant', preview: { after: { state: 'active' } } } },
   });
   expect(await listOf(tenant, '/claims')).toMatchObject([
-    { status: 'open', amount: 38_000 },
-    { status: 'approved', amount: 90_000, approvedAmount: 62_000 },
+    { status: 'open', amount: 38_000, nextStep: { actor: 'tenant' } },
+    { status: 'approved', amount: 90_000, approvedAmount: 62_000, paidAmount: 62_000 },
   ]);
   expect(await listOf(tenant, '/items')).toHaveLength(8);
   const [thread] = await listOf(tenant, '/threads');
