@@ -119,11 +119,8 @@ export class TenantClaimsService {
 
   /** Adds the one check that needs the database, so that all problems still come at once. */
   async assertValid(user, body, problems) {
-    for (const field of ['photoUrls', 'documentUrls']) {
-      const found =
-        problems[field] ?? (await this.media.findOwnershipProblem(user.id, body[field]));
-      if (found) problems[field] = found;
-    }
-    assertNoProblems(problems);
+    const wellFormed = ['photoUrls', 'documentUrls'].filter((field) => !problems[field]);
+    const files = Object.fromEntries(wellFormed.map((field) => [field, body[field]]));
+    assertNoProblems({ ...problems, ...(await this.media.findOwnershipProblems(user.id, files)) });
   }
 }

@@ -36,6 +36,10 @@ const DAMAGE = [
   ['The coverage limit', 'active', booking('"coverageLimit" = "declaredValue"')],
   ["A booking's claim totals", 'active', update('Claim', 'amount = 500001')],
   ['A claim is for a day', 'active', update('Claim', `"incidentDate" = "incidentDate" - 2`)],
+  ['Limits only rise', 'active', 'INSERT INTO "EarlierLimit" SELECT id, id, "startDate" + 1, 379999 FROM "Booking" WHERE id = :id'],
+  ["A claim's lines", 'active', update('Claim', `lines = '[{"amount": 1}]'`)],
+  ["A claim's approved and paid", 'active', update('Claim', `status = 'approved', "approvedAmount" = 1`)],
+  ['A claim is appealed once', 'active', update('Claim', '"underAppeal" = true')],
 ];
 
 async function findingsByInvariant() {

@@ -80,6 +80,14 @@ test('a booking gains its terms and its count of send-backs', async () => {
   expect(await read('requested')).toMatchObject({ terms: [], sendBacks: 0, proposal: null });
 });
 
+test('a released decision has its time and amount, which appeals and corrections need', async () => {
+  const claim = await bodyOf(clients.support.get(`/support/claims/${story.claims.approved}`));
+  const decision = { type: 'approved', at: claim.decidedAt, amount: claim.approvedAmount };
+  expect(claim.timeline.at(-1)).toMatchObject(decision);
+  expect(claim).toMatchObject({ paidAmount: 0, owedAmount: claim.approvedAmount, lines: [] });
+  await clients.support.get(`/support/claims/${claim.id}/document`).expect(200);
+});
+
 test('a password still signs in', async () => {
   const credentials = { email: 'tess@example.com', password: PASSWORD };
   const { user } = await bodyOf(clientFor(server).post('/auth/login', credentials));
