@@ -11,6 +11,7 @@ import {
   publishListing,
   radio,
   reloadOffline,
+  screenshot,
   setOffline,
   test,
   text,
@@ -33,7 +34,7 @@ const TOWNS = {
 const northOf = ({ lat, lon }, km) => ({ lat: lat + km / 111.2, lon });
 const at = ({ lat, lon }) => ({ geolocation: { latitude: lat, longitude: lon } });
 
-const cards = (page) => page.getByRole('button', { name: / away, / });
+const cards = (page) => page.getByRole('button', { name: / (away|from the centre), / });
 const card = (page, title) => page.getByRole('button', { name: new RegExp(`^${title},`) });
 const startsWith = (titles) => titles.map((title) => new RegExp(`^\\W*${title}`));
 const expectCards = (page, titles) => expect(cards(page)).toHaveText(startsWith(titles));
@@ -79,6 +80,50 @@ test('Acceptance check 11: Location denied', async ({ server, openApp }) => {
 
   await page.reload();
   await expectCards(page, ['Lake cellar']);
+});
+
+test('a town alone says so, and offers ways to get nearer', async ({ server, openApp }) => {
+  await publishAll(server, [
+    { title: 'Altona cellar', lat: 53.55, lon: 9.94 },
+    { title: 'Bergedorf barn', lat: 53.485, lon: 10.23 },
+  ]);
+  const page = await openApp(await makeTenant(server));
+  await searchFor(page, '22765');
+  await expect(text(page, 'Add the town')).toBeVisible();
+
+  await searchFor(page, 'Weidenbaumsweg 2, Hamburg');
+  await expect(text(page, 'We found only the town')).toBeVisible();
+  await expect(text(page, '1 space within 10 km of the centre of Hamburg')).toBeVisible();
+  await expect(card(page, 'Altona cellar')).toContainText('km from the centre');
+  await screenshot(page, 'explore-town-only');
+  await expectAccessible(page);
+  await button(page, 'All of Hamburg').click();
+  await expectCards(page, ['Altona cellar', 'Bergedorf barn']);
+
+  await button(page, 'Not this one?').click();
+  await page.getByRole('button', { name: /^Hamburg, New York/ }).click();
+  await expect(heading(page, 'No spaces nearby')).toBeVisible();
+  await button(page, 'Not this one?').click();
+  await page.getByRole('button', { name: /^Hamburg, Germany/ }).click();
+  await button(page, 'Districts').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Altona/ })
+    .click();
+  await expect(card(page, 'Altona cellar')).toContainText(/\d m from the centre/);
+
+  await button(page, 'Map').click();
+  await field(page, 'Map of spaces').click({ position: { x: 200, y: 520 } });
+  await screenshot(page, 'explore-search-here');
+  await button(page, 'Search here').click();
+  await expect(field(page, 'Address or town')).toHaveValue('Point on the map');
+  await field(page, 'Map of spaces').hover({ position: { x: 60, y: 520 } });
+  await page.mouse.down();
+  await page.mouse.move(120, 500, { steps: 4 });
+  await page.mouse.up();
+  await expect(button(page, 'Search here')).toBeVisible();
+  await button(page, 'List').click();
+  await expect(text(page, 'within 25 km of the point on the map')).toBeVisible();
 });
 
 test('without a location, starts from the network and credits its source', async ({
@@ -220,6 +265,15 @@ test('shows the last results with a banner when offline', async ({ server, openA
   await page.context().setGeolocation(at(northOf(TOWNS.dublin, 30)).geolocation);
   await reloadOffline(page);
   await expect(text(page, "You're offline. This is the saved copy.")).toBeVisible();
+  await button(page, 'Filters').click();
+  await radio(page, 'Office').click();
+  await button(page, 'Show spaces').click();
+  await expect(button(page, 'Filters')).toBeVisible();
+  await expect(text(page, 'Your new search runs once')).toBeVisible();
+  await screenshot(page, 'explore-offline');
+  await page.setViewportSize({ width: 390, height: 560 });
+  await text(page, 'Hugo').scrollIntoViewIfNeeded();
+  await expect(text(page, "You're offline. This is the saved copy.")).toBeInViewport();
   await card(page, 'Liffey lock-up').click();
   await expect(text(page, 'Level access from the street.')).toBeVisible();
   await button(page, 'Back').click();

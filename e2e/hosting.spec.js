@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {
   bodyOf,
   button,
@@ -7,51 +8,26 @@ import {
   field,
   heading,
   makeHost,
+  photoFile,
   publishListing,
   radio,
+  screenshot,
   setOffline,
   signUp,
   test,
   text,
 } from './support';
-import { loseNextReply } from './support/bookingSteps';
-
-const GRAZ = { lat: 47.0707, lon: 15.4395 };
-
-const next = (page) => button(page, 'Continue').click();
-const checkbox = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
-const spaceCard = (page, title) => page.getByRole('group', { name: title, exact: true });
-const ownListings = async (host) => (await bodyOf(host.get('/listings/mine'))).items;
-
-async function fillBasics(page) {
-  await button(page, 'New listing').click();
-  await radio(page, 'Basement').click();
-  await field(page, 'Title').fill('Brick cellar');
-  await next(page);
-}
-
-async function findAddress(page) {
-  await field(page, 'Address').fill('Herrengasse 16, 8010 graz');
-  await button(page, 'Find address').click();
-  await expect(text(page, /We found only the town: Graz/)).toBeVisible();
-}
-
-async function fillPrice(page) {
-  await field(page, 'Total area').fill('12,5');
-  await field(page, 'Price').fill('8,29');
-}
-
-async function fillAllSteps(page) {
-  await fillBasics(page);
-  await findAddress(page);
-  await button(page, 'Confirm pin').click();
-  await next(page);
-  await fillPrice(page);
-  await next(page);
-  await next(page);
-  await chooseFiles(button(page, 'Choose from library: Photos and videos'));
-  await expect(button(page, 'Remove photo 1')).toBeVisible();
-}
+import {
+  checkbox,
+  fillAllSteps,
+  fillPrice,
+  findAddress,
+  GRAZ,
+  loseReplies,
+  next,
+  ownListings,
+  spaceCard,
+} from './support/listingSteps';
 
 test('Acceptance check 2: Publish without verification', async ({ server, openApp }) => {
   const host = await signUp(server);
@@ -95,7 +71,7 @@ test('the wizard checks each step and publishes the space', async ({ server, ope
   await next(page);
   await expect(text(page, 'or confirm that it is right')).toBeVisible();
   await field(page, 'Map. Press it to move the pin').click({ position: { x: 240, y: 50 } });
-  await expect(text(page, 'The pin is set')).toBeVisible();
+  await expect(text(page, 'The pin is approximate')).toBeVisible();
   await expectAccessible(page);
   await next(page);
 
@@ -106,12 +82,21 @@ test('the wizard checks each step and publishes the space', async ({ server, ope
   await checkbox(page, 'Dry').click();
   await button(page, 'Add other hours').click();
   const weekend = field(page, 'Access hours 2');
+  await next(page);
+  await expect(text(weekend, 'Choose at least one day, or remove these hours')).toBeVisible();
   await checkbox(weekend, 'Sat').click();
   await button(weekend, 'Until: 16:00').click();
   await radio(page, '08:00').click();
   await expect(text(page, 'Closing time must be later than opening time')).toBeVisible();
   await button(weekend, 'From: 10:00').click();
   await radio(page, '06:30').click();
+  await button(page, 'Add other hours').click();
+  const lateFriday = field(page, 'Access hours 3');
+  await checkbox(lateFriday, 'Fri').click();
+  await button(lateFriday, 'Until: 16:00').click();
+  await radio(page, '00:00').click();
+  await field(page, 'Friday: 09:00–24:00').scrollIntoViewIfNeeded();
+  await screenshot(page, 'wizard-hours');
   await expectAccessible(page);
   await next(page);
 
@@ -148,9 +133,11 @@ test('an edit after a lost reply publishes one listing, with the edit', async ({
   const host = await makeHost(server);
   const page = await openApp(host);
   await fillAllSteps(page);
-  await loseNextReply(page, '/listings');
+  await loseReplies(page, 'POST', '**/listings');
   await button(page, 'Publish').click();
-  await expect.poll(() => ownListings(host)).toHaveLength(1);
+  await expect(text(page, "We couldn't reach the server")).toBeVisible();
+  expect(await ownListings(host)).toHaveLength(1);
+  await page.unrouteAll();
 
   await button(page, 'Previous').click();
   await checkbox(page, 'Heated').click();
@@ -158,6 +145,28 @@ test('an edit after a lost reply publishes one listing, with the edit', async ({
   await button(page, 'Publish').click();
   await expect(text(page, 'Your space is published')).toBeVisible();
   expect(await ownListings(host)).toMatchObject([{ state: 'active', facilities: ['heated'] }]);
+});
+
+test('a refused video is named, and Publish waits for the photos', async ({ server, openApp }) => {
+  const host = await makeHost(server);
+  const page = await openApp(host);
+  const add = (file) => chooseFiles(button(page, 'Choose from library: Photos and videos'), file);
+  await fillAllSteps(page);
+  await add(path.join(__dirname, '../backend/test/fixtures/sound-only.mp4'));
+  await expect(button(page, 'Remove video 2')).toBeVisible();
+  await button(page, 'Publish').click();
+  await expect(text(page, "This video is damaged or can't be played")).toBeVisible();
+  await expect(button(page, 'Publish')).toBeEnabled();
+  await expect(text(page, 'Step 5 of 5')).toBeVisible();
+  await button(page, 'Remove video 2').click();
+
+  const held = new Promise((resolve) => page.route('**/media', resolve, { times: 1 }));
+  await add(await photoFile({ color: 'navy' }));
+  await expect(button(page, 'Remove photo 2')).toBeVisible();
+  await button(page, 'Publish').click();
+  await (await held).continue();
+  await expect(text(page, 'Your space is published')).toBeVisible();
+  expect((await ownListings(host))[0].mediaUrls).toHaveLength(2);
 });
 
 test('a draft survives a restart, and waits for a connection', async ({ server, openApp }) => {
@@ -181,47 +190,6 @@ test('a draft survives a restart, and waits for a connection', async ({ server, 
   expect(await ownListings(host)).toMatchObject([{ totalAreaM2: 12.5, pricePerM2Month: 829 }]);
 });
 
-test("the pin takes the device's position, and a draft can be dropped", async ({
-  server,
-  openApp,
-}) => {
-  const geolocation = { latitude: GRAZ.lat, longitude: GRAZ.lon };
-  const page = await openApp(await makeHost(server), { geolocation });
-  await fillBasics(page);
-  await field(page, 'Address').fill('The barn behind the mill');
-  await button(page, 'Use my position').click();
-  await expect(text(page, '47.0707° N, 15.4395° E')).toBeVisible();
-  await next(page);
-  await expect(field(page, 'Total area')).toBeVisible();
-
-  await button(page, 'Close').click();
-  await button(page, 'Discard').click();
-  await button(page, 'Discard listing').click();
-  await expect(heading(page, 'Earn from your spare space')).toBeVisible();
-});
-
-test('an address in another town takes the pin along', async ({ server, openApp }) => {
-  const page = await openApp(await makeHost(server));
-  await fillBasics(page);
-  await findAddress(page);
-  await button(page, 'Confirm pin').click();
-
-  await field(page, 'Address').fill('Hauptstr. 1, Hamburg');
-  await expect(text(page, 'The address has changed')).toBeVisible();
-  await expect(button(page, 'Confirm pin')).toBeHidden();
-  await next(page);
-  await expect(text(page, /We found only the town: Hamburg/)).toBeVisible();
-  await button(page, 'Confirm pin').click();
-  await expect(text(page, /Pin: 53\.\d+° N/)).toBeVisible();
-
-  // A hamlet that the town data lacks keeps the pin, once the host confirms it.
-  await field(page, 'Address').fill('Xqzzyplugh 3');
-  await next(page);
-  await button(page, 'Confirm pin').click();
-  await next(page);
-  await expect(field(page, 'Total area')).toBeVisible();
-});
-
 test('a blocked draft leads to the step that it lacks', async ({ server, openApp }) => {
   const host = await makeHost(server);
   await bodyOf(host.post('/listings', { title: 'Half done' }));
@@ -231,18 +199,25 @@ test('a blocked draft leads to the step that it lacks', async ({ server, openApp
   await expect(field(page, 'Price')).toBeVisible();
 });
 
-test('a new title keeps the address and hours set on another device', async ({
+test('an edit writes only what was touched, and an untouched form nothing', async ({
   server,
   openApp,
 }) => {
   const host = await makeHost(server);
   const { id } = await publishListing(host, GRAZ);
   const page = await openApp(host);
-  const loaded = page.waitForResponse(`**/listings/${id}`);
+  const written = [];
+  page.on('request', (request) => {
+    if (request.method() === 'PATCH') written.push(request.postDataJSON());
+  });
   await button(spaceCard(page, 'Dry garage'), 'Edit').click();
-  await loaded;
+  for (let step = 1; step < 5; step += 1) await next(page);
+  await button(page, 'Save changes').click();
+
+  await button(spaceCard(page, 'Dry garage'), 'Edit').click();
   await field(page, 'Title').fill('Very dry garage');
   const elsewhere = {
+    description: 'Mind the step.',
     address: 'Annenstraße 9, Graz',
     accessHours: [{ weekday: 6, from: '07:00', to: '08:00' }],
   };
@@ -252,6 +227,7 @@ test('a new title keeps the address and hours set on another device', async ({
   await expect
     .poll(() => ownListings(host))
     .toMatchObject([{ title: 'Very dry garage', ...elsewhere }]);
+  expect(written).toEqual([{ title: 'Very dry garage' }]);
 });
 
 test('a host edits, pauses and deletes a space', async ({ server, openApp }) => {
@@ -283,7 +259,13 @@ test('a host edits, pauses and deletes a space', async ({ server, openApp }) => 
   expect(await ownListings(host)).toMatchObject([{ state: 'paused' }]);
 
   await button(space, 'Delete').click();
+  await page.route(`**/listings/${before.id}`, async (route) => {
+    const response = await route.fetch();
+    const isFirstDelete = route.request().method() === 'DELETE' && response.ok();
+    await (isFirstDelete ? route.abort() : route.fulfill({ response }));
+  });
   await button(page, 'Delete listing').click();
+  await expect(text(page, 'Listing deleted')).toBeVisible();
   await expect(heading(page, 'Earn from your spare space')).toBeVisible();
   expect(await ownListings(host)).toEqual([]);
 });
