@@ -1,12 +1,13 @@
 // Every query takes a `search`: { origin, radiusKm, traits, minArea, maxPrice, currency, after,
 // count }. Results are ordered by (rank, distance, id), and `after` is the last one already seen.
 import { Prisma } from '../../../generated/prisma';
-import { EARTH_RADIUS_KM, toRadians } from '@storage/rules';
+import { BEST_VALUE_DOUBLING_KM, EARTH_RADIUS_KM, toRadians } from '@storage/rules';
 import { LISTING_COLUMNS } from '../listing-sql';
 import { cellsAround, ringsAround } from './grid';
 
 const { raw, sql } = Prisma;
 
+const DOUBLING_KM = { cheapest: Infinity, best_value: BEST_VALUE_DOUBLING_KM };
 // For best value the cheapest spaces are only a guess at the best, so a few pages of them are read.
 const BEST_VALUE_SAMPLE_PAGES = 4;
 // Hides the binary noise of subtracting areas with two decimals.
@@ -96,7 +97,7 @@ function matchesInCell(search, doublingKm, priceCeiling) {
  * A sample from the nearest cells shows a rank that a full page can reach. Every cell is then read
  * only up to the price that could still beat it. A sample that runs short is already everything.
  */
-export function lowestRanked(search, doublingKm) {
+function lowestRanked(search, doublingKm) {
   const { maxPrice, count } = search;
   const sampleSize = int(count * (doublingKm === Infinity ? 1 : BEST_VALUE_SAMPLE_PAGES));
   const priceToBeat = sql`least(${int(maxPrice)}, ceil(
@@ -142,3 +143,6 @@ export const withListings = (hits) => sql`
     WHERE listing.id = hit.id OFFSET 0
   ) found
   ORDER BY hit.rank, hit.distance, hit.id`;
+
+export const pageStatement = (sort, search) =>
+  withListings(sort === 'closest' ? closest(search) : lowestRanked(search, DOUBLING_KM[sort]));

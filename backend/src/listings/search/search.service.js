@@ -1,6 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import {
-  BEST_VALUE_DOUBLING_KM,
   commonestCurrency,
   CURRENCY_SAMPLE,
   DEFAULT_RADIUS_KM,
@@ -12,10 +11,8 @@ import { pageLimit } from '../../http/paging';
 import { presentPublicListing } from '../listing.presenter';
 import { cellsAround } from './grid';
 import { readCursor, START, writeCursor } from './search-cursor';
-import { cellsWithSpaces, closest, lowestRanked, nextCurrency, withListings } from './search-sql';
+import { cellsWithSpaces, closest, nextCurrency, pageStatement } from './search-sql';
 import { traitsOf } from './traits';
-
-const DOUBLING_KM = { cheapest: Infinity, best_value: BEST_VALUE_DOUBLING_KM };
 
 const presentHit = (row) => ({
   ...presentPublicListing(row),
@@ -55,16 +52,16 @@ export class SearchService {
     const isFiltered = search.traits > 0 || search.minArea > 0 || search.hasMaxPrice;
     // Such a page starts with the nearest spaces, which saves asking for them.
     if (sort === 'closest' && !isFiltered && search.count >= CURRENCY_SAMPLE) {
-      const rows = await this.run(withListings(closest(search)));
+      const rows = await this.run(pageStatement(sort, search));
       return { rows, currency: knownCurrency ?? commonestCurrency(rows) };
     }
     const currency = knownCurrency ?? (await this.localCurrency(search));
     if (!currency) return { rows: [], currency: null };
     if (sort !== 'closest') {
-      return { currency, rows: await this.rankByPrice(search, DOUBLING_KM[sort], currency) };
+      return { currency, rows: await this.rankByPrice(search, sort, currency) };
     }
-    const hits = closest(search.hasMaxPrice ? { ...search, currency } : search);
-    return { currency, rows: await this.run(withListings(hits)) };
+    const page = pageStatement(sort, search.hasMaxPrice ? { ...search, currency } : search);
+    return { currency, rows: await this.run(page) };
   }
 
   /** Filters play no part, so that changing one never changes what the max price means. */
@@ -82,13 +79,13 @@ export class SearchService {
   }
 
   /** Ranks one currency at a time: the main one, then the others by their codes. */
-  async rankByPrice(search, doublingKm, mainCurrency) {
+  async rankByPrice(search, sort, mainCurrency) {
     const rows = [];
     let { after } = search;
     let currency = after.currency ?? mainCurrency;
     while (currency) {
       const rest = { ...search, currency, after, count: search.count - rows.length };
-      rows.push(...(await this.run(withListings(lowestRanked(rest, doublingKm)))));
+      rows.push(...(await this.run(pageStatement(sort, rest))));
       if (rows.length === search.count || search.hasMaxPrice) break;
       const previous = currency === mainCurrency ? '' : currency;
       [{ currency }] = await this.run(nextCurrency(search, previous, mainCurrency));
