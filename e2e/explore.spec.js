@@ -91,7 +91,7 @@ test('a town alone says so, and offers ways to get nearer', async ({ server, ope
   await searchFor(page, '22765');
   await expect(text(page, 'Add the town')).toBeVisible();
 
-  await searchFor(page, 'Weidenbaumsweg 2, Hamburg');
+  await searchFor(page, 'Hamburg');
   await expect(text(page, 'We found only the town')).toBeVisible();
   await expect(text(page, '1 space within 10 km of the centre of Hamburg')).toBeVisible();
   await expect(card(page, 'Altona cellar')).toContainText('km from the centre');

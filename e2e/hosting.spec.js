@@ -17,13 +17,13 @@ import {
   test,
   text,
 } from './support';
+import { loseNextReply } from './support/bookingSteps';
 import {
   checkbox,
   fillAllSteps,
   fillPrice,
   findAddress,
   GRAZ,
-  loseReplies,
   next,
   ownListings,
   spaceCard,
@@ -133,11 +133,10 @@ test('an edit after a lost reply publishes one listing, with the edit', async ({
   const host = await makeHost(server);
   const page = await openApp(host);
   await fillAllSteps(page);
-  await loseReplies(page, 'POST', '**/listings');
+  await loseNextReply(page, '/listings', { times: 2 });
   await button(page, 'Publish').click();
   await expect(text(page, "We couldn't reach the server")).toBeVisible();
   expect(await ownListings(host)).toHaveLength(1);
-  await page.unrouteAll();
 
   await button(page, 'Previous').click();
   await checkbox(page, 'Heated').click();

@@ -90,6 +90,10 @@ test("a host's drafts open, and their unanswered listing exists once", async ({ 
   await button(group(page, 'Spare room'), 'Edit').click();
   await expect(field(page, 'Title')).toHaveValue('Sunny spare room');
   await button(page, 'Close').click();
+  const atTownCentre = (await listOf(client, '/listings/mine')).filter(
+    (each) => each.isPinApproximate,
+  );
+  expect(atTownCentre).toMatchObject([{ title: 'Loft with no answer' }]);
 
   await setOffline(page, false);
   await button(group(page, 'Loft with no answer'), 'Finish editing').click();

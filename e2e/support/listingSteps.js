@@ -35,14 +35,8 @@ export async function fillAllSteps(page) {
   await fillPrice(page);
   await next(page);
   await next(page);
+  const uploaded = page.waitForResponse('**/media');
   await chooseFiles(button(page, 'Choose from library: Photos and videos'));
   await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await uploaded;
 }
-
-/** The server carries out each matching request, but no reply arrives. */
-export const loseReplies = (page, method, url) =>
-  page.route(url, async (route) => {
-    if (route.request().method() !== method) return route.fallback();
-    await route.fetch();
-    return route.abort();
-  });

@@ -1,8 +1,7 @@
 import { FieldError, TextField } from '../../../components/form';
-import { OtherPlaces } from '../../../components/listings/PlaceChoice';
 import { hasStreetMap, Pin, PlaceMap } from '../../../components/map';
 import { Button, Row } from '../../../components/ui';
-import { choosePlace, isLookedUp, pinByHand, placeOf } from '../../../hooks/listings/draftPin';
+import { pinByHand } from '../../../hooks/listings/draftPin';
 import { useStyles } from '../ListingWizardScreen.styles';
 import { PinNotice } from './PinNotice';
 
@@ -17,7 +16,6 @@ export function AddressStep({
   pinFinder: { byAddress, byDevice },
 }) {
   const styles = useStyles();
-  const places = isLookedUp(draft) ? draft.lookup.places : [];
   // With no streets to go by, a tap can adjust an exact pin but not make one.
   const isTapExact = hasStreetMap || !draft.isPinApproximate;
 
@@ -85,12 +83,6 @@ export function AddressStep({
             style={styles.map}
           />
           <PinNotice status={pinStatus} draft={draft} error={errors.lat} change={change} />
-          <Row>
-            <OtherPlaces
-              places={places.filter((place) => place !== placeOf(draft))}
-              onChoose={(place) => change(choosePlace(draft, places, places.indexOf(place)))}
-            />
-          </Row>
         </>
       )}
     </>

@@ -1,8 +1,10 @@
 import { distanceKm } from '@storage/rules';
 import { showDistance } from '../../../components/listings/labels';
+import { OtherPlaces } from '../../../components/listings/PlaceChoice';
 import { hasStreetMap } from '../../../components/map';
 import { Button, Notice, Row } from '../../../components/ui';
-import { isSameSpot, pinAtPlace, placeOf } from '../../../hooks/listings/draftPin';
+import { choosePlace, isSameSpot, pinAtPlace, placeOf } from '../../../hooks/listings/draftPin';
+import { useStyles } from '../ListingWizardScreen.styles';
 
 const WAY_TO_EXACT = hasStreetMap
   ? 'For an exact pin, tap the map, or use your position at the space.'
@@ -41,16 +43,19 @@ function wordsFor(status, draft, place) {
 }
 
 export function PinNotice({ status, draft, error, change }) {
+  const styles = useStyles();
   const place = placeOf(draft);
+  const places = place ? draft.lookup.places : [];
   const { tone = error ? 'danger' : 'warning', ...words } = wordsFor(status, draft, place);
   const mayBeBetter = status !== 'set' || draft.isPinApproximate || place?.precision === 'address';
   const offersMove = place && mayBeBetter && !isSameSpot(draft.pin, place);
+  const others = mayBeBetter ? places.filter((each) => each !== place) : [];
   const needsConfirming = status === 'unconfirmed';
 
   return (
     <Notice tone={tone} {...words} {...(needsConfirming && error && { message: error.message })}>
-      {(needsConfirming || offersMove) && (
-        <Row wrap>
+      {(needsConfirming || offersMove || others.length > 0) && (
+        <Row wrap style={styles.pinActions}>
           {needsConfirming && (
             <Button
               pill
@@ -67,6 +72,10 @@ export function PinNotice({ status, draft, error, change }) {
               onPress={() => change({ ...pinAtPlace(place), isPinConfirmed: true })}
             />
           )}
+          <OtherPlaces
+            places={others}
+            onChoose={(chosen) => change(choosePlace(draft, places, places.indexOf(chosen)))}
+          />
         </Row>
       )}
     </Notice>
