@@ -43,17 +43,18 @@ export class SocialService {
   }
 
   /** → the app's address, with a `code`, or an `error` of `cancelled` or `failed`. */
-  async receiveAnswer(provider, answer) {
-    const flow = await this.take(answer.state, { provider, authId: null });
+  async receiveAnswer(providerId, answer) {
+    const provider = this.providerOf(providerId);
+    const flow = await this.take(answer.state, { provider: provider.id, authId: null });
     const url = new URL(flow.returnUrl);
-    url.searchParams.set(...(await this.outcomeOf(flow, answer)));
+    url.searchParams.set(...(await this.outcomeOf(provider, flow, answer)));
     return url.href;
   }
 
-  async outcomeOf(flow, { code, error }) {
+  async outcomeOf(provider, flow, { code, error }) {
     if (!code) return ['error', BACKED_OUT.includes(error) ? 'cancelled' : 'failed'];
     try {
-      const authId = await this.providerOf(flow.provider).redeem(code, flow);
+      const authId = await provider.redeem(code, flow);
       return ['code', await this.keep({ ...flow, authId })];
     } catch (failure) {
       if (failure instanceof Refusal) return ['error', 'failed'];

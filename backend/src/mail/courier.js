@@ -77,7 +77,10 @@ export class Courier {
     } catch (error) {
       if (!concernsOneMail(error)) return putOff(0).then(() => error);
       const isGivenUp = failures + 1 >= MAX_REFUSALS;
-      logger.warn({ mailId: id, status: error.responseCode, isGivenUp }, 'A mail was refused');
+      logger.warn(
+        { mailId: id, code: error.code, status: error.responseCode, isGivenUp },
+        'A mail was refused',
+      );
       if (!isGivenUp) {
         await putOff(FIRST_RETRY_MS * 2 ** failures, { failures: failures + 1 });
         return;

@@ -32,6 +32,7 @@ test('the app learns of the providers, but of no secret', async () => {
     socialProviders: [acme, rival, secretless, closing].map(
       ({ setting: { clientSecret, ...shown } }) => shown,
     ),
+    paymentLimits: {},
     supportEmail: null,
     hasMailServer: false,
     usesNominatim: false,
