@@ -12,8 +12,9 @@ model Item {
   /// The row stays, so that an older edit can't revive the item.
   deleted   Boolean  @default(false)
   updatedAt DateTime @db.Timestamptz(3)
-  /// field → the `updatedAt` of the edit that wrote it. A field with none dates from `updatedAt`.
-  editedAt  Json     @default("{}")
+  /// [field, time of its last edit] pairs. A field with none dates from `updatedAt`.
+  /// Not an object, in which the key `photoUrls` would be taken to hold a file.
+  editedAt  Json     @default("[]")
 
   /// What claim flags rest on, by the server's clock. Null where the first release did it.
   addedAt       DateTime? @db.Timestamptz(3)

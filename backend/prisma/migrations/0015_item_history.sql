@@ -1,5 +1,5 @@
 ALTER TABLE "Item"
-  ADD COLUMN "editedAt" JSONB NOT NULL DEFAULT '{}',
+  ADD COLUMN "editedAt" JSONB NOT NULL DEFAULT '[]',
   ADD COLUMN "addedAt" TIMESTAMPTZ(3),
   ADD COLUMN "addedQuantity" INTEGER,
   ADD COLUMN "addedValue" BIGINT,

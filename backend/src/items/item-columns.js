@@ -8,7 +8,7 @@ export const columnsOfNewItem = ({ bookingId, fields, updatedAt }, now) => ({
   ...fields,
   bookingId,
   updatedAt,
-  editedAt: {},
+  editedAt: [],
   deleted: false,
   deletedAt: null,
   addedAt: now,
@@ -18,7 +18,10 @@ export const columnsOfNewItem = ({ bookingId, fields, updatedAt }, now) => ({
 });
 
 export function columnsOfChange({ fields, updatedAt }, standing, now) {
-  const editedAt = { ...timesOf(ITEM_FIELDS, standing.updatedAt), ...standing.editedAt };
+  const editedAt = {
+    ...timesOf(ITEM_FIELDS, standing.updatedAt),
+    ...Object.fromEntries(standing.editedAt),
+  };
   const winners = Object.keys(fields).filter((field) => updatedAt >= new Date(editedAt[field]));
   if (winners.length === 0) return undefined;
 
@@ -28,7 +31,7 @@ export function columnsOfChange({ fields, updatedAt }, standing, now) {
   }
   return {
     ...columns,
-    editedAt: { ...editedAt, ...timesOf(winners, updatedAt) },
+    editedAt: Object.entries({ ...editedAt, ...timesOf(winners, updatedAt) }),
     updatedAt: updatedAt > standing.updatedAt ? updatedAt : standing.updatedAt,
   };
 }
