@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { showError } from '../device/toast';
 
@@ -35,6 +36,12 @@ export function noteTap(control, meaning, event) {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   const point = x || y ? { x, y } : null;
   useLastTap.setState({ tap: { control, meaning, point, at: performance.now() } });
+}
+
+// A wheel brings a button under a resting pointer on purpose. A finger leaves its spot to scroll.
+if (Platform.OS === 'web') {
+  const forgetPoint = () => Object.assign(useLastTap.getState().tap ?? {}, { point: null });
+  document.addEventListener('scroll', forgetPoint, { capture: true });
 }
 
 function liesUnder({ x, y }, view) {
