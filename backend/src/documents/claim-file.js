@@ -8,10 +8,11 @@ import {
 import { listFindings } from '../support/claim-findings';
 import { facts, html, photos, remark, section, table, typed } from './markup';
 
+const STATUS_WORDS = { ...CLAIM_EVENT_LABELS, open: 'Open' };
 const LOSS_WORDS = { lost: 'lost', repair: 'to repair' };
 
 const statusOf = (claim) =>
-  CLAIM_EVENT_LABELS[claimOutcome(claim)] + (claim.underAppeal ? ', under appeal' : '');
+  STATUS_WORDS[claimOutcome(claim)] + (claim.underAppeal ? ', under appeal' : '');
 
 function decision(claim, money) {
   const { approvedAmount, paidAmount, owedAmount, nextStep } = claim;

@@ -20,16 +20,19 @@ const STYLE = html`<style>
   body { max-width: 180mm; margin: 0 auto; background: #fff; color: #111827; font: 10pt/1.45 Inter, system-ui, sans-serif }
   @media screen { body { padding: 20px } }
   header { padding-bottom: 8px; border-bottom: 2px solid #4f46e5 }
-  footer { margin-top: 24px; padding-top: 8px; border-top: 1px solid #e5e7eb; font-size: 8.5pt; break-inside: avoid }
+  footer { margin-top: 24px; padding-top: 8px; border-top: 1px solid #e5e7eb; font-size: 8.5pt; break-inside: avoid; break-before: avoid }
   h1 { margin: 0; font-size: 20pt }
   h2 { margin: 20px 0 6px; font-size: 12pt; break-after: avoid }
   p, dl, dd { margin: 2px 0 }
   dl { display: grid; grid-template-columns: 36mm 1fr; column-gap: 12px; align-items: baseline }
+  main > dl:first-of-type { grid-template-columns: 36mm 1fr 12mm 1fr }
   dt, th, .muted { color: #4b5563 }
   a, .operator { color: #4f46e5 }
   a, .typed { overflow-wrap: anywhere }
   table { width: 100%; border-collapse: collapse }
+  dl + table { margin-top: 8px }
   tr { break-inside: avoid }
+  td:has(time) { width: 36mm }
   th { font-size: 8.5pt; font-weight: 600 }
   th, td { padding: 6px 12px 6px 0; border-bottom: 1px solid #e5e7eb; text-align: left; vertical-align: top }
   th:last-child, td:last-child { padding-right: 0 }

@@ -28,7 +28,7 @@ function terms(booking, money) {
   return section(
     'Terms',
     facts({
-      'The booking is': booking.state,
+      State: booking.state,
       ...describe(booking),
       Rent: `${money(booking.monthlyPrice)} a month, at ${money(booking.pricePerM2Month)} per m²`,
       'Checked in': checkedIn && formatDate(checkedIn),

@@ -81,7 +81,13 @@ test('queues, shows and saves a claim, asks, upholds, corrects and records its p
   expect(shown).toMatch(/1 photo, Rug 2.0 \(copy\).pdf.*Rug +Not in the inventory/s);
   expect(shown).toMatch(new RegExp(`Other claims on this booking\n.*\n${later.reference}`));
   expect(shown).not.toContain('/media/');
-  expect(readdirSync(folder)).toEqual(['1-Rug-2-0-copy-.pdf', `${reference}.html`, 'after-1.jpg']);
+  expect(readdirSync(folder)).toEqual([
+    '1-Rug-2-0-copy-.pdf',
+    `${reference}.html`,
+    'after-1.jpg',
+    'before-1.jpg',
+    'before-2.jpg',
+  ]);
   expect(readFileSync(path.join(folder, '1-Rug-2-0-copy-.pdf'))).toEqual(RECEIPT);
 
   await change('ask', '--note', 'How old is it?');

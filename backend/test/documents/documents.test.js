@@ -15,6 +15,7 @@ async function read(client, path) {
   });
   expect(page).not.toMatch(/<script|<link|src="(?!data:)|\/media\//);
   const text = page.replace(/^.*<body>|<[^>]*>/gs, ' ').replace(/\s+/g, ' ');
+  expect(text).not.toMatch(/undefined|null|NaN|\[object/);
   return { text, pictures: [...page.matchAll(/<img alt="(.*?)"/g)].map(([, alt]) => alt) };
 }
 
@@ -132,4 +133,7 @@ test("a claim file shows each reader their part, and users' text stays text", as
   expect(shownIn(support)).toEqual([...forAll, ...forTenant, ...forSupport]);
   expect(tenant.pictures.slice(0, 2)).toEqual(['Bicycle, before', 'Bicycle, after']);
   expect(host.pictures).toEqual([]);
+
+  const plain = await read(deal.tenant, `/claims/${earlier.id}/document`);
+  expect(plain).toEqual({ text: expect.stringContaining('Status Open'), pictures: ['After'] });
 });

@@ -69,17 +69,29 @@ const safeStem = (name) =>
     .replace(/[^\p{L}\p{N}]+/gu, '-')
     .slice(0, 60);
 
+const photosOf = (holders) => holders.flatMap(({ photoUrls }) => photoUrls);
+
+/** The host's photos of a check, and the tenant's of the claimed items, or of all if none is named. */
+function checkPhotos({ checkEvents, itemIds }, kind) {
+  const isClaimed = ({ id }) => itemIds.length === 0 || itemIds.includes(id);
+  const holdersIn = (event) => (event.actor === 'tenant' ? event.items.filter(isClaimed) : event);
+  return photosOf(checkEvents.filter((event) => event.kind === kind).flatMap(holdersIn));
+}
+
 /** Saves support's claim file with the claim's PDFs and full-size photos. → the files' names. */
 export async function saveClaim(api, claim, folder) {
   const numbered = (urls, nameOf) =>
     [...new Set(urls)].map((url, index) => [nameOf(index + 1, url), url]);
-  const photosOf = (holders) => holders.flatMap(({ photoUrls }) => photoUrls);
   const names = claim.documentNames;
   const files = [
     [`${claim.reference}.html`, `/support/claims/${claim.id}/document`],
     ...numbered(Object.keys(names), (place, url) => `${place}-${safeStem(names[url])}.pdf`),
-    ...numbered(photosOf(claim.items), (place) => `before-${place}.jpg`),
+    ...numbered(
+      [...photosOf(claim.items), ...checkPhotos(claim, 'in')],
+      (place) => `before-${place}.jpg`,
+    ),
     ...numbered(photosOf([claim, ...claim.timeline]), (place) => `after-${place}.jpg`),
+    ...numbered(checkPhotos(claim, 'out'), (place) => `check-out-${place}.jpg`),
   ];
   await mkdir(folder, { recursive: true, mode: 0o700 });
   for (const [name, url] of files) {
