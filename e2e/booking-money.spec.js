@@ -80,7 +80,7 @@ test('notice shows what is still to pay for the chosen date', async ({ server, o
   await expect(group(page, 'Still to pay: €60.00')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Confirm notice').click();
-  await expect(nextStep(page)).toContainText(`Send the check-out photos by ${formatDate(endDate)}`);
+  await expect(nextStep(page)).toContainText(`Storage runs until ${formatDate(endDate)}`);
   expect(await deal.get()).toMatchObject({ state: 'ending', endDate });
 });
 
