@@ -1,58 +1,47 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import { Dependencies, HttpException, Injectable } from '@nestjs/common';
+import { execFile } from 'node:child_process';
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream';
+import { promisify } from 'node:util';
+import { Dependencies, Injectable } from '@nestjs/common';
 import { MEDIA_LIMITS, findPhotoProblem } from '@storage/rules';
-import sharp from 'sharp';
 import { assertWithinLimits, unusableFile } from './file-upload';
 import { MediaFolder } from './media-folder';
-import { baselineJpeg } from './row-by-row/baseline-jpeg';
-import { plainPng } from './row-by-row/plain-png';
+import { DAMAGED, openPhoto, shrinkPhoto } from './shrink-photo';
 import { createTurns } from './turns';
 
 export const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 const THUMBNAIL_LONG_EDGE = 640;
+// More than any photo that the app sends.
+const LARGE_PIXELS = 5_000_000;
 
-// sharp holds an interlaced photo whole, which is 288 MB or more at 48 megapixels, and needs 100 MB
-// for the rows of a 16-bit one. Above this size, both kinds are first rewritten row by row.
-const REWRITE_ABOVE_PIXELS = 5_000_000;
-const REWRITERS = { jpeg: baselineJpeg, png: plainPng };
+// A small young heap is swept often, which frees the buffers that have streamed through.
+const SHRINKER = ['--max-semi-space-size=1', require.resolve('./shrink-photo')];
+const SHRINKER_OPTIONS = {
+  encoding: 'buffer',
+  maxBuffer: MEDIA_LIMITS.photoBytes,
+  timeout: 120_000,
+  // Makes glibc give back the rewriting's buffers before sharp starts.
+  env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '32768' },
+};
 
-// No file is read twice, so the cache would only hold memory and open files.
-sharp.cache(false);
+const streamOf = (source) => (Buffer.isBuffer(source) ? [source] : createReadStream(source));
 
-// Pixels are counted from the header instead, so that the refusal can state the limit.
-const open = (source) =>
-  sharp(source, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
+const isLossless = async (webp) =>
+  (Buffer.isBuffer(webp) ? webp : await readFile(webp)).includes('VP8L');
 
-const contentOf = (source) => (Buffer.isBuffer(source) ? source : readFile(source));
-
-const needsRewriting = ({ isProgressive, depth, width, height }) =>
-  (isProgressive || depth === 'ushort') && width * height > REWRITE_ABOVE_PIXELS;
-
-/** A WebP is held whole if it is lossless or has transparency, and no rewriting helps. */
-const isHeavyWebp = async ({ format, hasAlpha }, source) =>
-  format === 'webp' && (hasAlpha || (await contentOf(source)).includes('VP8L'));
-
-function toJpeg(image, { width, height }, longEdge) {
-  const scale = Math.min(1, longEdge / Math.max(width, height));
-  const scaled = (length) => Math.max(1, Math.round(length * scale));
-  return (
-    image
-      .flatten({ background: 'white' })
-      .resize(scaled(width), scaled(height), { fit: 'fill' })
-      // Optimised coding saves about 1%, and holds the whole image in memory to do it.
-      .jpeg({ quality: MEDIA_LIMITS.photoQuality * 100, optimiseCoding: false })
-      .toBuffer()
-  );
-}
-
-function refuseDamaged(error) {
-  // A failed system call, such as a full disk, is our fault and not the file's.
-  if (error instanceof HttpException || error.syscall) throw error;
+function refuseDamaged() {
   throw unusableFile('unreadable', "This photo is damaged and can't be read. Try another one");
 }
 
-/** One photo at a time: each needs tens of megabytes, which the allocator is slow to give back. */
+function targetOf({ autoOrient: { width, height } }, longEdge) {
+  const scale = Math.min(1, longEdge / Math.max(width, height));
+  const scaled = (length) => Math.max(1, Math.round(length * scale));
+  return { width: scaled(width), height: scaled(height), quality: MEDIA_LIMITS.photoQuality * 100 };
+}
+
+/** One photo at a time, since each needs tens of megabytes. */
 @Injectable()
 @Dependencies(MediaFolder)
 export class PhotoConverter {
@@ -66,27 +55,42 @@ export class PhotoConverter {
   convert(userId, source, bytes) {
     assertWithinLimits(findPhotoProblem({ bytes }));
     return this.inTurn(userId, async () => {
-      const header = await open(source).metadata();
-      const size = header.autoOrient;
-      assertWithinLimits(
-        findPhotoProblem({
-          pixels: size.width * size.height,
-          pngWidth: header.format === 'png' ? header.width : undefined,
-          isHeavyWebp: await isHeavyWebp(header, source),
-        }),
-      );
-      const shrink = (file) => toJpeg(open(file), size, MEDIA_LIMITS.photoLongEdge);
-      const photo = await (needsRewriting(header)
-        ? this.rewritten(source, header, shrink)
-        : shrink(source));
-      return { photo, thumbnail: await toJpeg(sharp(photo), size, THUMBNAIL_LONG_EDGE) };
-    }).catch(refuseDamaged);
+      const header = await openPhoto(source).metadata().catch(refuseDamaged);
+      const photo = await this.shrink(source, header);
+      return { photo, thumbnail: await shrinkPhoto(photo, targetOf(header, THUMBNAIL_LONG_EDGE)) };
+    });
   }
 
-  rewritten(source, { format }, use) {
-    return this.folder.withScratchFile(async (file) => {
-      await writeFile(file, REWRITERS[format](await contentOf(source)));
-      return use(file);
+  async shrink(source, header) {
+    const { format, width, height } = header;
+    const pixels = width * height;
+    const isHeavyWebp = format === 'webp' && (header.hasAlpha || (await isLossless(source)));
+    assertWithinLimits(
+      findPhotoProblem({ pixels, isHeavyWebp, pngWidth: format === 'png' && width }),
+    );
+
+    // sharp holds an interlaced photo whole, which is 288 MB or more at 48 megapixels, and needs
+    // 100 MB for the rows of a 16-bit one. So a large one of either kind is first rewritten.
+    const isHeavy = header.isProgressive || header.depth === 'ushort';
+    const target = targetOf(header, MEDIA_LIMITS.photoLongEdge);
+    if (pixels > LARGE_PIXELS)
+      return this.shrinkApart(source, { target, rewrite: isHeavy && format });
+    if (isHeavy) return this.shrinkApart(source, { target });
+    return shrinkPhoto(source, target).catch(refuseDamaged);
+  }
+
+  /** glibc keeps what each of sharp's threads once needed. Only a process that ends gives it back. */
+  shrinkApart(source, job) {
+    return this.folder.withScratchFile(async (scratchFile) => {
+      const command = [...SHRINKER, JSON.stringify({ ...job, scratchFile })];
+      const running = promisify(execFile)(process.execPath, command, SHRINKER_OPTIONS);
+      // If it stops reading, its exit code says why.
+      pipeline(streamOf(source), running.child.stdin, () => {});
+      const { stdout } = await running.catch((error) => {
+        if (error.code === DAMAGED) refuseDamaged();
+        throw new Error(`Can't convert a photo: ${error.signal ?? error.stderr}`);
+      });
+      return stdout;
     });
   }
 }

@@ -91,16 +91,3 @@ export function usePlannedUrls(references) {
     ),
   );
 }
-
-/** The URLs that are known so far, in order. */
-export function useUploadedUrls(references) {
-  const urls = useAttachments(
-    useShallow(({ byId }) =>
-      references.map((each) => (isUploadedUrl(each) ? each : byId[each]?.url)).filter(Boolean),
-    ),
-  );
-  const failedCount = useAttachments(
-    ({ byId }) => references.filter((each) => byId[each]?.error).length,
-  );
-  return { urls, failedCount, isComplete: urls.length === references.length };
-}
