@@ -197,7 +197,7 @@ test('two newcomers go from sign-up to a payout and a decided claim, which outli
     await openClaims(newDevice);
     await newDevice.getByRole('button', { name: /Partly approved/ }).click();
     await expectApproval(newDevice);
-    await expect(newDevice.locator('img[src*="/media/"]').first()).not.toHaveJSProperty(
+    await expect(newDevice.locator('img[src^="blob:"]').first()).not.toHaveJSProperty(
       'naturalWidth',
       0,
     );

@@ -37,7 +37,7 @@ BEGIN
   RETURN ARRAY(
     SELECT DISTINCT url #>> '{}'
     FROM jsonb_path_query(fields, 'strict $.** ? (@.type() == "object").keyvalue() ? (@.key like_regex "Url")') field,
-      jsonb_path_query(field, '$.value[*] ? (@.type() == "string")') url
+      jsonb_path_query(field, '$.value[*] ? (@ starts with "/media/")') url
     WHERE is_file_field(field ->> 'key')
     ORDER BY 1);
 END $$;

@@ -3,6 +3,7 @@ import { parseSettings } from '../../settings/settings';
 import { addAuditCommand } from './commands/audit';
 import { addBookingCommands } from './commands/bookings';
 import { addClaimCommands } from './commands/claims';
+import { addFileCommands } from './commands/files';
 import { addListingCommands } from './commands/listings';
 import { addOrderCommands } from './commands/orders';
 import { addQueueCommand } from './commands/queue';
@@ -17,6 +18,7 @@ const COMMAND_GROUPS = [
   addOrderCommands,
   addUserCommands,
   addListingCommands,
+  addFileCommands,
   addAuditCommand,
 ];
 
