@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { dealIn } from '../backend/test/support/bookings';
 import { joinThread, startThread } from '../backend/test/support/chat';
 import {
   bodyOf,
@@ -9,6 +10,7 @@ import {
   field,
   fillNotificationsPage,
   openTab,
+  publishListing,
   reloadOffline,
   screenshot,
   setOffline,
@@ -16,6 +18,7 @@ import {
   text,
   updateAsSupport,
 } from './support';
+import { openBooking } from './support/bookingSteps';
 
 const fixture = (name) => path.join(__dirname, '../backend/test/fixtures', name);
 const messages = (page) => page.getByRole('log', { name: 'Messages' });
@@ -159,6 +162,36 @@ test('an unsent message and a draft survive a restart', async ({ server, openApp
   await setOffline(page, false);
   await page.reload();
   await expect.poll(history).toMatchObject([{}, { text: 'From the cellar' }]);
+});
+
+test("a booking's chat is first written to offline, and lets other chats alert", async ({
+  server,
+  openApp,
+}) => {
+  const deal = await dealIn(server, 'accepted');
+  const { tenant, host } = deal;
+  const page = await openBooking(openApp, deal, 'tenant');
+  await setOffline(page, true);
+  await button(page, 'Message').click();
+  await expect(text(page, 'You can still write')).toBeVisible();
+  await write(page, 'Wrong door');
+  await button(page, 'Cancel').click();
+  await write(page, 'I am at the gate');
+  await field(page, 'Write a message').fill('And');
+  await screenshot(page, 'conversation-unstarted');
+
+  await setOffline(page, false);
+  const threads = async () => (await bodyOf(host.get('/threads'))).items;
+  await expect.poll(threads).toMatchObject([{ lastMessage: { text: 'I am at the gate' } }]);
+  const [{ id }] = await threads();
+  expect((await bodyOf(host.get(`/threads/${id}/messages`))).items).toHaveLength(1);
+  await expect(text(messages(page), 'I am at the gate')).toBeVisible();
+  await expect(field(page, 'Write a message')).toHaveValue('And');
+
+  const attic = await publishListing(host, { title: 'Attic' });
+  const other = await bodyOf(tenant.post('/threads', { listingId: attic.id }));
+  await (await joinThread(host, other.id)).say({ text: 'The attic is free too' });
+  await expect(text(page, 'New message')).toBeVisible();
 });
 
 test('scrolling up loads older messages', async ({ server, openApp }) => {
