@@ -6,7 +6,7 @@ import { TownTable } from './town-table';
 
 const LARGE_TOWN_POPULATION = 15_000;
 const CITY_POPULATION = 100_000;
-const SAME_POINT_KM = 0.01;
+const SAME_POINT_KM = 0.001;
 
 // Remoteness runs from 0 at a town's centre to 1 at its edge, and then adds 1 for each kilometre.
 const remotenessAt = (km, extent) => (km < extent ? km / extent : 1 + km - extent);

@@ -4,8 +4,8 @@ import { distanceKm } from '@storage/rules';
 import { toKey } from './place-words';
 import {
   ABBREVIATIONS,
+  BRITISH_COUNTIES,
   COUNTY_REACH_KM,
-  ENGLISH_COUNTIES,
   OTHER_COUNTRY_NAMES,
   OTHER_REGION_NAMES,
 } from './territory-names';
@@ -25,8 +25,8 @@ const abbreviationsOf = ({ country, region }) =>
   /^\d+$/.test(region) ? (ABBREVIATIONS.get(`${country}.${region}`) ?? []) : [region];
 
 const countiesAround = (town) =>
-  ENGLISH_COUNTIES.filter(
-    (county) => town.region === 'ENG' && distanceKm(county, town) < COUNTY_REACH_KM,
+  BRITISH_COUNTIES.filter(
+    (county) => town.country === 'GB' && distanceKm(county, town) < COUNTY_REACH_KM,
   ).map(({ name }) => name);
 
 export class Territories {
@@ -62,7 +62,7 @@ export class Territories {
     return [
       ...within(REGION_NAMES_ARE_TELLING).flatMap((region) => this.namesOfRegion(region)),
       ...within(ABBREVIATIONS_ARE_TELLING).flatMap(abbreviationsOf),
-      ...ENGLISH_COUNTIES.map(({ name }) => name),
+      ...BRITISH_COUNTIES.map(({ name }) => name),
     ];
   }
 

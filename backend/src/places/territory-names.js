@@ -44,7 +44,7 @@ export const ABBREVIATIONS = new Map(
   ),
 );
 
-// English addresses name a county, which the town data lacks. Each has a point near its middle.
+// British addresses name a county, which the town data lacks. Each has a point near its middle.
 const COUNTIES = `Bedfordshire 52.1 -0.4, Berkshire 51.4 -1, Buckinghamshire 51.8 -0.8,
   Cambridgeshire 52.4 0, Cheshire 53.2 -2.6, Cornwall 50.4 -4.9, County-Durham 54.7 -1.8,
   Cumbria 54.6 -2.9, Derbyshire 53.1 -1.6, Devon 50.7 -3.8, Dorset 50.8 -2.3, East-Sussex 50.9 0.3,
@@ -55,10 +55,12 @@ const COUNTIES = `Bedfordshire 52.1 -0.4, Berkshire 51.4 -1, Buckinghamshire 51.
   Nottinghamshire 53.1 -1, Oxfordshire 51.8 -1.3, Shropshire 52.6 -2.7, Somerset 51.1 -3,
   South-Yorkshire 53.5 -1.3, Staffordshire 52.8 -2, Suffolk 52.2 1, Surrey 51.3 -0.4,
   Warwickshire 52.3 -1.6, West-Midlands 52.5 -1.9, West-Sussex 50.9 -0.5, West-Yorkshire 53.8 -1.7,
-  Wiltshire 51.3 -1.9, Worcestershire 52.2 -2.2`;
+  Wiltshire 51.3 -1.9, Worcestershire 52.2 -2.2, East-Yorkshire 53.9 -0.6, Isle-of-Wight 50.7 -1.3,
+  Sussex 50.9 -0.1, Tyne-and-Wear 55 -1.5, Yorkshire 54 -1.3, Fife 56.2 -3.1, Gwent 51.7 -3,
+  Gwynedd 52.9 -4, Pembrokeshire 51.8 -4.9, Powys 52.3 -3.4, County-Down 54.4 -5.9`;
 
 export const COUNTY_REACH_KM = 70;
-export const ENGLISH_COUNTIES = rowsOf(COUNTIES).map(([name, lat, lon]) => ({
+export const BRITISH_COUNTIES = rowsOf(COUNTIES).map(([name, lat, lon]) => ({
   name,
   lat: Number(lat),
   lon: Number(lon),

@@ -25,6 +25,8 @@ function isWithin(inner, outer, address) {
   ) {
     return false;
   }
+  // "Mecklenburg-Vorpommern" names the region, and not the village of Mecklenburg.
+  if (address.evidenceFor(town, outer).region.includes(inner.words[0])) return false;
   const known = [inner, outer].flatMap((run) => {
     const { country, region, postcodes } = address.evidenceFor(town, run);
     return [...run.words, ...country, ...region, ...postcodes.flatMap(({ words }) => words)];

@@ -73,6 +73,8 @@ describe('with the bundled data', () => {
     ['15230 Frankfurt an der Oder', /^Frankfurt \(Oder\)/],
     ['Offenbach am Main', /^Offenbach, Hesse/],
     ['Bad Homburg', /^Bad Homburg vor der Höhe/],
+    ['Am Markt 1, 23966 Wismar, Mecklenburg-Vorpommern', /^Wismar/],
+    ['1 High St, Newport, Isle of Wight', /^Newport, England/],
     ['Den Bosch', /^'s-Hertogenbosch/],
     ['1 Raffles Place, Singapore 048616', /^Singapore/],
   ])('%s', async (typed, town) => {
