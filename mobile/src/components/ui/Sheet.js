@@ -40,7 +40,11 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
             <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
           </Row>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
               {children}
             </ScrollView>
           ) : (
