@@ -34,7 +34,7 @@ async function declareValue({ server }, deal, { pick }) {
   deal.limits.push({ from, limit: Math.min(value, CAP_BY_CURRENCY[currency]) });
 }
 
-async function claim({ seen }, deal, { pick }) {
+async function fileClaim({ seen }, deal, { pick }) {
   const { coverage, payments } = deal.last;
   const send = async (fields) => {
     const body = await deal.claimBody({ photoUrls: deal.tenant.photoUrls, ...fields });
@@ -103,6 +103,7 @@ async function pay({ server }, claim, pick) {
 }
 
 async function revisitClaim(history, deal, { pick }) {
+  if (deal.claims.length === 0) await fileClaim(history, deal, { pick: pick * 3 + 2 });
   await settleClaim(history, deal, { pick: pick | 1 });
   const decided = deal.claims.filter(({ decidedAt }) => decidedAt);
   const claim = decided[pick % decided.length];
@@ -115,7 +116,7 @@ async function revisitClaim(history, deal, { pick }) {
 export const CLAIMS = {
   steps: {
     declareValue: { weight: 2, run: declareValue },
-    claim: { weight: 4, run: claim },
+    claim: { weight: 4, run: fileClaim },
     settleClaim: { weight: 1, run: settleClaim },
     revisitClaim: { weight: 3, run: revisitClaim },
   },
