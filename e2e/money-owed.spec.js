@@ -1,6 +1,6 @@
 import { dealIn, decideClaim, skipDays } from '../backend/test/support/bookings';
 import { leave, saveCard, writeOff } from '../backend/test/support/money';
-import { button, expect, expectAccessible, heading, openTab, row, test } from './support';
+import { button, expect, expectAccessible, heading, openTab, test } from './support';
 import {
   bookingCard,
   group,
@@ -36,7 +36,7 @@ test('overdue rent shows to both sides until it is paid or written off', async (
   await skipDays(server, 31);
   await leave(deal);
   await openTab(page, 'Profile');
-  await row(page, 'Delete account').click();
+  await button(page, /^Delete account/).click();
   await expect(group(page, 'Rent that you owe: €30.00')).toBeVisible();
   await expect(group(page, 'Approved claim owed to you: €3,800.00')).toBeVisible();
   await expect(button(page, 'Delete my account')).toBeEnabled();
@@ -63,13 +63,13 @@ test('a failed payout shows its remedy and next try, until a new account gets it
 
   await page.reload();
   await openTab(page, 'Earnings');
-  await expect(row(page, 'Dry garage')).toContainText(/Tess.*Failed.*Next try/);
+  await expect(button(page, /^Dry garage/)).toContainText(/Tess.*Failed.*Next try/);
   await expect(group(page, 'Next payouts')).toContainText(/€25\.50.*Tess/);
   await expectAccessible(page);
-  await row(page, 'Payout account').click();
+  await button(page, /^Payout account/).click();
   await button(page, 'Change account').click();
-  await row(page, 'Always pays').click();
+  await button(page, /^Always pays/).click();
   await button(page, 'Done').click();
   await expect(group(page, 'Received so far: €25.50')).toBeVisible();
-  await expect(row(page, 'Payout account')).toContainText('Ready');
+  await expect(button(page, /^Payout account/)).toContainText('Ready');
 });

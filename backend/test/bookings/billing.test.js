@@ -8,10 +8,10 @@ import {
   skipHours,
 } from '../support/bookings';
 import { bodyOf } from '../support/client';
+import { saveCard } from '../support/money';
 import { auditedServer } from '../support/suite';
 
 const server = auditedServer();
-const useCard = (deal, token) => bodyOf(deal.tenant.post('/payment-methods', { token }));
 const periodsOf = async (deal) => (await deal.get()).payments.map(({ periodStart }) => periodStart);
 const totalOf = async (deal, kind) =>
   sumOfAmounts((await deal.ledger()).filter((entry) => entry.kind === kind));
@@ -56,23 +56,39 @@ test("the host's share waits for check-in, from which the months count", async (
   await deal.check('out');
 });
 
-test('only the first check-out submission pauses billing', async () => {
-  const deal = await activeSince('2103-01-10');
-  await deal.act('tenant', 'notice');
+test("leaving on a month's first day costs no new month, whatever the end date", async () => {
+  const deal = await activeSince('2102-07-10');
+  await deal.act('tenant', 'notice', { endDate: '2102-08-20' });
+  await goToDate(server(), '2102-08-10', { hour: 23.9 });
   await deal.submit('out');
-  await goToDate(server(), '2103-03-15');
-  expect(await periodsOf(deal)).toHaveLength(1);
-  await deal.act('host', 'send-back', { note: 'The sofa is still here' });
-  expect(await totalOf(deal, 'charge')).toBe(9000);
-  await deal.submit('out');
-  await goToDate(server(), '2103-04-10');
-  expect(await totalOf(deal, 'charge')).toBe(12_000);
+  await goToDate(server(), '2102-09-15');
   await deal.confirm('out');
+  expect(await totalOf(deal, 'charge')).toBe(3000);
+});
+
+test('renewals wait for any submission, and for 72 h after the first two send-backs', async () => {
+  const deal = await activeSince('2103-01-10');
+  async function sendBackOn(date) {
+    await deal.submit('out');
+    await goToDate(server(), date);
+    await deal.act('host', 'send-back', { note: 'The sofa is still here' });
+  }
+  await deal.act('tenant', 'notice');
+  for (const date of ['2103-02-15', '2103-03-15']) {
+    await sendBackOn(date);
+    await skipHours(server(), 71.9);
+    expect(await periodsOf(deal)).toHaveLength(1);
+  }
+  await skipHours(server(), 0.1);
+  expect(await totalOf(deal, 'charge')).toBe(9000);
+  await sendBackOn('2103-04-11');
+  expect(await totalOf(deal, 'charge')).toBe(12_000);
+  await deal.check('out');
 });
 
 test('the second scheduled failure flags; arrears block nothing; paying clears', async () => {
   const deal = await activeSince('2104-01-10');
-  await useCard(deal, 'sandbox_declined');
+  await saveCard(deal, 'sandbox_declined');
   await goToDate(server(), '2104-02-12', { hour: 23.9 });
   await deal.act('tenant', 'pay');
   expect(await deal.act('tenant', 'pay')).toMatchObject({ flagged: false, amountDue: 3000 });
@@ -85,7 +101,7 @@ test('the second scheduled failure flags; arrears block nothing; paying clears',
   await deal.claim();
   await deal.act('host', 'notice');
   expect(await deal.check('out')).toMatchObject({ state: 'ended', amountDue: 6000 });
-  await useCard(deal, 'sandbox_ok');
+  await saveCard(deal, 'sandbox_ok');
   expect(await deal.act('tenant', 'pay')).toMatchObject({ flagged: false, amountDue: 0 });
   expect([await totalOf(deal, 'charge'), await totalOf(deal, 'payout')]).toEqual([9000, 7650]);
 });

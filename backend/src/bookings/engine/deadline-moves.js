@@ -1,7 +1,7 @@
 // What the system does at each deadline of the process table.
-import { findMove, nextRenewal, toMs, unpaidPayments } from '@storage/rules';
+import { findMove, toMs, unpaidPayments } from '@storage/rules';
 import { closeProposal } from './agreements';
-import { billPeriod, giveUpFirstPayment, orderCharge, orderOwed } from './money-moves';
+import { giveUpFirstPayment, orderCharge, orderOwed, renew } from './money-moves';
 
 function retryDuePayments(change) {
   for (const payment of unpaidPayments(change.booking)) {
@@ -29,7 +29,7 @@ export const DEADLINE_MOVES = {
   'remind-visit'({ booking }) {
     booking.visitReminderAt = null;
   },
-  renew: (change) => billPeriod(change, nextRenewal(change.booking).periodStart),
+  renew,
   'retry-renewal': retryDuePayments,
   'pay-out': (change) => orderOwed(change, 'payout'),
   refund: (change) => orderOwed(change, 'refund'),

@@ -1,5 +1,5 @@
 // Orders to the gateway. Each is saved with its change, and sent only afterwards.
-import { hostShareOf, owedTransfers, priceOfMonth, transfersOf } from '@storage/rules';
+import { hostShareOf, nextRenewal, owedTransfers, priceOfMonth, transfersOf } from '@storage/rules';
 import { v5 as idFromName } from 'uuid';
 
 const OWED_ORDERS = {
@@ -64,6 +64,14 @@ export function billPeriod(change, periodStart) {
     writtenOffAt: null,
   });
   orderCharge(change, payment, { scheduled: true });
+}
+
+/** When a wait ends, every month that began during it falls due at that one instant. */
+export function renew(change) {
+  const { booking } = change;
+  const { dueAt } = nextRenewal(booking);
+  let renewal;
+  while ((renewal = nextRenewal(booking)).dueAt === dueAt) billPeriod(change, renewal.periodStart);
 }
 
 export function orderOwed(change, kind) {

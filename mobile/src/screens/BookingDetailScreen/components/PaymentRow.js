@@ -1,6 +1,6 @@
 import { formatInstant } from '@storage/rules';
 import { showPeriod } from '../../../components/bookings/bookingWords';
-import { Badge, Column, Row, Text } from '../../../components/ui';
+import { Badge, Column, Fill, Row, Text } from '../../../components/ui';
 import { showMoney } from '../../../utils/format';
 
 const STATUS_LOOKS = {
@@ -16,27 +16,30 @@ function lookOf({ status, writtenOffAt, payout, refund }) {
   const [name, transfer] = payout ? ['Payout', payout] : ['Refund', refund];
   if (!transfer || transfer.status === 'paid') return STATUS_LOOKS[status];
   const { label, tone } = STATUS_LOOKS[transfer.status];
-  return { label: `${name} ${label.toLowerCase()}`, tone };
+  return { label: `${name} ${label.toLowerCase()}`, tone, sum: transfer.amount };
 }
 
 export function PaymentRow({ payment, timeZone }) {
-  const look = lookOf(payment);
-  const amount = showMoney(payment.amount, payment.currency);
+  const { sum = payment.amount, ...look } = lookOf(payment);
+  const amount = showMoney(sum, payment.currency);
   const period = showPeriod(payment);
   const nextTryAt = payment.retryAt ?? (payment.payout ?? payment.refund)?.nextTryAt;
   return (
     <Column gap={2} role="group" aria-label={`${period}: ${amount}, ${look.label}`}>
-      <Row wrap spread>
-        <Text variant="small">{period}</Text>
-        <Row wrap>
-          <Badge {...look} />
-          <Text variant="label">{amount}</Text>
-        </Row>
+      <Row>
+        <Fill>
+          <Text variant="small">{period}</Text>
+        </Fill>
+        {!nextTryAt && <Badge {...look} />}
+        <Text variant="label">{amount}</Text>
       </Row>
       {Boolean(nextTryAt) && (
-        <Text variant="caption" tone="muted">
-          {`Next try ${formatInstant(nextTryAt, timeZone)}`}
-        </Text>
+        <Row wrap>
+          <Badge {...look} />
+          <Text variant="caption" tone="muted">
+            {`Next try ${formatInstant(nextTryAt, timeZone)}`}
+          </Text>
+        </Row>
       )}
     </Column>
   );

@@ -26,7 +26,7 @@ function OpenSums({ sums }) {
         />
       ))}
       <Text variant="small">
-        Deleting settles nothing. Until this is settled, support keeps your name and email.
+        This stays owed. Until it is settled, support keeps your name and email.
       </Text>
     </Card>
   );
