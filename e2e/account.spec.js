@@ -28,6 +28,12 @@ async function openFromProfile(page, title) {
   await row(page, title).click();
 }
 
+/** Only what comes after the app's first look at the list is news. */
+const firstLookAtNews = (page) =>
+  expect
+    .poll(() => page.evaluate(() => String(localStorage['storage.push'])))
+    .toContain('"newestId":"');
+
 async function inspect(page, name) {
   await screenshot(page, name);
   await expectAccessible(page);
@@ -97,7 +103,10 @@ test('a card is added and removed, but not while offline', async ({ server, open
   await inspect(page, 'cards');
 
   await row(page, 'Remove .* ending in').click();
+  // The server has had this call before, as after a lost reply.
+  await page.route('**/payment-methods/*', (route) => route.fetch().then(() => route.continue()));
   await button(page, 'Remove card').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(heading(page, 'No card yet')).toBeVisible();
   expect((await bodyOf(tenant.get('/me'))).hasCard).toBe(false);
 });
@@ -158,8 +167,7 @@ test('a notification alerts and opens its booking, unless its topic is off', asy
   const host = await makeHost(server);
   const page = await openApp(host);
   await openTab(page, 'Profile');
-  // Only what comes after the app's first look at the list is news.
-  await page.waitForResponse('**/notifications');
+  await firstLookAtNews(page);
   const deal = await dealIn(server, 'requested', { host });
   await row(page, 'New storage request').click();
   await expect(row(page, 'Accept')).toBeVisible();
@@ -216,7 +224,7 @@ test('an alert of a new address opens on it, and is then read', async ({ server,
   await tenant.post('/notifications/read').expect(200);
   const page = await openApp(tenant);
   await openTab(page, 'Profile');
-  await page.waitForResponse('**/notifications');
+  await firstLookAtNews(page);
   await host.patch(`/listings/${listing.id}`, { address: 'Torstraße 9, Berlin' }).expect(200);
 
   await row(page, 'The host changed the address').click();
