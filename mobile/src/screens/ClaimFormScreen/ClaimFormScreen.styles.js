@@ -13,6 +13,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   edgeButton: { marginRight: -12 },
   quantityField: { flexGrow: 1, flexBasis: 112 },
   amountField: { flexGrow: 4, flexBasis: 160 },
+  photoName: { flexGrow: 1, flexBasis: 140 },
   cameraTile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

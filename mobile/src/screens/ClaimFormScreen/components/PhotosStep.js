@@ -2,7 +2,7 @@ import { CLAIM_LIMITS } from '@storage/rules';
 import { DocumentField, FieldError, MediaField } from '../../../components/form';
 import { ClaimFlags } from '../../../components/insurance/ClaimParts';
 import { PhotoStrip } from '../../../components/media';
-import { Card, Column, Fill, Icon, Row, Text, Touchable } from '../../../components/ui';
+import { Card, Column, Icon, Row, Text, Touchable } from '../../../components/ui';
 import { useFilePicker } from '../../../hooks/useFilePicker';
 import { TILE_SIZE, useStyles } from '../ClaimFormScreen.styles';
 
@@ -37,32 +37,34 @@ function MatchingPhoto({ line, form: { draft, edit, editLine } }) {
 
   return (
     <Card label={name} style={styles.item}>
-      <Row>
-        <Fill>
-          <Text variant="strong">{name}</Text>
-        </Fill>
-        {checkInPhotoUrls.length > 0 && (
-          <Captioned caption={item.addedAfterCheckIn ? 'Before' : 'Check-in'}>
-            <PhotoStrip
-              sources={checkInPhotoUrls.slice(0, 1)}
-              label={`${name} before`}
-              size={TILE_SIZE}
-            />
-          </Captioned>
-        )}
-        <Captioned caption="Now">
-          {photos.length > 0 ? (
-            <PhotoStrip sources={photos.slice(0, 1)} label={`${name} now`} size={TILE_SIZE} />
-          ) : (
-            <Touchable
-              aria-label={`Take photo: ${name}`}
-              onPress={takePhoto}
-              style={styles.cameraTile}
-            >
-              <Icon name="camera" size={24} tone="accent" />
-            </Touchable>
+      <Row wrap>
+        <Text variant="strong" style={styles.photoName}>
+          {name}
+        </Text>
+        <Row>
+          {checkInPhotoUrls.length > 0 && (
+            <Captioned caption={item.addedAfterCheckIn ? 'Before' : 'Check-in'}>
+              <PhotoStrip
+                sources={checkInPhotoUrls.slice(0, 1)}
+                label={`${name} before`}
+                size={TILE_SIZE}
+              />
+            </Captioned>
           )}
-        </Captioned>
+          <Captioned caption="Now">
+            {photos.length > 0 ? (
+              <PhotoStrip sources={photos.slice(0, 1)} label={`${name} now`} size={TILE_SIZE} />
+            ) : (
+              <Touchable
+                aria-label={`Take photo: ${name}`}
+                onPress={takePhoto}
+                style={styles.cameraTile}
+              >
+                <Icon name="camera" size={24} tone="accent" />
+              </Touchable>
+            )}
+          </Captioned>
+        </Row>
       </Row>
       <FieldError error={picker.problem} />
       <ClaimFlags flags={line.flags} />
