@@ -20,12 +20,12 @@ function cover(booking, money) {
   return facts({
     Status: STATUS_WORDS[coverage.status],
     From: formatInstant(checkInAt, timeZone),
-    Until: checkOutAt ? formatInstant(checkOutAt, timeZone) : 'Check-out is confirmed',
+    Until: checkOutAt ? formatInstant(checkOutAt, timeZone) : 'Check-out',
     'Last day to claim': claimDeadline
       ? formatDate(claimDeadline)
       : `${CLAIM_WINDOW_DAYS} days after check-out`,
     'Declared value': money(booking.declaredValue),
-    Limit: `${money(coverage.limit)}, under a cap of ${money(coverage.cap)}`,
+    Limit: `${money(coverage.limit)} (the cap is ${money(coverage.cap)})`,
     'Not insured': coverage.uninsured > 0 && money(coverage.uninsured),
     'Undecided claims': coverage.reserved > 0 && money(coverage.reserved),
     'Approved claims': coverage.approved > 0 && money(coverage.approved),
