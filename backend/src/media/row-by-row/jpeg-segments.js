@@ -65,11 +65,13 @@ function readScan(data, frame, tables) {
   return { parts, first, last, isRefinement: bits >= 16, bit: 1 << (bits & 15) };
 }
 
-function endOfScan(jpeg, start) {
-  let at = jpeg.indexOf(0xff, start);
-  while (at >= 0 && (jpeg[at + 1] === 0 || isRestart(jpeg[at + 1])))
-    at = jpeg.indexOf(0xff, at + 2);
-  return at;
+/** Passes over coded data with its restart markers, and over padding, as libjpeg does. */
+function nextMarker(jpeg, start) {
+  for (let at = jpeg.indexOf(0xff, start); at >= 0; at = jpeg.indexOf(0xff, at + 1)) {
+    const marker = jpeg[at + 1];
+    if (marker > 1 && marker < 0xff && !isRestart(marker)) return at;
+  }
+  throw new Error('The file ends early');
 }
 
 /** `others` are the segments that don't depend on the order of coding, such as the orientation. */
@@ -79,8 +81,7 @@ export function readSegments(jpeg) {
   let restartInterval = 0;
 
   for (let at = 2; ;) {
-    if (jpeg[at] !== 0xff) throw new Error('No marker where one is due');
-    while (jpeg[at + 1] === 0xff) at += 1;
+    at = nextMarker(jpeg, at);
     const marker = jpeg[at + 1];
     if (marker === MARKERS.end) return { frame, scans, others };
     const whole = jpeg.subarray(at, at + 2 + jpeg.readUInt16BE(at + 2));
@@ -93,7 +94,7 @@ export function readSegments(jpeg) {
     else if (marker === MARKERS.restartInterval) restartInterval = data.readUInt16BE(0);
     else if (marker !== MARKERS.scan) others.push(whole);
     else {
-      const end = endOfScan(jpeg, at);
+      const end = nextMarker(jpeg, at);
       scans.push({
         ...readScan(data, frame, tables),
         restartInterval,
