@@ -91,7 +91,7 @@ export const SAMPLES = {
   'POST /notifications/read': by('tenant'),
   'POST /devices': by('tenant', { body: { token: 'phone' } }),
   'POST /media': async ({ tenant }) => ({ as: tenant, file: await makePhoto() }),
-  'GET /media/{name}': ({ tenant }) => ({ as: tenant, params: { name: tenant.photoUrls[0].split('/').pop() } }),
+  'GET /media/{name}': ({ tenant, claim }) => ({ as: tenant, params: { name: claim.photoUrls[0].split('/').pop() } }),
 
   ...MONEY_SAMPLES,
 

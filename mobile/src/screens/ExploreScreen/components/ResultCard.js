@@ -44,7 +44,13 @@ export function ResultCard({ listing, place, onPress }) {
   const type = SPACE_TYPE_LOOKS[listing.type];
   return (
     <Card flush label={describe(listing, place)} onPress={onPress}>
-      <Photo thumbnail source={coverPhotoOf(listing)} icon={type.icon} style={styles.photo} />
+      <Photo
+        isPublic
+        thumbnail
+        source={coverPhotoOf(listing)}
+        icon={type.icon}
+        style={styles.photo}
+      />
       <Column gap={8} style={styles.cardBody}>
         <Row wrap align="flex-start" style={styles.headline}>
           <Column gap={2} style={styles.title}>
@@ -96,7 +102,7 @@ export function ResultPreview({ listing, place, onPress }) {
   const styles = useStyles();
   return (
     <Card label={describe(listing, place)} onPress={onPress} style={styles.preview}>
-      <Photo thumbnail source={coverPhotoOf(listing)} style={styles.previewPhoto} />
+      <Photo isPublic thumbnail source={coverPhotoOf(listing)} style={styles.previewPhoto} />
       <Fill>
         <Text variant="strong" numberOfLines={1}>
           {listing.title}

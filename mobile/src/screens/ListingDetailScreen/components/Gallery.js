@@ -19,7 +19,7 @@ export function Gallery({ listing: { mediaUrls, title } }) {
       aria-label={`Photo ${index + 1} of ${photos.length}`}
       onPress={() => setOpenIndex(index)}
     >
-      <Photo source={item} style={size} />
+      <Photo isPublic source={item} style={size} />
     </Touchable>
   );
 
@@ -61,6 +61,7 @@ export function Gallery({ listing: { mediaUrls, title } }) {
         )}
       </Row>
       <MediaViewer
+        isPublic
         sources={[...photos, ...videos]}
         index={openIndex}
         label={title}
