@@ -5,5 +5,6 @@ module.exports = {
   testPathIgnorePatterns: process.env.TEST_DATABASE_URL ? [] : ['<rootDir>/test/faults/'],
   transform: { '\\.js$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
   transformIgnorePatterns: ['/node_modules/', '/generated/'],
+  testEnvironment: '<rootDir>/test/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
 };

@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell does the same in far less time.
+const BROWSER_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const found = process.env.PATH.split(path.delimiter)
@@ -16,7 +17,8 @@ export default defineConfig({
   testMatch: '*.spec.js',
   outputDir: '../reports/browser',
   reporter: 'list',
-  workers: 2,
+  workers: '100%',
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 10_000 },

@@ -1,10 +1,12 @@
 import { test as base, expect } from '@playwright/test';
-import { startServer } from '../../backend/test/support/server';
+import { borrowServer, startServer } from '../../backend/test/support/server';
 import { collectErrors, newDevice } from './appContext';
 import { WEB_DIR } from './webBuild';
 
-const startAppServer = ({ env, ...options } = {}) =>
-  startServer({ env: { WEB_DIR, ...env }, ...options });
+const startAppServer = (options) =>
+  options
+    ? startServer({ ...options, env: { WEB_DIR, ...options.env } })
+    : borrowServer({ WEB_DIR });
 
 // Playwright reads a fixture's needs from its first parameter, even when there are none.
 /* eslint-disable no-empty-pattern */

@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http';
 import supertest from 'supertest';
 
 const METHODS = ['get', 'post', 'patch', 'put', 'delete'];
@@ -5,7 +6,7 @@ const METHODS = ['get', 'post', 'patch', 'put', 'delete'];
 /** Each method returns a supertest request: await it, or chain `.set`, `.attach` or `.expect`. */
 export function clientFor(server, token) {
   const call = (method) => (path, body) => {
-    const request = supertest(server.url)[method](path);
+    const request = supertest(server.url)[method](path).agent(globalAgent);
     if (token) request.auth(token, { type: 'bearer' });
     return body === undefined ? request : request.send(body);
   };

@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -13,6 +14,7 @@ const QUICK_START = [
   ...['--require', path.join(__dirname, 'skip-waits.js')],
   // Optimising the database's WebAssembly costs more than a short-lived server gains from it.
   '--wasm-tiering-budget=200000000',
+  '--initial-old-space-size=256',
 ];
 
 /** Runs a file of the backend. It sees none of the developer's own settings. */
@@ -81,7 +83,9 @@ class TestServer {
  * `asShipped` takes no shortcut: the server makes its own database, and syncs and hashes in full.
  * `env: other.env` starts a second process on another server's data.
  */
-export async function startServer({ env = {}, asShipped = false, entry = 'dist/main.js' } = {}) {
+export async function startServer(options) {
+  if (!options && globalThis.borrowWorkersServer) return globalThis.borrowWorkersServer();
+  const { env = {}, asShipped = false, entry = 'dist/main.js' } = options ?? {};
   const folder = await mkdtemp(path.join(tmpdir(), 'storage-test-'));
   const database = TEST_DATABASE_URL && !('DATABASE_URL' in env) ? await createDatabase() : null;
   const defaults = {
@@ -110,5 +114,32 @@ export async function startServer({ env = {}, asShipped = false, entry = 'dist/m
     await server.cleanUp();
     throw error;
   }
+  return server;
+}
+
+const spares = new Map();
+
+/**
+ * As `startServer({ env })`, but `stop()` empties the server and keeps it for the next caller in
+ * this process. That spares a start, and a server that has warmed up answers several times sooner.
+ */
+export async function borrowServer(env = {}) {
+  const key = JSON.stringify(env);
+  const spare = spares.get(key);
+  spares.delete(key);
+  const entry = 'test/support/resettable-main.js';
+  const server = spare ?? (await startServer({ entry, env: { ...env, TEST_DATABASE_URL } }));
+  const { child } = server;
+  const handles = [child, child.channel, child.stdout, child.stderr];
+  handles.forEach((handle) => handle.ref());
+
+  server.stop = async () => {
+    delete server.stop;
+    if (child.killed || !child.connected || spares.has(key)) return server.stop();
+    child.send('reset');
+    await once(child, 'message');
+    handles.forEach((handle) => handle.unref());
+    spares.set(key, Object.assign(server, { output: '' }));
+  };
   return server;
 }
