@@ -94,6 +94,24 @@ test('a payout names its charge, and a refund goes back to it', async () => {
   expect(provider.ledger(cancelled)).toEqual(['/charges 3000', '/refunds 3000']);
 });
 
+test('a refund that is refused stays owed, and is tried after 3 days and then 6', async () => {
+  const deal = await dealIn(server(), 'accepted');
+  provider.hasBalance = false;
+  const { nextStep } = await deal.act('tenant', 'cancel');
+  await skipHours(server(), 9 * 24 - 1);
+  provider.hasBalance = true;
+  expect(nextStep.message).toContain('The refund of €30.00 failed');
+  expect(await queuedAs(deal)).toEqual(['transfer_failed']);
+  const { sums } = await bodyOf(deal.tenant.get('/me/deletion'));
+  expect(sums).toMatchObject([{ kind: 'refund', amount: 3000 }]);
+  await skipHours(server(), 1);
+  expect((await notificationTypes(deal.tenant, deal.id)).slice(1)).toEqual([
+    'refund_delayed',
+    'refund_delayed',
+    'payment_refunded',
+  ]);
+});
+
 test.each([
   ['needs_3ds', 'authentication_required'],
   ['expired', 'card_expired'],

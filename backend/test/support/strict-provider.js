@@ -17,6 +17,7 @@ class StrictProvider {
   replies = new Map();
   /** 'before' or 'after' an order is carried out, it answers 503. */
   outage = null;
+  hasBalance = true;
 
   server = createServer(async (request, response) => {
     const [status, body] = this.answer(request, await text(request));
@@ -63,7 +64,9 @@ class StrictProvider {
   isValid(path, { target, chargeRef, amount, currency }) {
     if (path === '/charges') return target !== 'detached' && amount >= MINIMUM_CHARGE[currency];
     const source = path === '/refunds' ? target : chargeRef;
-    return this.books.some((order) => order.id === source && order.amount >= amount);
+    return (
+      this.hasBalance && this.books.some((order) => order.id === source && order.amount >= amount)
+    );
   }
 
   stop() {
