@@ -1,4 +1,13 @@
-import { Bind, Controller, Dependencies, Get, Header, Redirect, Req } from '@nestjs/common';
+import {
+  Bind,
+  Controller,
+  Dependencies,
+  Get,
+  Header,
+  HttpCode,
+  Redirect,
+  Req,
+} from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { ApiTags } from '@nestjs/swagger';
 import { CurrentUser, Public } from '../http/access';
@@ -38,6 +47,7 @@ export class PaymentSetupController {
   @Public()
   @Described("Forward the token from the provider's page to the app")
   @Header('Cache-Control', 'no-store')
+  @HttpCode(302)
   @Redirect()
   @Bind(PatternParam('app', BASE64URL, 'Return address'), Req())
   finish(app, request) {
