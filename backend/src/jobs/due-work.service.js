@@ -15,7 +15,7 @@ export class DueWorkService {
   closing = new AbortController();
 
   /**
-   * `nextDueAt()` resolves to the job's earliest instant, or null. `run(closingSignal)` must do or
+   * `nextDueAt(target)` gives the job's earliest instant, or null. `run(closingSignal)` must do or
    * put off all that is due. What is due lives in the database, where other processes see it too.
    */
   addJob(job) {
@@ -43,7 +43,7 @@ export class DueWorkService {
   async runUntil(instant, stopClockAt) {
     const { signal } = this.closing;
     while (!signal.aborted) {
-      const instants = await Promise.all(this.jobs.map((job) => job.nextDueAt()));
+      const instants = await Promise.all(this.jobs.map((job) => job.nextDueAt(instant)));
       const times = instants.map((dueAt) => (dueAt ? toMs(dueAt) : Infinity));
       const earliest = Math.min(...times);
       if (earliest > instant) break;

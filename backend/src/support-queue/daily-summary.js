@@ -31,8 +31,9 @@ export class DailySummary {
     if (this.to && outbox.takesMail) dueWork.addJob(this);
   }
 
-  async nextDueAt() {
-    return this.dueAt;
+  /** A clock that is moved by years stops only on the last of its days. */
+  async nextDueAt(target) {
+    return Math.max(this.dueAt, target - 7 * DAY_MS);
   }
 
   async run() {
