@@ -35,7 +35,10 @@ test("a tenant's queues are sent and their drafts open after an upgrade", async 
   await expect(field(page, 'Write a message')).toHaveValue('And one more thing');
   await expect(text(page, 'Sends when you reconnect')).toHaveCount(2);
 
+  // Chromium opens no local socket from a page that the test served, so load the real one.
+  await page.unrouteAll();
   await setOffline(page, false);
+  await page.reload();
   const [thread] = await listOf(client, '/threads');
   const messages = async () =>
     (await listOf(client, `/threads/${thread.id}/messages`)).map(({ text }) => text ?? 'A photo');
@@ -69,7 +72,7 @@ test("a tenant's queues are sent and their drafts open after an upgrade", async 
   await expect(page.getByRole('button', { name: /^Claim CL-/ })).toHaveCount(2);
   await expect(text(page, 'Sent, with no answer yet')).toBeHidden();
   await press(page, /^Claim CL-.*€200/);
-  await press(page, /^(Add evidence|Finish|Continue)/);
+  await press(page, 'Add evidence');
   await expect(field(page, 'Note')).toHaveValue('The repair quote came today');
   await expect(button(page, 'Remove photo 1')).toBeVisible();
   await page.reload();
