@@ -24,6 +24,14 @@ CREATE UNIQUE INDEX booking_request_number ON "Booking" ("tenantId", "requestNum
 
 CREATE INDEX booking_reference ON "Booking" (right(id::text, 8));
 
+-- No new booking repeats a reference. Ids that already end alike stay, so the index leaves out
+-- all but the first of them.
+DO $$ BEGIN EXECUTE format(
+  'CREATE UNIQUE INDEX booking_reference_once ON "Booking" (right(id::text, 8)) WHERE id <> ALL (%L)',
+  ARRAY(SELECT b.id FROM "Booking" b JOIN "Booking" older
+        ON right(older.id::text, 8) = right(b.id::text, 8) AND older.id < b.id));
+END $$;
+
 CREATE TABLE "BookingTerms" (
   id UUID PRIMARY KEY,
   "bookingId" UUID NOT NULL REFERENCES "Booking" ON DELETE RESTRICT ON UPDATE CASCADE,

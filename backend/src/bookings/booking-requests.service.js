@@ -82,14 +82,25 @@ export class BookingRequestsService {
     if (blocker) throw forbidden(blocker.code, blocker.message);
     assertPriceAsExpected(request, prepared.quote);
 
-    const booking = await this.openRequests.withinLimits(tenant.id, listing.id, (requestNumber) => {
-      const columns = { ...newBooking(prepared), requestNumber };
-      return this.engine.create(columns, { ...prepared.parties, ...noHistory() }, (change) => {
+    const booking = await this.openRequests.withinLimits(tenant.id, listing.id, (requestNumber) =>
+      this.store(prepared, requestNumber, receipt),
+    );
+    return presentBooking(booking, 'tenant', prepared.now);
+  }
+
+  /** Draws another id if this one's reference is taken. */
+  async store(prepared, requestNumber, receipt) {
+    const columns = { ...newBooking(prepared), requestNumber };
+    const related = { ...prepared.parties, ...noHistory() };
+    try {
+      return await this.engine.create(columns, related, (change) => {
         change.announce(FIRST_MOVE, 'tenant', {}, columns.createdAt);
         change.keepReceipt(receipt);
       });
-    });
-    return presentBooking(booking, 'tenant', prepared.now);
+    } catch (error) {
+      if (error.constraint !== 'booking_reference_once') throw error;
+      return this.store(prepared, requestNumber, receipt);
+    }
   }
 
   async prepare(user, request) {

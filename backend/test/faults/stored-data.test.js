@@ -93,3 +93,15 @@ test('a full booking takes no new item, but its items can be edited', async () =
   expect(await statusesOf([putNew(), putNew()])).toEqual([200, 409]);
   expect(await deal.addItem({ id, retrieved: true })).toMatchObject({ retrieved: true });
 });
+
+test('a request whose reference is taken gets another', async () => {
+  const deal = await dealIn(server, 'requested');
+  const [{ reference }, twin] = [await deal.get(), randomUUID().slice(0, -8) + deal.id.slice(-8)];
+  await sql('CREATE SEQUENCE tries');
+  await sql(`CREATE FUNCTION collide() RETURNS trigger LANGUAGE plpgsql
+             AS $$ BEGIN NEW.id = '${twin}'; RETURN NEW; END $$`);
+  await sql(`CREATE TRIGGER collide_once BEFORE INSERT ON "Booking" FOR EACH ROW
+             WHEN (nextval('tries') = 1) EXECUTE FUNCTION collide()`);
+  expect((await deal.request()).reference).not.toBe(reference);
+  expect(await sql('SELECT last_value::int AS tries FROM tries')).toEqual([{ tries: 2 }]);
+});
