@@ -36,6 +36,16 @@ function describeCheck({ at, kind, actor, note, items, photoUrls }, serverUrl) {
   ];
 }
 
+function describeTransfer(transfer, currency) {
+  if (!transfer) return null;
+  const { amount, status, failureReason, nextTryAt } = transfer;
+  return [
+    `${formatMoney(amount, currency)} ${status}`,
+    failureReason,
+    nextTryAt && `next try ${nextTryAt}`,
+  ].filter(Boolean);
+}
+
 export function printBooking(booking, serverUrl) {
   const money = (amount) => formatMoney(amount, booking.currency);
   const describeDetail = (detail) =>
@@ -65,7 +75,10 @@ export function printBooking(booking, serverUrl) {
       Month: payment.periodStart,
       Amount: money(payment.amount),
       Status: payment.writtenOffAt ? 'written off' : payment.status,
+      Reason: payment.failureReason,
       'Next try': payment.retryAt,
+      Payout: describeTransfer(payment.payout, booking.currency),
+      Refund: describeTransfer(payment.refund, booking.currency),
     })),
   );
   printSection(

@@ -14,7 +14,7 @@ const KINDS = {
   check_disputed: ['A check that was sent back twice', booking],
   overstay: ['Things left past the end date', booking],
   arrears: ['Overdue rent', booking],
-  order_unknown: ['An order that the gateway has not answered', booking],
+  order_unknown: ['An order that the gateway has not answered', () => 'orders list'],
   transfer_failed: ['A payout or refund that failed', booking],
 };
 
