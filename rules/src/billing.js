@@ -5,8 +5,6 @@ import { checkInDate } from './coverage.js';
 import { NEVER_STORED_STATES } from './enums.js';
 
 export const SEND_BACK_WAIT_HOURS = 72;
-// Without a limit, sending useless photos again and again would store for free.
-const SEND_BACKS_THAT_WAIT = 2;
 
 export const sumOfAmounts = (rows) => rows.reduce((sum, row) => sum + row.amount, 0);
 
@@ -15,14 +13,17 @@ export const hostShareOf = ({ amount, fee }) => amount - fee;
 /** Counted from check-in each time, so that 31 Jan gives 28 Feb and then 31 Mar. */
 export const periodStartOf = (booking, period) => addMonthsTo(checkInDate(booking), period);
 
-/** Whether renewals would wait if the host sent the check-out back now. */
-export const waitsAfterSendBack = ({ sendBacks }) => sendBacks < SEND_BACKS_THAT_WAIT;
+/**
+ * Until when renewals wait for new photos. `disputedAt` is the second send-back. Later ones don't
+ * cut its wait short, and add none, or useless photos sent again and again would store for free.
+ */
+export const sendBackWaitEndsAt = ({ sentBackAt, disputedAt }) =>
+  toMs(disputedAt ?? sentBackAt) + SEND_BACK_WAIT_HOURS * HOUR_MS;
 
 /** Leaving on a month's first day costs no new month, and a host's delay never does. */
-function renewalWhileEnding({ timeZone, sentBackAt, sendBacks }, periodStart) {
-  const dayIsOver = startOfDate(addDaysTo(periodStart, 1), timeZone);
-  if (!sentBackAt || sendBacks > SEND_BACKS_THAT_WAIT) return dayIsOver;
-  return Math.max(dayIsOver, toMs(sentBackAt) + SEND_BACK_WAIT_HOURS * HOUR_MS);
+function renewalWhileEnding(booking, periodStart) {
+  const dayIsOver = startOfDate(addDaysTo(periodStart, 1), booking.timeZone);
+  return booking.sentBackAt ? Math.max(dayIsOver, sendBackWaitEndsAt(booking)) : dayIsOver;
 }
 
 /** The next period to bill, or undefined while nothing can fall due. */

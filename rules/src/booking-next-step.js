@@ -10,7 +10,7 @@ import {
 } from './booking-stay-steps.js';
 import { step, task } from './booking-step-wording.js';
 import { otherSide } from './enums.js';
-import { cancelled, firstPaymentUnderWay, mendPayouts, payArrears } from './payment-next-step.js';
+import { cancelled, mendPayouts, payArrears, withUnknownOrder } from './payment-next-step.js';
 
 function rate(view) {
   const { booking, role } = view;
@@ -27,7 +27,7 @@ function overstay(view) {
 const STEP_BY_STATE = {
   requested: (view) =>
     view.booking.holdsArea
-      ? firstPaymentUnderWay(view)
+      ? step(null, 'The host accepted. The first payment is under way.')
       : (payArrears(view) ??
         task(view, 'host', 'accept or decline', requestExpiresAt(view.booking))),
   accepted: (view) => awaitConfirmation(view, 'check-in') ?? answerProposal(view) ?? checkIn(view),
@@ -56,5 +56,6 @@ export function nextStepOf(booking, role, now, locale) {
   const mustAnswer = answer?.actor === role;
   // What the reader can do comes before what they wait for.
   const first = mustAnswer && usual.actor !== role ? answer : usual;
-  return { ...first, tasks: [...(mustAnswer ? ['answer-proposal'] : []), ...preparationsOf(view)] };
+  const tasks = [...(mustAnswer ? ['answer-proposal'] : []), ...preparationsOf(view)];
+  return { ...withUnknownOrder(view, first), tasks };
 }

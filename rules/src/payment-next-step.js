@@ -20,10 +20,11 @@ const nextTryOf = ({ nextTryAt }, { timeZone }) =>
 export const explainArrears = (booking) =>
   explainChargeFailure(unpaidPayments(booking).at(-1)?.failureReason);
 
-export function firstPaymentUnderWay({ booking: { payments }, now }) {
-  return isLeftToSupport(payments[0].pendingSince, now)
-    ? withSupport(step(null, 'The first payment has had no answer, so support is looking into it.'))
-    : step(null, 'The host accepted. The first payment is under way.');
+/** Adds to any step that a charge, refund or payout waits for support. */
+export function withUnknownOrder({ booking: { unansweredSince }, now }, found) {
+  if (!unansweredSince || !isLeftToSupport(unansweredSince, now)) return found;
+  const news = 'The payment service has not confirmed a payment, so support is looking into it.';
+  return withSupport({ ...found, message: `${found.message} ${news}` });
 }
 
 export function payArrears(view) {

@@ -87,9 +87,9 @@ const CHANGE_RULES = {
   endDate(endDate, { booking, changes, ahead }) {
     if (endDate < ahead.first) return problem('in_past', 'That end date has passed');
     if (!booking.checkInAt) return findEndProblem(endDate, changes.startDate ?? booking.startDate);
-    return booking.endDate < endDate
-      ? findTooLate('End date', endDate, ahead)
-      : problem('needs_notice', 'To end the stay sooner, give notice');
+    if (booking.endDate < endDate) return findTooLate('End date', endDate, ahead);
+    const aim = booking.endDate ? 'end the stay sooner' : 'set an end date';
+    return problem('needs_notice', `To ${aim}, give notice`);
   },
 
   areaM2: (areaM2, { booking, freeAreaM2, paymentLimits }) =>

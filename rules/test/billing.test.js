@@ -6,7 +6,7 @@ import {
   nextPayout,
   nextRenewal,
   refundOnCancel,
-  waitsAfterSendBack,
+  sendBackWaitEndsAt,
 } from '../src/billing.js';
 import { toIso } from '../src/calendar.js';
 
@@ -40,15 +40,19 @@ test('a renewal falls due at the start of its first day', () => {
   });
 });
 
-const sentBack = (sendBacks, day) => ({ sendBacks, sentBackAt: `2027-${day}T10:00:00Z` });
+function sentBack(...days) {
+  const times = days.map((day) => `2027-${day}T10:00:00Z`);
+  return { sentBackAt: times.at(-1), disputedAt: times[1] ?? null };
+}
 
 test.each([
   ['until its first day is over', { endDate: '2027-06-30' }, '2027-02-28T23:00'],
   ['no longer when the end date has passed', { endDate: '2027-02-14' }, '2027-02-28T23:00'],
-  ['72 h after the first send-back', sentBack(1, '02-27'), '2027-03-02T10:00'],
-  ['72 h after the second send-back', sentBack(2, '03-20'), '2027-03-23T10:00'],
-  ['no longer after the third', sentBack(3, '03-20'), '2027-02-28T23:00'],
-  ['no less after an early send-back', sentBack(1, '02-10'), '2027-02-28T23:00'],
+  ['72 h after the first send-back', sentBack('02-27'), '2027-03-02T10:00'],
+  ['72 h after the second send-back', sentBack('02-27', '03-20'), '2027-03-23T10:00'],
+  ['no longer after the third', sentBack('02-10', '02-11', '03-20'), '2027-02-28T23:00'],
+  ['no less after a quick third', sentBack('02-27', '03-20', '03-21'), '2027-03-23T10:00'],
+  ['no less after an early send-back', sentBack('02-10'), '2027-02-28T23:00'],
 ])('while ending, it waits %s', (_name, fields, dueAt) => {
   expect(toIso(nextRenewal(booking({ state: 'ending', ...fields })).dueAt)).toBe(
     `${dueAt}:00.000Z`,
@@ -59,18 +63,19 @@ test.each([
   { state: 'accepted' },
   { state: 'ended' },
   { state: 'ending', submittedAt: NOW },
-  { state: 'ending', submittedAt: NOW, ...sentBack(5, '02-09') },
+  { state: 'ending', submittedAt: NOW, ...sentBack('02-01', '02-02', '02-09') },
 ])('nothing falls due for %j', (fields) => {
   expect(nextRenewal(booking(fields))).toBeUndefined();
   expect(nextCharge(booking(fields), NOW)).toBeNull();
 });
 
 test('the first two send-backs are followed by a wait', () => {
-  expect([0, 1, 2].map((sendBacks) => waitsAfterSendBack({ sendBacks }))).toEqual([
-    true,
-    true,
-    false,
-  ]);
+  const lastDayAfter = (count) =>
+    toIso(sendBackWaitEndsAt(sentBack(...['02-01', '02-11', '02-21'].slice(0, count)))).slice(
+      5,
+      10,
+    );
+  expect([1, 2, 3].map(lastDayAfter)).toEqual(['02-04', '02-14', '02-14']);
 });
 
 test.each([

@@ -10,12 +10,20 @@ const UNPAID = { payments: [{ period: 1, status: 'failed', amount: 4800 }] };
 const proposed = (proposedBy, changes) => ({
   proposal: { proposedBy, expiresAt: '2027-03-05T09:00:00.000Z', ...changes },
 });
+const charging = (unansweredSince) =>
+  accepted({ state: 'requested', holdsArea: true, unansweredSince });
+const UNKNOWN = 'The payment service has not confirmed a payment, so support is looking into it.';
 const KEEP = 'Until then, keep their things: rent is still charged, and they stay insured.';
 const TWICE = 'The photos were sent back more than once, so support will look at them.';
 
 // Each row: booking, reader, who must act, message, and the tasks or 'support' that it offers.
 // prettier-ignore
 test.each([
+  [charging('2027-03-03T11:00:01Z'), 'host', null, 'The host accepted. The first payment is under way.'],
+  [charging('2027-03-03T11:00:00Z'), 'tenant', null, `The host accepted. The first payment is under way. ${UNKNOWN}`, 'support'],
+  [active({ unansweredSince: '2027-03-03T11:00:00Z' }), 'host', null, `Nothing to do. Storage runs until 16 Jun 2027. ${UNKNOWN}`, 'support'],
+  [active({ unansweredSince: null }), 'host', null, 'Nothing to do. Storage runs until 16 Jun 2027.'],
+
   [accepted(), 'tenant', 'tenant', 'Propose a drop-off time and list your things. Check-in is on 10 Mar 2027.', 'agree-visit', 'list-items'],
   [accepted(), 'host', 'tenant', 'Waiting for the tenant to propose a drop-off time. Check-in is on 10 Mar 2027.', 'agree-visit'],
   [accepted(proposed('tenant', VISIT)), 'tenant', 'host', 'Waiting for the host to answer the proposed time by 5 Mar 2027, 10:00.', 'list-items'],

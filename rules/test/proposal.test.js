@@ -55,7 +55,9 @@ test.each([
 
 test('only notice ends an open-ended stay', () => {
   const draft = { endDate: '2028-01-01' };
-  expect(problemsOf(active({ endDate: null }), draft)).toEqual(refusal(...NOTICE));
+  expect(problemsOf(active({ endDate: null }), draft)).toEqual(
+    refusal('endDate', 'needs_notice', 'To set an end date, give notice'),
+  );
   expect(problemsOf(accepted({ endDate: null }), draft)).toEqual({});
   expect(problemsOf(accepted({ endDate: null }), { startDate: '2027-08-01' })).toEqual({});
 });

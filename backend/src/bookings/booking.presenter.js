@@ -79,6 +79,7 @@ export function presentBookingSummary(booking, role, now) {
     submittedAt: booking.submittedAt,
     sentBackAt: booking.sentBackAt,
     sendBacks: booking.sendBacks,
+    disputedAt: booking.disputedAt,
     checkInAt: booking.checkInAt,
     checkOutAt: booking.checkOutAt,
     listing: presentListing(booking, role),

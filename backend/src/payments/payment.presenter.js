@@ -9,6 +9,8 @@ import {
   unpaidPayments,
 } from '@storage/rules';
 
+const HIDDEN_KIND = { tenant: 'payout', host: 'refund' };
+
 export function presentTransfer(booking, kind, payment, now) {
   const found = transferStatus(booking, kind, payment, now);
   if (!found) return null;
@@ -23,14 +25,15 @@ function presentPayments(booking, role, now) {
     const { failures, providerRef, retryAt, ...shown } = payment;
     const isUnpaid = unpaid.includes(payment);
     const lastCharge = transfersOf(booking, 'charge', payment).at(-1);
+    const transferOf = (kind) =>
+      kind === HIDDEN_KIND[role] ? null : presentTransfer(booking, kind, payment, now);
     return {
       ...shown,
       providerRef: role === 'tenant' ? providerRef : null,
       retryAt: isUnpaid ? retryAt : null,
-      pendingSince: payment.status === 'pending' ? lastCharge.createdAt : null,
       failureReason: isUnpaid && role !== 'host' ? lastCharge.result.reason : null,
-      payout: role === 'tenant' ? null : presentTransfer(booking, 'payout', payment, now),
-      refund: role === 'host' ? null : presentTransfer(booking, 'refund', payment, now),
+      payout: transferOf('payout'),
+      refund: transferOf('refund'),
     };
   });
 }
@@ -38,11 +41,15 @@ function presentPayments(booking, role, now) {
 /** A booking's fields about its payments. */
 export function presentMoney(booking, role, now) {
   const due = amountDue(booking);
+  const unanswered = booking.transfers.find(
+    ({ kind, result }) => !result && kind !== HIDDEN_KIND[role],
+  );
   return {
     payments: presentPayments(booking, role, now),
     flagged: isFlagged(booking),
     amountDue: due,
     payBlocker: (due > 0 && findMove(booking, 'pay', 'tenant', now).blocker) || null,
+    unansweredSince: unanswered?.createdAt ?? null,
     nextCharge: nextCharge(booking, now),
   };
 }

@@ -79,6 +79,9 @@ test('renewals wait for any submission, and for 72 h after the first two send-ba
     await skipHours(server(), 71.9);
     expect(await periodsOf(deal)).toHaveLength(1);
   }
+  await deal.submit('out');
+  await deal.act('host', 'send-back', { note: 'A third one leaves the wait as it is' });
+  expect(await periodsOf(deal)).toHaveLength(1);
   await skipHours(server(), 0.1);
   expect(await totalOf(deal, 'charge')).toBe(9000);
   await sendBackOn('2103-04-11');

@@ -1,4 +1,4 @@
-import { supportClient } from '../support/actors';
+import { makePhoto, signUp, supportClient, updateAsSupport } from '../support/actors';
 import { dealIn, goToDate, notificationTypes, skipDays, skipHours } from '../support/bookings';
 import { runSupport } from '../support/cli';
 import { bodyOf } from '../support/client';
@@ -91,8 +91,30 @@ test('a failed payout and a claim are queued too', async () => {
   ]);
 });
 
+test('a payout with no answer is queued after an hour, and only the host is told', async () => {
+  const deal = await dealIn(server(), 'active', { payout: 'sandbox_no_reply' });
+  const isTold = async (role) => (await deal.get(role)).nextStep.contactSupport;
+  const standing = () => Promise.all([queuedAs(deal), isTold('host'), isTold('tenant')]);
+  expect(await standing()).toEqual([[], false, false]);
+  await skipHours(server(), 1);
+  expect(await standing()).toEqual([['order_unknown'], true, false]);
+});
+
+test('an ID check is queued from its document until the decision', async () => {
+  const client = await signUp(server());
+  const { url } = await bodyOf(client.post('/verification/start'));
+  expect(await queuedAs(client.user)).toEqual([]);
+  await bodyOf(client.post(new URL(url).pathname).attach('file', await makePhoto(), 'id.jpg'));
+  expect(await queuedAs(client.user)).toEqual(['id_check']);
+  await updateAsSupport(client, { idStatus: 'failed' });
+  expect(await queuedAs(client.user)).toEqual([]);
+});
+
 test("a booking is found by its reference or either side's email, with both contacts", async () => {
-  const deal = await dealIn(server(), 'active', { request: { contents: 'Boxes\u001b[2J' } });
+  const deal = await dealIn(server(), 'active', {
+    payout: 'sandbox_declined',
+    request: { contents: 'Boxes\u001b[2J' },
+  });
   const { reference } = await deal.get();
   const [tenant, host] = [deal.tenant, deal.host].map(({ user }) => ({ email: user.email }));
   const find = async (query) => (await read('/bookings', query)).items;
@@ -105,4 +127,5 @@ test("a booking is found by its reference or either side's email, with both cont
   for (const shown of [tenant.email, host.email, '€30.00  paid', '1 × Bicycle', 'Boxes\ufffd[2J']) {
     expect(output).toContain(shown);
   }
+  expect(output).toContain('€25.50 failed, declined, next try');
 });

@@ -1,8 +1,10 @@
 // When rent may be billed and what becomes of it unpaid, from one look at a booking to the next.
 const WAIT_MS = 72 * 3_600_000;
 
-function isWaitingForHost({ state, submittedAt, sentBackAt, sendBacks }, now) {
-  const mayResubmit = sentBackAt && sendBacks <= 2 && now < Date.parse(sentBackAt) + WAIT_MS;
+function isWaitingForHost({ state, submittedAt, sendBacks, timeline }, now) {
+  const all = timeline.filter(({ type }) => type === 'sent_back');
+  const firstTwo = all.slice(all.length - sendBacks).slice(0, 2);
+  const mayResubmit = firstTwo.some(({ at }) => now < Date.parse(at) + WAIT_MS);
   return state === 'ending' && Boolean(submittedAt || mayResubmit);
 }
 

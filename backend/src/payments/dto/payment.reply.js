@@ -44,7 +44,6 @@ export const Payment = is.defineReply('Payment', {
   status: is.oneOf(['pending', 'paid', 'failed', 'refunded']),
   providerRef: is.orNull(is.text),
   retryAt: is.orNull(is.instant),
-  pendingSince: is.orNull(is.instant),
   writtenOffAt: is.orNull(is.instant),
   failureReason,
   payout: { ...is.orNull(is.shape(transferFields)), description: 'Not shown to the tenant' },

@@ -1,4 +1,12 @@
-import { HOUR_MS, nextStepOf, otherSide, toMs } from '@storage/rules';
+import {
+  formatInstant,
+  HOUR_MS,
+  nextStepOf,
+  otherSide,
+  SEND_BACK_WAIT_HOURS,
+  sendBackWaitEndsAt,
+  toMs,
+} from '@storage/rules';
 import { serverNow } from '../../stores/serverClock';
 import { deviceLocale, showCount, showDate } from '../../utils/format';
 
@@ -35,6 +43,13 @@ export function showTimeLeft(deadline, now) {
   if (left <= 0) return 'Time is up';
   if (hours >= HOURS_SHOWN_AS_HOURS) return `${showCount(Math.floor(hours / 24), 'day')} left`;
   return hours > 0 ? `${hours} h left` : `${Math.max(1, Math.floor(left / MINUTE_MS))} min left`;
+}
+
+/** How soon new photos would spare a month if the check-out were sent back now, if at all. */
+export function showSendBackWait(booking) {
+  if (!booking.disputedAt) return `within ${SEND_BACK_WAIT_HOURS} hours`;
+  const endsAt = sendBackWaitEndsAt(booking);
+  return endsAt > toMs(serverNow()) ? `by ${formatInstant(endsAt, booking.timeZone)}` : undefined;
 }
 
 /** The first month has no date until check-in. */

@@ -4,10 +4,9 @@ import {
   OPEN_STATES,
   priceOfMonth,
   RUNNING_STATES,
-  SEND_BACK_WAIT_HOURS,
-  waitsAfterSendBack,
   wasNeverStored,
 } from '@storage/rules';
+import { showSendBackWait } from '../../../components/bookings/bookingWords';
 import { PayoutPreview } from '../../../components/bookings/PayoutPreview';
 import { Card, Divider, Section, TestModeBadge, Text, ValueRow } from '../../../components/ui';
 import { showArea, showDate, showMoney } from '../../../utils/format';
@@ -15,9 +14,8 @@ import { Latest } from './Latest';
 import { PaymentRow } from './PaymentRow';
 
 function describePause(booking) {
-  const when = waitsAfterSendBack(booking)
-    ? `unless new ones are sent within ${SEND_BACK_WAIT_HOURS} hours`
-    : 'at once';
+  const wait = showSendBackWait(booking);
+  const when = wait ? `unless new ones are sent ${wait}` : 'at once';
   return {
     value: 'Paused for check-out',
     hint: `If the photos are sent back, any month that began meanwhile is charged ${when}.`,

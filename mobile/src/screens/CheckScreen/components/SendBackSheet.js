@@ -1,17 +1,11 @@
-import {
-  isDisputed,
-  SEND_BACK_WAIT_HOURS,
-  sendBackChecks,
-  waitsAfterSendBack,
-} from '@storage/rules';
-import { nameOf } from '../../../components/bookings/bookingWords';
+import { isDisputed, sendBackChecks } from '@storage/rules';
+import { nameOf, showSendBackWait } from '../../../components/bookings/bookingWords';
 import { ActionSheet } from '../../../components/bookings/sheets/ActionSheet';
 import { TextField } from '../../../components/form';
 
 function describeEffect(booking) {
-  const rent = waitsAfterSendBack(booking)
-    ? `Rent that falls due waits ${SEND_BACK_WAIT_HOURS} hours for them.`
-    : 'Rent runs on meanwhile.';
+  const wait = showSendBackWait(booking);
+  const rent = wait ? `No new month is charged if they come ${wait}.` : 'Rent runs on meanwhile.';
   const effect = booking.checkInAt
     ? rent
     : 'Their insurance and your payout wait until you confirm.';
