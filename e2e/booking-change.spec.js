@@ -37,7 +37,8 @@ test('more room for longer: proposed, countered and accepted', async ({ server, 
   await expect(group(page, 'Area: 5 m²')).toBeVisible();
   expect(await deal.get()).toMatchObject({ areaM2: 5, endDate: inMonths(4), proposal: null });
 
-  await button(page, 'Give notice').click();
+  await button(page, 'Change booking').click();
+  await button(page, 'End sooner, by notice').click();
   await field(page, 'End date').fill(await deal.dateAhead(70));
   await expect(group(page, 'Still to pay: €120.00')).toBeVisible();
   await expect(sheet(page)).toContainText(

@@ -1,4 +1,5 @@
 import { addDaysTo } from '@storage/rules';
+import { dealIn } from '../backend/test/support/bookings';
 import {
   bodyOf,
   button,
@@ -54,11 +55,20 @@ test('names the cause of each bad entry', async ({ server, openApp }) => {
   await expect(group(page, 'Per month: €18.00')).toBeVisible();
 });
 
-test('an end date shows what the whole stay costs', async ({ server, openApp }) => {
-  const { page } = await openForm({ server, openApp });
+test('shows what the whole stay costs, and when too many requests are open', async ({
+  server,
+  openApp,
+}) => {
+  const { page, ...parties } = await openForm({ server, openApp });
   await fillRequest(page);
   await field(page, 'End date').fill(addDaysTo(await field(page, 'Start date').inputValue(), 32));
   await expect(group(page, 'What you pay')).toContainText(/Whole stay, 2 months.*€60\.00/);
+
+  for (let count = 0; count < 3; count += 1) await dealIn(server, 'requested', parties);
+  await expect(button(page, 'Submit request')).toBeDisabled();
+  await button(page, /^Too many open requests/).click();
+  await expect(bookingCard(page)).toHaveCount(3);
+  await expect(button(page, 'Continue request')).toBeVisible();
 });
 
 test('counting things fills in the area, and the host reads them', async ({ server, openApp }) => {

@@ -3,18 +3,21 @@ import { leave, saveCard, writeOff } from '../backend/test/support/money';
 import { button, expect, expectAccessible, heading, openTab, test } from './support';
 import {
   bookingCard,
+  fillRequest,
   group,
   nextStep,
   openBooking,
   openBookingList,
+  openRequestForm,
   sheet,
+  standingAt,
 } from './support/bookingSteps';
 
 test('overdue rent shows to both sides until it is paid or written off', async ({
   startOwnServer,
   openApp,
 }) => {
-  const server = await startOwnServer();
+  const server = await startOwnServer({ env: { SUPPORT_EMAIL: 'help@example.com' } });
   const deal = await dealIn(server, 'active');
   await decideClaim(server, (await deal.claim()).id, { status: 'approved' });
   await saveCard(deal, 'sandbox_needs_confirmation');
@@ -22,12 +25,26 @@ test('overdue rent shows to both sides until it is paid or written off', async (
   const hostPage = await openBookingList(openApp, deal, 'host');
   await expect(bookingCard(hostPage)).toContainText('Rent overdue');
 
-  const page = await openBookingList(openApp, deal, 'tenant');
+  const page = await openBookingList(openApp, deal, 'tenant', standingAt(deal.listing));
   await expect(heading(page, 'Needs you')).toBeVisible();
+  await openTab(page, 'Explore');
+  await openRequestForm(page, deal.listing);
+  await fillRequest(page);
+  await expect(button(page, 'Submit request')).toBeDisabled();
+  await button(page, /^Pay your overdue rent/).click();
+  await page.evaluate(() => (window.open = (url) => void (window.openedUrl = url)) && null);
+  await button(nextStep(page), 'Contact support').click();
+  await expect
+    .poll(() => page.evaluate(() => window.openedUrl))
+    .toBe(`mailto:help@example.com?subject=About%20booking%20${(await deal.get()).reference}`);
+
+  await page.reload();
+  await openTab(page, 'Bookings');
   await button(page, 'Pay now').click();
   await expect(sheet(page)).toContainText('The bank wants this card confirmed');
   await expect(button(page, 'Save the card again')).toBeVisible();
   await page.getByRole('radio', { name: /4242/ }).click();
+  await expect(sheet(page)).toContainText('Later months are still charged to Test card •••• 3184');
   await expectAccessible(page);
   await button(page, 'Pay €30.00').click();
   await expect(heading(page, 'Active')).toBeVisible();

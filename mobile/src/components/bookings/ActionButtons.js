@@ -10,16 +10,20 @@ const ActionsContext = createContext();
 
 /** Holds the open sheet, so that it stays when a live update takes its button away. */
 export function BookingActions({ booking, children }) {
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { mutateAsync: accept } = useBookingAction(booking?.id, 'accept');
-  const [opened, open] = useState(null);
+  const [opened, setOpened] = useState(null);
+  const openSheet = (action, props) => setOpened({ Sheet: ACTIONS[action].Sheet, props });
   return (
-    <ActionsContext value={{ booking, navigation, accept, open }}>
+    <ActionsContext value={{ booking, openSheet }}>
       {children}
       {/* A sheet steps aside for a screen that it opens, and is back afterwards. */}
       {opened && booking && isFocused && (
-        <opened.Sheet {...opened.props} booking={booking} onClose={() => open(null)} />
+        <opened.Sheet
+          {...opened.props}
+          booking={booking}
+          onSwitch={openSheet}
+          onClose={() => setOpened(null)}
+        />
       )}
     </ActionsContext>
   );
@@ -27,16 +31,17 @@ export function BookingActions({ booking, children }) {
 
 /** What a button for `action` needs: its look, why it is unavailable, and its press. */
 export function useActionControl(action, sheetProps) {
-  const context = useContext(ActionsContext);
+  const { booking, openSheet } = useContext(ActionsContext);
+  const navigation = useNavigation();
   const offlineReason = useOfflineReason();
-  const { booking, open } = context;
+  const { mutateAsync: send } = useBookingAction(booking.id, action);
   const { title, icon, tone, worksOffline, Sheet, press } = ACTIONS[action];
   return {
     title: title(booking),
     icon,
     tone,
     reason: booking.blockedActions[action]?.message ?? (worksOffline ? undefined : offlineReason),
-    onPress: () => (Sheet ? open({ Sheet, props: sheetProps }) : press(context)),
+    onPress: () => (Sheet ? openSheet(action, sheetProps) : press({ booking, navigation, send })),
   };
 }
 

@@ -43,7 +43,7 @@ export const ACTIONS = {
     title: () => 'Accept',
     icon: 'checkmark-circle-outline',
     movesOn: always,
-    press: ({ accept }) => accept().then(reportAcceptance),
+    press: ({ send }) => send().then(reportAcceptance),
   },
   pay: {
     title: () => 'Pay now',

@@ -4,7 +4,7 @@ import { useNow } from '../../../hooks/useNow';
 import { showArea, showDate } from '../../../utils/format';
 import { ChipGroup, DatePickerField, SelectField } from '../../form';
 import { WEEK } from '../../listings/labels';
-import { Text } from '../../ui';
+import { Button, Text } from '../../ui';
 import { AreaStepper } from '../AreaStepper';
 
 const HALF_HOURS = Array.from(
@@ -14,7 +14,7 @@ const HALF_HOURS = Array.from(
 
 const weekdayOf = (date) => new Date(date).getUTCDay();
 
-export function DateFields({ booking, form: { values, problems, ranges, change } }) {
+export function DateFields({ booking, form: { values, problems, ranges, change }, onSwitch }) {
   const propsOf = (field) => ({
     value: values[field],
     min: ranges[field].first,
@@ -22,9 +22,18 @@ export function DateFields({ booking, form: { values, problems, ranges, change }
     error: problems[field],
     onChange: (date) => change({ [field]: date }),
   });
+  const notice = { pill: true, icon: 'calendar-outline', onPress: () => onSwitch('notice') };
   if (!ranges.endDate) {
-    return <Text tone="neutral">This stay has no end date. To set one, give notice.</Text>;
+    return (
+      <>
+        <Text tone="neutral">
+          This stay has no end date. Notice sets one, and needs no agreement.
+        </Text>
+        <Button {...notice} variant="secondary" title="Set an end date" />
+      </>
+    );
   }
+  const mayEndSooner = booking.actions.includes('notice') && values.endDate <= booking.endDate;
   return (
     <>
       {!booking.checkInAt && <DatePickerField label="Start date" {...propsOf('startDate')} />}
@@ -34,6 +43,7 @@ export function DateFields({ booking, form: { values, problems, ranges, change }
         hint="With none, the stay goes on month to month."
         {...propsOf('endDate')}
       />
+      {mayEndSooner && <Button {...notice} variant="ghost" title="End sooner, by notice" />}
     </>
   );
 }

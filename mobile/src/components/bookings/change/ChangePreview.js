@@ -32,6 +32,13 @@ function BeforeAndAfter({ label, before, after, strong }) {
   );
 }
 
+function describePriceStart(priceFrom, { endDate }) {
+  const day = showDate(priceFrom);
+  return endDate && endDate <= priceFrom
+    ? `The new price would count from ${day}. The stay is over by then, so the rent stays as it is.`
+    : `The new price counts from ${day}.`;
+}
+
 function Payments({ booking, preview: { before, after, priceFrom } }) {
   const isTenant = booking.role === 'tenant';
   const money = (amount) => showMoney(amount, booking.currency);
@@ -48,7 +55,7 @@ function Payments({ booking, preview: { before, after, priceFrom } }) {
   }
 
   const notes = [
-    priceFrom && `The new price counts from ${showDate(priceFrom)}.`,
+    priceFrom && describePriceStart(priceFrom, after),
     !booking.checkInAt && 'The first month is paid. Months count from the day of check-in.',
     before.state !== after.state && 'The booking is then no longer ending.',
   ].filter(Boolean);

@@ -26,7 +26,7 @@ function likeliestTopic({ proposal, checkInAt, endDate }) {
   return proposal?.areaM2 || (checkInAt && !endDate) ? 'area' : 'dates';
 }
 
-function ProposalForm({ booking, firstTopic = likeliestTopic(booking), onClose }) {
+function ProposalForm({ booking, firstTopic = likeliestTopic(booking), onSwitch, onClose }) {
   const form = useBookingChange(booking);
   const [chosen, setChosen] = useState(firstTopic);
   const topics = topicsOf(booking);
@@ -61,7 +61,7 @@ function ProposalForm({ booking, firstTopic = likeliestTopic(booking), onClose }
           onChange={setChosen}
         />
       )}
-      <topic.Fields booking={booking} form={form} />
+      <topic.Fields booking={booking} form={form} onSwitch={onSwitch} />
       <ZoneNote timeZone={booking.timeZone} />
       {form.preview && <ChangePreview booking={booking} preview={form.preview} />}
       {booking.proposal && <Notice tone="neutral" message="This replaces the open proposal." />}
@@ -81,10 +81,10 @@ function ProposalForm({ booking, firstTopic = likeliestTopic(booking), onClose }
 }
 
 /** Opens on the open proposal if there is one, and otherwise on the form for a new one. */
-export function ChangeSheet({ booking, topic, onClose }) {
+export function ChangeSheet({ booking, topic, onSwitch, onClose }) {
   const [isEditing, setIsEditing] = useState(!booking.proposal);
   return isEditing ? (
-    <ProposalForm booking={booking} firstTopic={topic} onClose={onClose} />
+    <ProposalForm booking={booking} firstTopic={topic} onSwitch={onSwitch} onClose={onClose} />
   ) : (
     <OpenProposal booking={booking} onEdit={() => setIsEditing(true)} onClose={onClose} />
   );

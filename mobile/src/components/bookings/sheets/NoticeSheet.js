@@ -83,6 +83,7 @@ export function NoticeSheet({ booking, onClose }) {
       action="notice"
       body={{ endDate }}
       title={isEnding ? 'End earlier' : 'Give notice'}
+      message={booking.proposal ? 'Notice also closes the open proposal.' : undefined}
       confirmLabel={isEnding ? 'Move the end date' : 'Confirm notice'}
       disabled={Boolean(error)}
       onDone={() => showToast('Notice given', { message: `Storage ends on ${showDate(endDate)}.` })}

@@ -1,4 +1,4 @@
-import { explainArrears, unpaidPayments } from '@storage/rules';
+import { explainArrears, OPEN_STATES, unpaidPayments } from '@storage/rules';
 import { useState } from 'react';
 import { useCards, useSaveCard } from '../../../hooks/account/usePayments';
 import { showToast } from '../../../device/toast';
@@ -26,6 +26,12 @@ function reportOutcome(booking) {
 }
 
 const asOption = ({ id, brand, last4 }) => ({ value: id, label: `${brand} •••• ${last4}` });
+
+/** Paying with an older card leaves the newest one the default, though it has just failed. */
+function warnOfLaterMonths({ state }, card, [newest]) {
+  if (card === newest || !OPEN_STATES.includes(state)) return undefined;
+  return `Later months are still charged to ${asOption(newest).label}, unless you remove it in Payment methods.`;
+}
 
 export function PaySheet({ booking, onClose }) {
   const cards = useCards();
@@ -60,6 +66,7 @@ export function PaySheet({ booking, onClose }) {
           label="Pay with"
           options={cards.items.map(asOption)}
           value={card.id}
+          hint={warnOfLaterMonths(booking, card, cards.items)}
           onChange={setPickedId}
         />
       )}

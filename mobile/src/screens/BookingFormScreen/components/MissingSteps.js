@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Column, MenuCard, MenuRow, Text } from '../../../components/ui';
 import { useMe } from '../../../hooks/account/useMe';
+import { openTab } from '../../../services/navigationRef';
 
 const ID_STEPS = {
   none: { title: 'Verify your ID', subtitle: 'So the host knows who is coming' },
@@ -13,7 +14,8 @@ export function MissingSteps({ blockers, overdue }) {
   const navigation = useNavigation();
   const { idStatus } = useMe();
   const lacks = (code) => blockers.some((blocker) => blocker.code === code);
-  if (!lacks('id_not_verified') && !lacks('card_required') && !overdue) return null;
+  const tooMany = blockers.find(({ code }) => code === 'too_many_open_requests');
+  if (!lacks('id_not_verified') && !lacks('card_required') && !overdue && !tooMany) return null;
 
   return (
     <Column gap={8}>
@@ -43,6 +45,15 @@ export function MissingSteps({ blockers, overdue }) {
             title="Pay your overdue rent"
             subtitle={overdue.listing.title}
             onPress={() => navigation.navigate('BookingDetail', { bookingId: overdue.id })}
+          />
+        )}
+        {tooMany && (
+          <MenuRow
+            icon="hourglass-outline"
+            tone="warning"
+            title="Too many open requests"
+            subtitle={tooMany.message}
+            onPress={() => openTab('Bookings')}
           />
         )}
       </MenuCard>
