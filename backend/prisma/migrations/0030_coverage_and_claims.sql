@@ -54,3 +54,11 @@ CREATE TRIGGER filed_claim_is_fixed BEFORE UPDATE ON "Claim" FOR EACH ROW
         (OLD.description, OLD."photoUrls", OLD."documentUrls", OLD.items, OLD.lines) IS DISTINCT FROM
         (NEW.description, NEW."photoUrls", NEW."documentUrls", NEW.items, NEW.lines)))
   EXECUTE FUNCTION refuse_rewrite();
+
+-- Deleting an account has always withdrawn its undecided claims, but did not erase them.
+WITH erased AS (
+  UPDATE "Claim" c SET description = '', "photoUrls" = '{}', "policeReference" = NULL, reason = NULL,
+    items = '[]', "erasedAt" = now()
+  FROM "User" u WHERE u.id = c."tenantId" AND u.status = 'deleted' AND c.status = 'rejected'
+  RETURNING c.id)
+UPDATE "ClaimEvent" SET note = NULL, "photoUrls" = '{}' WHERE "claimId" IN (SELECT id FROM erased);

@@ -34,7 +34,7 @@ const incident = (claim) =>
     Date: formatDate(claim.incidentDate),
     Cause: claim.cause,
     'Police reference': typed(claim.policeReference),
-    'What happened': typed(claim.description),
+    'What happened': typed(claim.description) || "Erased with the tenant's account",
   });
 
 function lines(claim, money) {

@@ -88,6 +88,13 @@ test('a released decision has its time and amount, which appeals and corrections
   await clients.support.get(`/support/claims/${claim.id}/document`).expect(200);
 });
 
+test('the unapproved claim of an account that was deleted earlier is erased', async () => {
+  const route = `/support/claims/${story.claims.ofDeletedTenant}`;
+  const erased = { amount: 5000, description: '', photoUrls: [] };
+  expect(await bodyOf(clients.support.get(route))).toMatchObject(erased);
+  expect((await clients.support.get(`${route}/document`)).text).toContain('Erased with');
+});
+
 test('a password still signs in', async () => {
   const credentials = { email: 'tess@example.com', password: PASSWORD };
   const { user } = await bodyOf(clientFor(server).post('/auth/login', credentials));
@@ -126,6 +133,7 @@ test('the order that had no answer is settled, and charged once', async () => {
 test('billing goes on under the very keys that the release would have used', async () => {
   await moveClock(server, story.billedUntil);
   expect(await brokenInvariants(server)).toEqual([]);
+  await clients.support.get(story.media["deleted tenant's claim"].url).expect(404);
   await server.kill('SIGTERM');
 
   const orders = await sql(ORDERS_SINCE_UPGRADE);
