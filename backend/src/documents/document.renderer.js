@@ -33,6 +33,7 @@ const STYLE = html`<style>
   dl + table { margin-top: 8px }
   tr { break-inside: avoid }
   td:has(time) { width: 36mm }
+  td:has(.typed) { min-width: 24mm }
   th { font-size: 8.5pt; font-weight: 600 }
   th, td { padding: 6px 12px 6px 0; border-bottom: 1px solid #e5e7eb; text-align: left; vertical-align: top }
   th:last-child, td:last-child { padding-right: 0 }

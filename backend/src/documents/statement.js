@@ -6,6 +6,7 @@ import {
   formatMoney,
   sumOfAmounts,
   unpaidPayments,
+  wasNeverStored,
 } from '@storage/rules';
 import { facts, section, table } from './markup';
 
@@ -59,6 +60,7 @@ function notPaid(booking, money) {
   const rows = booking.payments.flatMap((payment) => {
     const status =
       (payment.status === 'pending' && 'Under way') ||
+      (payment.status === 'paid' && wasNeverStored(booking) && 'Refund due') ||
       (payment.writtenOffAt && 'Written off') ||
       (owed.includes(payment) && 'Owed');
     return status ? [{ For: monthOf(payment), Status: status, Amount: money(payment.amount) }] : [];
@@ -95,6 +97,6 @@ export function statement(booking, transfers) {
     terms(booking, money),
     paymentsAndRefunds(booking, moved, money),
     notPaid(booking, money),
-    booking.role === 'host' && feesAndPayouts(booking, moved, money),
+    booking.role === 'host' && !wasNeverStored(booking) && feesAndPayouts(booking, moved, money),
   ];
 }

@@ -104,6 +104,9 @@ test('a refund that is refused stays owed, and is tried after 3 days and then 6'
   expect(await queuedAs(deal)).toEqual(['transfer_failed']);
   const { sums } = await bodyOf(deal.tenant.get('/me/deletion'));
   expect(sums).toMatchObject([{ kind: 'refund', amount: 3000 }]);
+  const { text: statement } = await deal.host.get(deal.path('documents/statement'));
+  expect(statement).toContain('Refund due');
+  expect(statement).not.toContain('€25.50');
   await skipHours(server(), 1);
   expect((await notificationTypes(deal.tenant, deal.id)).slice(1)).toEqual([
     'refund_delayed',
