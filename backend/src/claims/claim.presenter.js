@@ -40,9 +40,14 @@ export function presentClaimSummary(claim, role, now) {
   });
 }
 
+/** A decision that was upheld, or only given another reason, changed nothing that the host sees. */
+const isNews = ({ type, amount }, index, events) =>
+  type !== events[index - 1]?.type || amount !== events[index - 1].amount;
+
 function presentHostTimeline(claim) {
   const timeline = claim.timeline
     .filter(({ type }) => STATUS_EVENTS.includes(type))
+    .filter(isNews)
     .map(({ id, type, actor, amount, at }) => ({ id, type, actor, amount, at }));
   return labelClaimEvents({ ...claim, timeline });
 }

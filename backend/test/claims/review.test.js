@@ -123,6 +123,8 @@ test('the host sees that a claim exists, but not what it says', async () => {
   expect(JSON.stringify([detail, list])).not.toMatch(/SECRET|roof|theft|media|appeal|question/i);
   expect(await notificationTypes(deal.host, deal.id)).toContain('claim_filed');
   await (await signUp(server())).get(`/claims/${claim.id}`).expect(404);
+  await bodyOf(desk(claim).decide({ status: 'rejected', reason: 'Upheld' }));
+  expect(await bodyOf(deal.host.get(`/claims/${claim.id}`))).toEqual(detail);
 });
 
 test('a claim keeps its items as they were, and support sees their later edits', async () => {
