@@ -90,7 +90,15 @@ test('queues, shows and saves a claim, asks, upholds, corrects and records its p
   ]);
   expect(readFileSync(path.join(folder, '1-Rug-2-0-copy-.pdf'))).toEqual(RECEIPT);
 
-  await change('ask', '--note', 'How old is it?');
+  const [savedAgain, tooEarly] = await Promise.all([
+    run('save', reference, folder),
+    change('approve'),
+    change('ask', '--note', 'How old is it?'),
+  ]);
+  expect(savedAgain).toContain('Name another folder');
+  expect(tooEarly).toBe(
+    `${reference} is open, and not under review. Run \`claims review\` first.\n`,
+  );
   await decideClaim(server(), id, { status: 'approved', approvedAmount: 10_100, reason: 'Worn' });
   await bodyOf(deal.tenant.post(`/claims/${id}/appeal`, { note: 'It was new' }));
   await change('uphold', '--reason', 'It looks worn');

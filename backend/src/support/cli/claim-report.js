@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describeOutcome, formatInstant, formatMoney } from '@storage/rules';
 import { listFindings } from '../claim-findings';
@@ -94,6 +94,9 @@ export async function saveClaim(api, claim, folder) {
     ...numbered(checkPhotos(claim, 'out'), (place) => `check-out-${place}.jpg`),
   ];
   await mkdir(folder, { recursive: true, mode: 0o700 });
+  const present = await readdir(folder);
+  const [taken] = files.find(([name]) => present.includes(name)) ?? [];
+  if (taken) throw new Error(`${folder} has ${taken} already. Name another folder, or empty it.`);
   for (const [name, url] of files) {
     await writeFile(path.join(folder, name), await api.download(url), { mode: 0o600, flag: 'wx' });
   }

@@ -61,6 +61,7 @@ export function addClaimChanges(claims, api) {
 
   /** An `approvedAmount` of null rejects. */
   async function decide(claim, approvedAmount, { agent, reason, yes }) {
+    assertIs(claim, claim.status !== 'open', 'under review. Run `claims review` first');
     await confirm(describeDecision(claim, approvedAmount), { yes });
     const status = approvedAmount === null ? 'rejected' : 'approved';
     return api.patch(pathOf(claim), { agent, status, approvedAmount, reason });
