@@ -35,7 +35,7 @@ export function CoverageGap({ booking, items }) {
     if (canRaiseLimit) {
       const raised = previewDeclaredValue(booking, itemsValue, now);
       const start = raised.from ? `for incidents from ${showDate(raised.from)}` : FROM_CONFIRMATION;
-      return `Declaring that is free, and makes the limit ${money(raised.limit)} ${start}.`;
+      return `Declaring their value is free, and makes the limit ${money(raised.limit)} ${start}.`;
     }
     return nextPeriod && `It rises to ${money(nextPeriod.limit)} on ${showDate(nextPeriod.from)}.`;
   }

@@ -34,7 +34,8 @@ const APPEAL = {
   validate: validateAppeal,
   title: 'Appeal the decision',
   variant: 'secondary',
-  message: 'You can appeal once. Support then decides again, and gives a reason.',
+  message:
+    'You can appeal once. Support then decides again, and gives a reason. An appeal holds no coverage, so a new claim can leave less for it.',
   placeholder: 'What do you think support has missed?',
   confirmLabel: 'Send appeal',
   done: 'Appeal sent',
