@@ -127,10 +127,13 @@ test('lines are flagged while typed, trimmed only on request, and carried into a
 }) => {
   const request = { declaredValue: 200_000 };
   const { deal, page, date } = await floodCellar({ server, openApp }, { request });
+  const thrownAway = await deal.addItem({ name: 'Laptop' });
+  await bodyOf(deal.tenant.delete(`/items/${thrownAway.id}`));
   await openClaimForm(page);
   await field(page, 'Incident date').fill(date);
   await field(page, 'Description').fill(STORY);
   await goOn(page);
+  await expect(page.getByRole('checkbox', { name: 'Laptop' })).toContainText('Taken out');
   for (const name of ['Books', 'Oak table']) await pick(page, name);
   await button(page, 'Add something unlisted').click();
   await goOn(page);

@@ -16,12 +16,14 @@ model Item {
   /// Not an object, in which the key `photoUrls` would be taken to hold a file.
   editedAt  Json     @default("[]")
 
-  /// What claim flags rest on, by the server's clock. Null where the first release did it.
+  /// What claim flags rest on, by the server's clock. The first release recorded no times.
   addedAt       DateTime? @db.Timestamptz(3)
   addedQuantity Int?
   addedValue    BigInt?
   retrievedAt   DateTime? @db.Timestamptz(3)
   deletedAt     DateTime? @db.Timestamptz(3)
+  /// { leftAt, backAt } of each time that it was retrieved or deleted, and came back.
+  absences      Json      @default("[]")
 
   booking Booking? @relation(fields: [bookingId], references: [id])
 

@@ -50,7 +50,9 @@ export function claimableItems({ checkInItems, inventory, checkOut }) {
   return inventory.map((row) => {
     const { addedAt, addedQuantity, addedValue, retrievedAt, deletedAt, ...item } = row;
     const removedAt = earliest(retrievedAt, deletedAt, collected.has(item.id) && checkOut.at);
-    if (checkedIn.has(item.id)) return { ...checkedIn.get(item.id), addedAt: null, removedAt };
+    if (checkedIn.has(item.id)) {
+      return { ...checkedIn.get(item.id), addedAt: null, removedAt, absences: item.absences };
+    }
     const [quantity, value] = [addedQuantity ?? item.quantity, addedValue ?? item.value];
     return { ...item, quantity, value, addedAfterCheckIn: true, addedAt, removedAt };
   });
@@ -86,11 +88,16 @@ export function flagClaim(claim, { booking, items = [], claims = [], now }) {
       .flatMap(({ itemIds }) => itemIds),
   );
 
+  const wasAway = ({ removedAt, absences = [] } = {}) =>
+    dayOf(removedAt) < incidentDate ||
+    absences.some(
+      ({ leftAt, backAt }) => dayOf(leftAt) < incidentDate && dayOf(backAt) > incidentDate,
+    );
   const flagItem = (id) =>
     namesOf({
       already_claimed: claimed.has(id),
       added_after_incident: dayOf(itemById.get(id)?.addedAt) > incidentDate,
-      removed_before_incident: dayOf(itemById.get(id)?.removedAt) < incidentDate,
+      removed_before_incident: wasAway(itemById.get(id)),
     });
   const flagLine = ({ itemId, quantity, amount }) => [
     ...namesOf({

@@ -19,6 +19,18 @@ test.each([
   [{}, { addedAt: dayAfter }, ['added_after_incident']],
   [{}, { removedAt: dayBegins }, []],
   [{ amount: 151 }, { removedAt: dayBefore }, ['above_value', 'removed_before_incident']],
+  [{}, { absences: [{ leftAt: dayBefore, backAt: dayEnds }] }, []],
+  [{}, { absences: [{ leftAt: dayBegins, backAt: dayAfter }] }, []],
+  [
+    {},
+    {
+      absences: [
+        { leftAt: dayBefore, backAt: dayAfter },
+        { leftAt: dayAfter, backAt: now },
+      ],
+    },
+    ['removed_before_incident'],
+  ],
 ])('3 chairs worth 50 each, with the line %j and the item %j: %j', (changes, item, flags) => {
   const claim = { incidentDate, lines: [{ ...line, ...changes }] };
   const context = { booking: raised, items: [{ ...chairs, ...item }], now };

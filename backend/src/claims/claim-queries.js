@@ -22,13 +22,17 @@ const LAST_CHECK_OUT_STEP = `
   SELECT type FROM "BookingEvent" WHERE "bookingId" = b.id AND type IN ('check_out_submitted', 'sent_back')
   ORDER BY version DESC LIMIT 1`;
 
+// A deleted item holds its photos no longer, so they may have been removed.
+const KEPT_PHOTOS = `
+  CASE WHEN deleted THEN ARRAY(SELECT url FROM "Media" WHERE url = ANY("photoUrls")) ELSE "photoUrls" END`;
+
 const ITEMS = `
   coalesce((${lastSubmission('in', 'items')}), '[]') AS "checkInItems",
   CASE (${LAST_CHECK_OUT_STEP}) WHEN 'check_out_submitted'
     THEN ${jsonRow(lastSubmission('out', 'items, at'))} END AS "checkOut",
   ${jsonRows(`
-    SELECT id, name, category, quantity, value, "photoUrls", retrieved, deleted, "updatedAt",
-           "addedAt", "addedQuantity", "addedValue", "retrievedAt", "deletedAt"
+    SELECT id, name, category, quantity, value, ${KEPT_PHOTOS} AS "photoUrls", retrieved, deleted, "updatedAt",
+           "addedAt", "addedQuantity", "addedValue", "retrievedAt", "deletedAt", absences
     FROM "Item" WHERE "bookingId" = b.id ORDER BY name, id`)} AS inventory`;
 
 const ONE_CLAIM = selectBookingWith(

@@ -1,5 +1,7 @@
 // What an edit writes, given the row that stands. Nothing, if it loses or changes nothing.
-import { ITEM_FIELDS, toIso } from '@storage/rules';
+import { HOUR_MS, ITEM_FIELDS, toIso } from '@storage/rules';
+
+const SHORTEST_DAY_MS = 22 * HOUR_MS;
 
 const timesOf = (fields, instant) =>
   Object.fromEntries(fields.map((field) => [field, toIso(instant)]));
@@ -39,6 +41,13 @@ export function columnsOfChange({ fields, updatedAt }, standing, now) {
 export function columnsOfDeletion(updatedAt, standing, now) {
   if (standing && updatedAt < standing.updatedAt) return undefined;
   return { deleted: true, updatedAt, deletedAt: standing?.deleted ? standing.deletedAt : now };
+}
+
+/** An item that comes back was still not there on the whole days between. */
+export function columnsOfReturn(columns, standing, now) {
+  const leftAt = standing?.retrievedAt ?? standing?.deletedAt;
+  if (!leftAt || columns.retrievedAt === undefined || now - leftAt < SHORTEST_DAY_MS) return {};
+  return { absences: [...standing.absences, { leftAt: toIso(leftAt), backAt: toIso(now) }] };
 }
 
 /** Of a deleted item, only the fact and its time remain. */

@@ -13,7 +13,13 @@ import { assertNoProblems, badFields, conflict, notFound } from '../http/refusal
 import { MediaService } from '../media/media.service';
 import { notify } from '../notifications/notify';
 import { ItemChangeDto } from './dto/item.dto';
-import { columnsOfChange, columnsOfDeletion, columnsOfNewItem, presentItem } from './item-columns';
+import {
+  columnsOfChange,
+  columnsOfDeletion,
+  columnsOfNewItem,
+  columnsOfReturn,
+  presentItem,
+} from './item-columns';
 
 const NEVER_SEEN = { name: '', category: '', quantity: 1, value: 0 };
 const ONE_VISIT_MS = 12 * HOUR_MS;
@@ -121,7 +127,7 @@ export class ItemEditsService {
       const saved = await tx.item.upsert({
         where: { id, ownerId: user.id },
         create: { id, ownerId: user.id, bookingId: standing?.bookingId, ...NEVER_SEEN, ...columns },
-        update: columns,
+        update: { ...columns, ...columnsOfReturn(columns, standing, now) },
       });
       // Adding an item, retrieving it and bringing it back all write this column.
       if ('retrievedAt' in columns) await tellHostOfStay(tx, saved.bookingId, now);

@@ -222,6 +222,29 @@ test("flags rest on the server's records, match the form's, and are fixed at fil
   expect((await claimBicycle()).items[0].flags).toEqual([]);
 });
 
+test('an item counts as removed for the days that it was away, also once it is back', async () => {
+  const deal = await dealIn(server(), 'active');
+  const [{ id }] = (await deal.get()).checkEvents[0].items;
+  await deal.addItem({ id, retrieved: true });
+  await skipDays(server(), 2);
+  await deal.addItem({ id, retrieved: false });
+  const flagsOn = async (incidentDate) =>
+    (await deal.claim({ amount: 1, itemIds: [id], incidentDate })).items[0].flags;
+  expect(await flagsOn(await deal.dateAhead(-1))).toEqual(['removed_before_incident']);
+  expect(await flagsOn(await deal.dateAhead(0))).toEqual(['already_claimed']);
+});
+
+test('a ruined item can be claimed after it is deleted, even when its photo is gone', async () => {
+  const deal = await dealIn(server(), 'active');
+  const incidentDate = await deal.dateAhead(0);
+  const { id, photoUrls } = await deal.addItem({ photoUrls: [await uploadPhoto(deal.tenant)] });
+  await bodyOf(deal.tenant.delete(`/items/${id}`));
+  await skipDays(server(), 8);
+  await deal.tenant.get(photoUrls[0]).expect(404);
+  const { items } = await deal.claim({ amount: 1, itemIds: [id], incidentDate });
+  expect(items).toMatchObject([{ id, photoUrls: [], flags: [] }]);
+});
+
 test('a check-out photo marks an item as removed, unless it was sent back', async () => {
   const deal = await dealIn(server(), 'ending');
   const { checkEvents } = await deal.submit('out');

@@ -73,6 +73,7 @@ const ClaimEvent = is.defineReply(
 const thing = { name: is.text, quantity: is.count, photoUrls: urls };
 const item = { ...thing, id: is.id, category: is.text, value: is.amount };
 const asItIsNow = { retrieved: is.flag, deleted: is.flag, updatedAt: is.instant };
+const absences = is.listOf(is.shape({ leftAt: is.instant, backAt: is.instant }));
 
 const CurrentItem = is.defineReply('CurrentItem', {
   ...item,
@@ -82,6 +83,7 @@ const CurrentItem = is.defineReply('CurrentItem', {
   addedValue: is.orNull(is.amount),
   retrievedAt: instantOrNull,
   deletedAt: instantOrNull,
+  absences,
 });
 
 const ClaimItem = is.defineReply('ClaimItem', item, {
@@ -91,6 +93,7 @@ const ClaimItem = is.defineReply('ClaimItem', item, {
   addedAfterCheckIn: is.flag,
   addedAt: instantOrNull,
   removedAt: instantOrNull,
+  absences,
   flags,
 });
 

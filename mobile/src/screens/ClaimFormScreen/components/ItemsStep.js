@@ -1,3 +1,4 @@
+import { dateInZone } from '@storage/rules';
 import { useState } from 'react';
 import { FieldError, TextField } from '../../../components/form';
 import { ClaimFlags, describeItemWorth, ThingRow } from '../../../components/insurance/ClaimParts';
@@ -79,7 +80,11 @@ export function ItemsStep({ form, steps: { errors } }) {
   const [search, setSearch] = useState('');
   const [shownCount, setShownCount] = useState(BATCH);
   const isPicked = ({ id }) => form.lines.some(({ itemId }) => itemId === id);
-  const items = form.items.filter((item) => !item.deleted || isPicked(item));
+  // What was ruined is often deleted from the inventory before it is claimed.
+  const wasListed = ({ deleted, removedAt }) =>
+    !deleted ||
+    (removedAt && dateInZone(removedAt, form.booking.timeZone) >= form.claim.incidentDate);
+  const items = form.items.filter((item) => wasListed(item) || isPicked(item));
   const matches = items.filter(({ name }) => foldForSearch(name).includes(foldForSearch(search)));
 
   return (
