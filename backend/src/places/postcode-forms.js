@@ -1,11 +1,8 @@
 // What a postcode's form says of its country and region, with no postcode file at hand.
 // Patterns match the address's words: lower case, with one space for any punctuation.
+import { BRITISH_AREA_LETTERS, isInBritishArea } from './british-postcode-areas';
 
-const BRITISH_AREAS = `ab al ba bb bd bh bl bn br bs bt ca cb cf ch cm co cr ct cv cw da dd de dg dh
-  dl dn dt dy ec eh en ex fk fy gl gu ha hd hg hp hr hs hu hx ig ip iv ka kt kw ky la ld le ll ln ls
-  lu me mk ml ne ng nn np nr nw ol ox pa pe ph pl po pr rg rh rm sa se sg sk sl sm sn so sp sr ss st
-  sw sy ta td tf tn tq tr ts tw ub wa wc wd wf wn wr ws wv yo ze b e g l m n s w`;
-const OUTWARD = `(?:${BRITISH_AREAS.split(/\s+/).join('|')})\\d[a-z\\d]?`;
+const OUTWARD = `(?:${BRITISH_AREA_LETTERS.join('|')})\\d[a-z\\d]?`;
 const CANADIAN_AREA = '[abceghj-nprstvxy]\\d[a-z]';
 
 // The first group is the shorter code that a postcode file may hold instead.
@@ -68,5 +65,8 @@ export const readPostcode = (text) =>
 export const fitsCountry = ({ text, countries }, { country }) =>
   countries.includes(country) || (!COUNTRIES_WITH_A_FORM.has(country) && /^\d/.test(text));
 
-export const fitsRegion = ({ text }, { country, region }) =>
-  START_BY_REGION.get(`${country}.${region}`)?.test(text) ?? true;
+/** Takes a postcode that fits the town's country. */
+export function fitsRegion({ text }, town) {
+  if (town.country === 'GB') return isInBritishArea(text, town);
+  return START_BY_REGION.get(`${town.country}.${town.region}`)?.test(text) ?? true;
+}
