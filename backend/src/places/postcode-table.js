@@ -1,25 +1,54 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { distanceKm } from '@storage/rules';
+import { distanceKm, pointChecks } from '@storage/rules';
 import { StartupError } from '../startup-error';
+import { readPostcode } from './postcode-forms';
 
 const ROWS_PER_BLOCK = 10_000;
 // GeoNames' columns: country, code, place, three regions with their codes, latitude, longitude.
-const ROW = /^\uFEFF?([A-Z]{2})\t([^\t]+)\t([^\t]*)\t(?:[^\t]*\t){6}(-?[\d.]*)\t(-?[\d.]*)(?:\t|$)/;
+const LATITUDE_COLUMN = 9;
 
 // France adds words to the codes of large customers: "75008 CEDEX 08".
 const compact = (code) => code.toLowerCase().replace(/ cedex.*|[^a-z\d]/g, '');
 const mean = (values) => values.reduce((sum, value) => sum + value) / values.length;
 
-async function* rowsOf(path) {
-  let number = 0;
-  for await (const line of createInterface({ input: createReadStream(path) })) {
-    number += 1;
-    const [, country, code, name, lat, lon] = ROW.exec(line) ?? [];
-    if (!country && line.trim())
-      throw new Error(`Line ${number} is not a GeoNames postal code row`);
-    if (lat && lon) yield `${compact(code)}\t${country}\t${name}\t${lat}\t${lon}`;
+// A spreadsheet quotes cells, may write decimal commas, and drops a number's leading zeros.
+const cellsOf = (line) => line.split('\t').map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
+const degreesIn = (cell) => Number(cell.replace(',', '.'));
+
+function withLeadingZeros(code, country) {
+  if (!/^\d+$/.test(code)) return code;
+  const fits = (each) => readPostcode(each).some(({ countries }) => countries.includes(country));
+  return [code, `0${code}`, `00${code}`].find(fits) ?? code;
+}
+
+/** The row as it is kept, or nothing for an empty line and for a code that has no point. */
+function readRow(line, number) {
+  const cells = cellsOf(line);
+  if (!cells.some(Boolean)) return undefined;
+  const [country, code, name] = cells;
+  const point = cells.slice(LATITUDE_COLUMN, LATITUDE_COLUMN + 2);
+  const refusal = (why) => new Error(`Line ${number} is not a GeoNames postal code row: ${why}`);
+  if (point.length < 2) throw refusal('it needs 11 columns, with tabs between them');
+  if (!/^[A-Z]{2}$/.test(country)) throw refusal('it must start with a country code, such as DE');
+  if (!point.every(Boolean)) return undefined;
+  const [lat, lon] = point.map(degreesIn);
+  if (pointChecks.lat(lat) || pointChecks.lon(lon)) {
+    throw refusal('columns 10 and 11 must be a latitude and a longitude');
   }
+  return [withLeadingZeros(compact(code), country), country, name, lat, lon].join('\t');
+}
+
+async function* rowsOf(path) {
+  const utf8 = new TextDecoder('utf-8', { fatal: true });
+  const input = createReadStream(path).map((bytes) => utf8.decode(bytes, { stream: true }));
+  let number = 0;
+  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+    number += 1;
+    const row = readRow(line, number);
+    if (row) yield row;
+  }
+  if (number === 0) throw new Error('It is empty');
 }
 
 function* rowsWithCode(block, code) {

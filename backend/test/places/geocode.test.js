@@ -97,6 +97,8 @@ describe('with the bundled data', () => {
 
   test.each([
     ['Camden NW1 7NP', /^Camden Town, England/, 'GBP'],
+    ['Newport PO30 1AA', /^Newport, England/, 'GBP'],
+    ['Richmond TW9 1AA', /^Richmond, England/, 'GBP'],
     ['Perth PH1 5EJ', /^Perth, Scotland/, 'GBP'],
     ['12 High Street, Ashford, Kent', /^Ashford, England/, 'GBP'],
     ['Birmingham 35203', /^Birmingham, Alabama/, 'USD'],
@@ -151,6 +153,8 @@ describe('with the bundled data', () => {
     'Essex, Vermont',
     'Florence, VT 05744',
     'Paris, Germany',
+    // The data has only the Clapham in Bedfordshire.
+    'Clapham SW4',
     '12 London Road',
     '?!',
     'constructor',
@@ -246,6 +250,29 @@ describe('with postcode files', () => {
     await expect(PostcodeTable.of([file])).rejects.toThrow(/POSTCODE_FILES.*codes\.csv/);
     await writeFile(file, 'code,lat,lon');
     await expect(PostcodeTable.of([file])).rejects.toThrow(/codes\.csv\. Line 1 is not/);
+  });
+
+  async function tableOf(content) {
+    const file = path.join(folder, 'saved.txt');
+    await writeFile(file, content);
+    return PostcodeTable.of([file]);
+  }
+
+  test('a file that went through a spreadsheet reads the same', async () => {
+    const saved = row('DE', '1067', '"Dresden, Süd"', '51,05', '13,73');
+    const table = await tableOf(`\uFEFF${saved}\r\n\t\t\r\n`);
+    expect(table.find('01067')).toMatchObject([
+      { names: ['Dresden, Süd'], lat: 51.05, lon: 13.73 },
+    ]);
+  });
+
+  test.each([
+    [/utf-8/, Buffer.from(row('DE', '50667', 'Köln', 50.9, 6.9), 'latin1')],
+    [/utf-8/, Buffer.from(`\uFEFF${row('DE', '10625', 'Berlin', 52.5, 13.3)}`, 'utf16le')],
+    [/Line 1.*latitude/, row('DE', '10625', 'Berlin', '525.095', '133.147')],
+    [/empty/, ''],
+  ])('a file that would be misread is refused with %s', async (cause, content) => {
+    await expect(tableOf(content)).rejects.toThrow(cause);
   });
 });
 
