@@ -1,11 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { describeNews, isNewsWanted, NOTIFICATION_TYPES, SECURITY_NEWS } from '@storage/rules';
+import {
+  bookingReference,
+  describeNews,
+  isNewsWanted,
+  mailDelayMs,
+  NOTIFICATION_TYPES,
+  SECURITY_NEWS,
+} from '@storage/rules';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { DueWorkService } from '../jobs/due-work.service';
 import { Outbox } from '../mail/outbox';
+import { adviceOn } from './mail-advice';
 import { presentNotification, withPersonAndCurrency } from './notification.presenter';
 
 const PAUSE_MS = 20;
@@ -25,8 +33,7 @@ const TAKE_DUE = `
     FROM taken JOIN "User" u ON u.id = "userId"
     WHERE "emailConfirmed" AND email IS NOT NULL AND ("threadId" IS NULL OR "readAt" IS NULL)`)}`;
 
-const WHAT_TO_DO =
-  'Open the app for the details. To get less mail, see Profile, Notification settings.';
+const LESS_MAIL = 'To get less mail, see Profile, Notification settings.';
 
 /** Turns notifications into mail. Each row says when, so its cause needs no statement for that. */
 @Injectable()
@@ -58,14 +65,28 @@ export class NotificationMailer {
   async mailBatch(tx, now) {
     const due = (await tx.$queryRawUnsafe(TAKE_DUE, now)).map(presentNotification).reverse();
     const wanted = due.filter((news) => isNewsWanted(news, news.notificationSettings));
-    await this.outbox.add(tx, ...wanted.map((news) => this.mailOf(news)));
+    if (wanted.length === 0) return;
+    const ids = wanted.flatMap(({ bookingId }) => bookingId ?? []);
+    const bookings = await tx.booking.findMany({ where: { id: { in: ids } } });
+    const bookingById = new Map(bookings.map((booking) => [booking.id, booking]));
+    const mails = wanted.map((news) => this.mailOf(news, bookingById.get(news.bookingId)));
+    await this.outbox.add(tx, ...mails);
   }
 
   /** `news` is a notification with its reader's `readerId` and `email`. */
-  mailOf(news) {
+  mailOf(news, booking) {
     const { title } = NOTIFICATION_TYPES[news.type];
-    const advice = SECURITY_NEWS.includes(news.type) ? this.warning : WHAT_TO_DO;
-    const paragraphs = [title, describeNews(news), advice];
-    return { userId: news.readerId, to: news.email, subject: title, paragraphs };
+    const closing = SECURITY_NEWS.includes(news.type)
+      ? [this.warning]
+      : [`The details are in the app: ${this.outbox.linkTo('/')}`, LESS_MAIL];
+    const paragraphs = [
+      booking ? `${title} (booking ${bookingReference(booking.id)})` : title,
+      describeNews(news),
+      booking && adviceOn(news, booking),
+      ...closing,
+    ];
+    // Ids sort by time, so news that is mailed at once takes its place in the outbox from its cause.
+    const id = mailDelayMs(news.type) === 0 ? news.id : undefined;
+    return { id, userId: news.readerId, to: news.email, subject: title, paragraphs };
   }
 }

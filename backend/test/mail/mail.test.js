@@ -1,12 +1,13 @@
 import { once } from 'node:events';
+import { formatDate, formatInstant, HOUR_MS, toMs } from '@storage/rules';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from '../faults/support/wait';
 import { makeHost, makeTenant, signUp, updateAsSupport } from '../support/actors';
-import { dealIn, skipHours } from '../support/bookings';
+import { BERLIN, dealIn, skipHours } from '../support/bookings';
 import { joinThread, startThread } from '../support/chat';
 import { bodyOf } from '../support/client';
-import { confirmEmail, mailTo } from '../support/mail';
+import { confirmEmail, mailTo, resetTokenOf } from '../support/mail';
 import { startServer } from '../support/server';
 
 const SUPPORT_EMAIL = 'help@example.com';
@@ -35,6 +36,28 @@ test('news goes only to a confirmed address, follows the settings, and keeps sec
   expect(textOf('Payout sent')).toBeUndefined();
   expect(JSON.stringify(mails)).not.toMatch(/piano|Torstraße/);
   expect(await newsTo(tenant)).toEqual([]);
+});
+
+test('a mail says what the news means for its reader, by when, and where to go', async () => {
+  const [host, tenant] = [await makeHost(server), await makeTenant(server)];
+  for (const client of [host, tenant]) await confirmEmail(client);
+  const deal = await dealIn(server, 'ended', { host, tenant });
+  await bodyOf(tenant.post(`/claims/${(await deal.claim()).id}/withdraw`));
+  await resetTokenOf(host);
+  const { reference, endDate, coverage } = await deal.get();
+
+  const [toHost, toTenant] = [await newsTo(host), await newsTo(tenant)];
+  const textOf = (mails, subject) => mails.find((mail) => mail.subject === subject).text;
+  expect(toHost[0].subject).toBe('Reset your password');
+  expect(textOf(toHost, 'Notice given')).toContain(`ends on ${formatDate(endDate)}`);
+  expect(textOf(toHost, 'Claim filed')).toContain('never by you');
+  for (const words of [reference, formatDate(coverage.claimDeadline), `app: ${server.url}/`]) {
+    expect(textOf(toTenant, 'Check-out confirmed')).toContain(words);
+  }
+
+  const { createdAt } = await deal.request();
+  const expiry = formatInstant(toMs(createdAt) + 48 * HOUR_MS, BERLIN);
+  expect((await newsTo(host))[0].text).toContain(`by ${expiry} (Europe/Berlin time)`);
 });
 
 test('a notification names the other side, until they delete their account', async () => {
