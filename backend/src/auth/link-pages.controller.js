@@ -1,10 +1,20 @@
-import { Bind, Controller, Dependencies, Get, HttpCode, Ip, Post, Res } from '@nestjs/common';
+import {
+  Bind,
+  Catch,
+  Controller,
+  Dependencies,
+  Get,
+  HttpCode,
+  Ip,
+  Post,
+  Res,
+} from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { credentialChecks } from '@storage/rules';
 import escapeHtml from 'escape-html';
 import { readDto } from '../http/dto';
 import { PatternParam } from '../http/input';
-import { BrowserInput, BrowserPages, page } from '../http/page';
+import { BrowserInput, BrowserPages, page, RefusalPageFilter } from '../http/page';
 import { Refusal } from '../http/refusals';
 import { Described } from '../http/replies';
 import { ResetDto, ResetFormDto } from './dto/auth.dto';
@@ -28,9 +38,22 @@ const resetForm = (token, error) =>
     </form>`,
   );
 
+/** A mail program may cut a link short, and "Token is required" would tell its reader nothing. */
+@Catch()
+class BadLinkFilter extends RefusalPageFilter {
+  pageFor(refusal) {
+    if (![400, 404].includes(refusal.getStatus())) return super.pageFor(refusal);
+    return page(
+      "This link doesn't work",
+      `<p>This link was used or has expired, or a part of it is missing.</p>
+      <p>Ask for a new one in the app: under Forgot password, or in Profile under Email.</p>`,
+    );
+  }
+}
+
 /** What the links in mail open, on any device. A link's token stands for the user. */
 @ApiTags('Auth')
-@BrowserPages()
+@BrowserPages(BadLinkFilter)
 @Controller()
 @Dependencies(PasswordResetService, EmailService)
 export class LinkPagesController {

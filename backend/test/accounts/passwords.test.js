@@ -56,6 +56,14 @@ describe('a reset', () => {
     ]);
   });
 
+  test.each(['/password-reset', '/email-confirmation/5uYg'])(
+    'a link that is cut off at %s says where to get another',
+    async (path) => {
+      const { text } = await nobody.get(path).accept('html');
+      expect(text).toContain('Ask for a new one in the app');
+    },
+  );
+
   test("can't be made with the link that confirms an address", async () => {
     const { pathname } = await newestLink(server, (await signUp(server)).user.email);
     await reset(pathname.split('/').pop()).expect(400);
