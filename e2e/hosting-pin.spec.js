@@ -35,9 +35,10 @@ test("the pin takes the device's position, and a draft can be dropped", async ({
 });
 
 test('an address in another town takes the pin along', async ({ server, openApp }) => {
-  const page = await openApp(await makeHost(server));
+  const page = await openApp(await makeHost(server), { viewport: { width: 320, height: 640 } });
   await fillBasics(page);
   await findAddress(page);
+  await expect(button(page, 'Confirm pin')).toBeInViewport();
   await button(page, 'Confirm pin').click();
 
   await field(page, 'Address').fill('Hauptstr. 1, Hamburg');

@@ -30,17 +30,22 @@ export function Wizard({ listing, firstStep }) {
   const [missing, setMissing] = useState([]);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { question, Step, bottomField } = PAGES[wizard.step];
-  const bottomError = wizard.errors[bottomField]?.message;
+  const hasBottomError = Boolean(wizard.errors[bottomField]);
+  const asksAboutPin =
+    Step === AddressStep && ['unconfirmed', 'elsewhere'].includes(wizard.pinStatus);
   useAndroidBack(wizard.step > 0 && (() => wizard.goTo(wizard.step - 1)));
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [wizard.step]);
 
-  // On a small phone this error is out of sight, and Continue would seem to do nothing.
+  // On a small phone these are out of sight, and Continue would seem to do nothing.
   useEffect(() => {
-    if (bottomError) scrollRef.current?.scrollToEnd();
-  }, [bottomError]);
+    if (hasBottomError) scrollRef.current?.scrollToEnd();
+  }, [hasBottomError]);
+  useEffect(() => {
+    if (asksAboutPin) scrollRef.current?.scrollToEnd();
+  }, [asksAboutPin]);
 
   function leave(toast) {
     if (navigation.isFocused()) navigation.goBack();
