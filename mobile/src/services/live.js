@@ -11,7 +11,7 @@ const GATHER_MS = 100;
 
 /** topic → the first word of each query key that it makes stale. */
 const STALE_BY_TOPIC = {
-  account: ['me', 'cards', 'ratings', 'booking', 'payouts'],
+  account: ['me', 'cards', 'ratings', 'booking', 'bookings', 'payouts', 'listing', 'listings'],
   bookings: [
     'booking',
     'bookings',
@@ -25,7 +25,7 @@ const STALE_BY_TOPIC = {
     'receipt',
   ],
   items: ['items', 'claimFacts'],
-  listings: ['listing', 'listings', 'receipt'],
+  listings: ['listing', 'listings', 'booking', 'bookings', 'receipt'],
   notifications: ['notifications', 'booking'],
   threads: ['threads'],
 };
