@@ -61,7 +61,8 @@ export function useItemForm(item, { id: bookingId, currency }) {
     const changes = Object.entries(fields).filter(
       ([name, value]) => refused.includes(name) || !isEqual(value, item[name]),
     );
-    return changeItem(item, Object.fromEntries(changes));
+    const photosBefore = item.problem ? item.photosBefore : item.photoUrls;
+    return changeItem({ ...item, photosBefore }, Object.fromEntries(changes));
   }
 
   return {

@@ -16,6 +16,12 @@ export function applyEdits(items, edits) {
   return [...byId.values()];
 }
 
+/** Two lists that both began as `before`, with what either side added and removed. */
+export function mergePhotos({ before, mine, theirs }) {
+  const isKept = (url) => !before.includes(url) || (mine.includes(url) && theirs.includes(url));
+  return [...new Set([...theirs, ...mine])].filter(isKept);
+}
+
 /** `{ lostTo, changed }` for what the server's answer lacks of an edit, or nothing if it all won. */
 export function findLoss(edit, standing) {
   if (edit.deleted) return standing.deleted ? undefined : { lostTo: 'edit' };

@@ -1,5 +1,5 @@
 import { networkError } from '../../api/ApiError';
-import { fieldsOfEdit, sendItemEdit } from '../../api/inventory';
+import { fetchInventory, fieldsOfEdit, sendItemEdit } from '../../api/inventory';
 import { queryClient } from '../../api/queryClient';
 import { findAttachment } from '../../stores/attachments';
 import { useInventoryQueue } from '../../stores/inventoryQueue';
@@ -8,7 +8,8 @@ import { backoffMs } from '../../utils/backoff';
 import { isOnline } from '../../device/connectivity';
 import { showToast } from '../../device/toast';
 import { ensureAllUploaded, isUploadedUrl } from '../media';
-import { applyEdits, findLoss, inventoryKey, refusedAfter } from './applyEdits';
+import { navigationRef } from '../navigationRef';
+import { applyEdits, findLoss, inventoryKey, mergePhotos, refusedAfter } from './applyEdits';
 
 let running = null;
 let failures = 0;
@@ -16,11 +17,22 @@ let retryTimer;
 
 const nextEdit = () => useInventoryQueue.getState().edits[0];
 
+/** The list is one field, so what another device added to it or took from it must be carried over. */
+async function withOthersPhotos({ id, bookingId, photosBefore }, mine) {
+  const before = photosBefore?.map((each) =>
+    isUploadedUrl(each) ? each : findAttachment(each)?.url,
+  );
+  if (!before?.every(Boolean)) return mine;
+  const known = queryClient.getQueryData(inventoryKey(bookingId));
+  const standing = (await fetchInventory(bookingId, known)).items.find((item) => item.id === id);
+  return standing ? mergePhotos({ before, mine, theirs: standing.photoUrls }) : mine;
+}
+
 async function withUploadedPhotos(edit) {
   if (edit.deleted || !fieldsOfEdit(edit).photoUrls) return edit;
   // A photo that the user has removed since is left out.
   const photos = edit.photoUrls.filter((each) => isUploadedUrl(each) || findAttachment(each));
-  return { ...edit, photoUrls: await ensureAllUploaded(photos) };
+  return { ...edit, photoUrls: await withOthersPhotos(edit, await ensureAllUploaded(photos)) };
 }
 
 async function rememberStanding(bookingId, item) {
@@ -41,7 +53,8 @@ function settle(edit, failure) {
     refused: refusedAfter(refused, edit, failure),
     sentPhotos: [...sentPhotos, ...edit.photoUrls.filter((each) => !isUploadedUrl(each))],
   }));
-  if (failure) {
+  // On Inventory, the toast would cover the very notice that it points to.
+  if (failure && navigationRef.current?.getCurrentRoute()?.name !== 'Inventory') {
     showToast('An inventory change needs you', { message: 'See Inventory.', tone: 'warning' });
   }
 }
