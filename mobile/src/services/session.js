@@ -4,6 +4,7 @@ import { persistOptions, queryClient } from '../api/queryClient';
 import { emptyUserStores, storesRestored } from '../stores/persistedStore';
 import { useSession } from '../stores/session';
 import { forgetAllMedia } from './media';
+import { onOnlineChange } from '../device/connectivity';
 import { hideToast } from '../device/toast';
 import { currentTokens, dropTokens, loadTokens, saveTokens } from '../device/tokens';
 
@@ -34,6 +35,18 @@ export async function beginSession({ user, ...tokens }) {
   useSession.setState({ isSignedIn: true, userId: user.id });
 }
 
+/** Offline, the token waits in memory only: whoever uses the device next must not find it. */
+function endOnServer(refreshToken) {
+  logOut(refreshToken).catch(({ isTemporary }) => {
+    if (!isTemporary) return;
+    const stopWaiting = onOnlineChange((isOnline) => {
+      if (!isOnline) return;
+      stopWaiting();
+      endOnServer(refreshToken);
+    });
+  });
+}
+
 export async function signOut() {
   const tokens = currentTokens();
   // An alert may name the user's space or claim.
@@ -41,8 +54,7 @@ export async function signOut() {
   useSession.setState({ isSignedIn: false });
   await dropTokens();
   await eraseUserData();
-  // Signing out works offline too. The server's copy of the token then expires by itself.
-  if (tokens) logOut(tokens.refreshToken).catch(() => {});
+  if (tokens) endOnServer(tokens.refreshToken);
 }
 
 onUserGone(signOut);
