@@ -2,14 +2,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { CLOSED_STATES } from '@storage/rules';
 import { useEffect } from 'react';
-import { dropCheckDraft, useArrivedRequest } from '../../hooks/bookings';
 import {
-  changeDrafts,
-  checkDrafts,
-  photosOfCheck,
-  ratingDrafts,
-  requestDrafts,
-} from '../../services/drafts/bookingDrafts';
+  discardDraft,
+  DRAFTED_ACTIONS,
+  useArrivedDraft,
+  useArrivedRequest,
+} from '../../hooks/bookings';
+import { photosOfCheck, requestDrafts } from '../../services/drafts/bookingDrafts';
 import { showCount, showDate } from '../../utils/format';
 import { PhotoStrip } from '../media';
 import { Button, Notice, Row, Text } from '../ui';
@@ -68,32 +67,29 @@ export function UnsentRequests() {
   ));
 }
 
-function SpentDraft({ id, name, drafts, drop = drafts.drop }) {
+function SpentDraft({ id, action, isSpent }) {
+  const { name, drafts } = DRAFTED_ACTIONS[action];
   const draft = drafts.useDraft(id);
   const isEmpty = linesOf(draft).length + photosOfCheck(draft).length === 0;
+  useArrivedDraft(id, action, useIsFocused());
   useEffect(() => {
-    if (isEmpty) drafts.drop(id);
-  }, [isEmpty, drafts, id]);
-  if (isEmpty) return null;
+    if (isSpent && isEmpty) drafts.drop(id);
+  }, [isSpent, isEmpty, drafts, id]);
+  if (!isSpent || isEmpty) return null;
   const title = `Your ${name} draft can no longer be sent`;
-  return <DraftNotice draft={draft} title={title} onDiscard={() => void drop(id)} />;
+  return <DraftNotice draft={draft} title={title} onDiscard={() => discardDraft(id, action)} />;
 }
 
 /** Those that a booking has moved past, say through a cancellation or by support. */
 export function SpentDrafts({ booking: { id, listingId, state, checkInAt, actions } }) {
   const request = requestDrafts.useDraft(listingId);
   const isClosed = CLOSED_STATES.includes(state);
-  const check = (kind) => ({
-    name: `check-${kind}`,
-    drafts: checkDrafts[kind],
-    drop: () => dropCheckDraft(id, kind),
-  });
-  const spent = [
-    (isClosed || checkInAt) && check('in'),
-    isClosed && check('out'),
-    isClosed && { name: 'proposal', drafts: changeDrafts },
-    isClosed && !actions.includes('rate') && { name: 'rating', drafts: ratingDrafts },
-  ];
+  const spent = {
+    'check-in': isClosed || Boolean(checkInAt),
+    'check-out': isClosed,
+    propose: isClosed,
+    rate: isClosed && !actions.includes('rate'),
+  };
   return (
     <>
       {request.missingFrom === id && (
@@ -105,8 +101,8 @@ export function SpentDrafts({ booking: { id, listingId, state, checkInAt, action
           onDiscard={() => void requestDrafts.drop(listingId)}
         />
       )}
-      {spent.filter(Boolean).map((each) => (
-        <SpentDraft key={each.name} id={id} {...each} />
+      {Object.entries(spent).map(([action, isSpent]) => (
+        <SpentDraft key={action} id={id} action={action} isSpent={isSpent} />
       ))}
     </>
   );

@@ -1,10 +1,3 @@
-import { discardAttachments } from '../../services/media';
-import { checkDrafts, photosOfCheck } from '../../services/drafts/bookingDrafts';
-
-export function dropCheckDraft(bookingId, kind) {
-  discardAttachments(photosOfCheck(checkDrafts[kind].drop(bookingId)));
-}
-
 /** The tenant's latest check event of this kind, if any. */
 export const lastSubmission = ({ checkEvents }, kind) =>
   checkEvents.filter((event) => event.kind === kind && event.actor === 'tenant').pop();

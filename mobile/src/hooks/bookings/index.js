@@ -1,9 +1,10 @@
 export { useBooking, useBookings, useCheckEvent, useListedBooking } from './useBooking';
-export { actionKey, useBookingAction, useCorrectDeclaredValue } from './useBookingAction';
+export { actionKey, discardDraft, DRAFTED_ACTIONS, useArrivedDraft } from './arrivedDrafts';
+export { useBookingAction, useCorrectDeclaredValue } from './useBookingAction';
 export { useBookingChange, visitOf } from './useBookingChange';
 export { useBookingGroups } from './useBookingGroups';
 export { useArrivedRequest, useBookingRequest } from './useBookingRequest';
-export { dropCheckDraft, lastSubmission, submittedItemsById } from './checkDraft';
+export { lastSubmission, submittedItemsById } from './checkDraft';
 export { useHostCheck } from './useHostCheck';
 export { useNewItems } from './useNewItems';
 export { useTenantCheck } from './useTenantCheck';

@@ -1,9 +1,8 @@
 import { sendBookingAction } from '../../api/bookings';
 import { queryClient } from '../../api/queryClient';
 import { useCommand } from '../useCommand';
+import { actionKey, noteDraftSent } from './arrivedDrafts';
 import { bookingQuery, showBooking } from './bookingCache';
-
-export const actionKey = (action) => ['booking action', action];
 
 const reload = (id) =>
   Promise.all([
@@ -15,7 +14,10 @@ const reload = (id) =>
 export const useBookingAction = (id, action) =>
   useCommand({
     mutationKey: actionKey(action),
-    send: (body, key) => sendBookingAction(id, action, body, key),
+    send(body, key) {
+      noteDraftSent(id, action, key);
+      return sendBookingAction(id, action, body, key);
+    },
     onSuccess: showBooking,
     // The booking is no longer as it was shown.
     onError: (error) => error.status === 409 && reload(id),

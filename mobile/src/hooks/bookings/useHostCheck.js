@@ -2,7 +2,7 @@ import { confirmationChecks } from '@storage/rules';
 import { useMutation } from '@tanstack/react-query';
 import { ensureAllUploaded } from '../../services/media';
 import { checkDrafts } from '../../services/drafts/bookingDrafts';
-import { dropCheckDraft } from './checkDraft';
+import { discardDraft } from './arrivedDrafts';
 import { useBookingAction } from './useBookingAction';
 
 /** The host's side of a check: their own photos and note, kept as a draft until they confirm. */
@@ -13,8 +13,10 @@ export function useHostCheck(booking, kind) {
 
   const sending = useMutation({
     async mutationFn() {
-      await action.mutateAsync({ photoUrls: await ensureAllUploaded(photos), note });
-      dropCheckDraft(booking.id, kind);
+      const photoUrls = await ensureAllUploaded(photos);
+      // The host may have typed on while the photos went up.
+      await action.mutateAsync({ photoUrls, note: drafts.find(booking.id)?.note ?? '' });
+      discardDraft(booking.id, `check-${kind}`);
     },
   });
 

@@ -26,6 +26,7 @@ export function createDrafts(name, noun, { migrations = [] } = {}) {
 
   return {
     useStore,
+    find: (key) => useStore.getState().byKey[key],
     useDraft: (key) => useStore(({ byKey }) => byKey[key] ?? BLANK),
 
     /** `changes` is some fields, or a function of the draft that gives them. Returns the draft. */
