@@ -40,7 +40,7 @@ function RefusedEdit({ edit }) {
     >
       <Row wrap style={{ marginTop: 6 }}>
         {choices.filter(Boolean).map(([title, onPress]) => (
-          <Button key={title} pill variant="secondary" title={title} onPress={onPress} />
+          <Button key={title} pill guarded variant="secondary" title={title} onPress={onPress} />
         ))}
       </Row>
     </Notice>

@@ -42,7 +42,7 @@ function RowLead({ icon, title, subtitle, tone }) {
 export function MenuRow({ value, onPress, ...lead }) {
   const [press] = useGuardedPress(onPress);
   return (
-    <Touchable onPress={press} style={styles.row}>
+    <Touchable guarded={lead.tone === 'danger'} onPress={press} style={styles.row}>
       <RowLead {...lead} />
       {Boolean(value) && (
         <Text variant="small" tone="muted">
@@ -62,7 +62,6 @@ export function SwitchRow({ value, onChange, ...lead }) {
       <Pressable
         accessible={false}
         tabIndex={-1}
-
         onPress={() => onChange(!value)}
         style={[styles.row, styles.switchLabel]}
       >
@@ -71,7 +70,6 @@ export function SwitchRow({ value, onChange, ...lead }) {
       <Switch
         accessibilityLabel={lead.title}
         value={value}
-
         onValueChange={onChange}
         trackColor={{ false: colors.outline, true: colors.accentFill }}
         thumbColor={colors.onFill}

@@ -26,16 +26,23 @@ function editorsFor({ id: bookingId, listing, currency }) {
   return {
     edit,
     addLine(item) {
-      const { lines, hasOneAmount } = saved();
+      const { lines, removedLines, hasOneAmount } = saved();
+      const line = removedLines[item?.id] ?? newLine(item);
       // Something unlisted can be named only by a line with an amount.
-      edit({ lines: [...lines, newLine(item)], hasOneAmount: hasOneAmount && Boolean(item) });
+      edit({ lines: [...lines, line], hasOneAmount: hasOneAmount && Boolean(item) });
     },
     editLine(id, changes) {
       edit({
         lines: saved().lines.map((line) => (line.id === id ? { ...line, ...changes } : line)),
       });
     },
-    removeLine: (id) => edit({ lines: saved().lines.filter((line) => line.id !== id) }),
+    removeLine(id) {
+      const { lines, removedLines } = saved();
+      edit({
+        lines: lines.filter((line) => line.id !== id),
+        removedLines: { ...removedLines, [id]: lines.find((line) => line.itemId === id) },
+      });
+    },
   };
 }
 

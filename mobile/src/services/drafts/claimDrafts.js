@@ -13,6 +13,8 @@ export const BLANK_CLAIM_DRAFT = {
   description: '',
   policeReference: '',
   lines: [],
+  // By id, so that an item which is picked again gets back what was entered for it.
+  removedLines: {},
   // The lines only name items, and `amountText` is for all of them.
   hasOneAmount: false,
   amountText: '',

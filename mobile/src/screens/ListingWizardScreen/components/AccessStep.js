@@ -46,7 +46,7 @@ function PeriodCard({ period, number, needsDays, onChange, onRemove }) {
         {timeField('Until', 'to')}
       </Row>
       <FieldError error={problemOf(period)} />
-      {onRemove && <Button variant="ghost" title="Remove these hours" onPress={onRemove} />}
+      {onRemove && <Button guarded variant="ghost" title="Remove these hours" onPress={onRemove} />}
     </Card>
   );
 }
@@ -69,7 +69,8 @@ export function AccessStep({ draft: { facilities, periods }, fields, problems, e
       />
       {periods.map((period, index) => (
         <PeriodCard
-          key={index}
+          // The card that moves up must count as new, or a double tap would remove it too.
+          key={`${index} of ${periods.length}`}
           period={period}
           number={index + 1}
           needsDays={needsDays}

@@ -59,6 +59,7 @@ export function WizardFooter({ wizard, listing, onSave, onPublish, onDiscard }) 
           )}
           {offersSave && (
             <Button
+              guarded
               variant="ghost"
               {...save}
               disabledReason={!isLast && offlineReason}

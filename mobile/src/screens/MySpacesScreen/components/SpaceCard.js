@@ -102,7 +102,7 @@ export function SpaceCard({ listing, hasUnsavedChanges }) {
       )}
       <Row>
         {!listing.suspended && !awaitsEdits && (
-          <Button pill disabled={!isOnline} style={styles.grow} {...stateAction} />
+          <Button pill guarded disabled={!isOnline} style={styles.grow} {...stateAction} />
         )}
         <Button
           pill
