@@ -6,10 +6,11 @@ import { useForm as useHookForm, useWatch } from 'react-hook-form';
  * or tried to send, and the server's refusals land beside their fields.
  */
 export function useForm(checks, defaultValues) {
-  const { control, formState, handleSubmit, setValue, setError, clearErrors, reset } = useHookForm({
-    defaultValues,
-    resolver: (values) => ({ values, errors: findProblems(checks, values) }),
-  });
+  const { control, formState, handleSubmit, getValues, setValue, setError, clearErrors, reset } =
+    useHookForm({
+      defaultValues,
+      resolver: (values) => ({ values, errors: findProblems(checks, values) }),
+    });
   const { errors, touchedFields, isDirty, isSubmitted } = formState;
   const values = useWatch({ control });
 
@@ -35,6 +36,7 @@ export function useForm(checks, defaultValues) {
 
   return {
     values,
+    latest: getValues,
     set,
     textProps,
     submit: (send) => handleSubmit((checked) => send(checked).catch(showRefusal))(),

@@ -7,8 +7,10 @@ import { createUserStore } from './persistedStore';
  * that the server has yet to name. `drafts`: thread id → typed text.
  */
 export const useChatOutbox = createUserStore('chatOutbox', () => ({ messages: [], drafts: {} }), {
-  describeUnsent: ({ messages }) =>
-    messages.length > 0 && showCount(messages.length, 'unsent message'),
+  describeUnsent({ messages, drafts }) {
+    const count = messages.length + Object.values(drafts).filter((text) => text?.trim()).length;
+    return count > 0 && showCount(count, 'unsent message');
+  },
 });
 
 export const waitingMessages = () =>

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { showError } from '../../device/toast';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
@@ -17,15 +18,26 @@ function OpenConfirmSheet({
   children,
 }) {
   const [failure, setFailure] = useState(null);
+  const [isUnderWay, setIsUnderWay] = useState(false);
+  const isClosed = useRef(false);
+
+  // Once only: by the time of a late answer, another sheet may have taken this one's place.
+  function close() {
+    if (!isClosed.current) onClose();
+    isClosed.current = true;
+  }
 
   async function confirm() {
     setFailure(null);
+    setIsUnderWay(true);
     try {
       await onConfirm();
-      onClose();
+      close();
     } catch (error) {
-      setFailure(error);
+      if (isClosed.current) showError(error);
+      else setFailure(error);
     }
+    setIsUnderWay(false);
   }
 
   const footer = (
@@ -38,12 +50,13 @@ function OpenConfirmSheet({
         disabledReason={disabledReason}
         onPress={confirm}
       />
-      <Button title={cancelLabel} variant="secondary" onPress={onClose} />
+      {/* What is on its way can't be called back, so nothing may offer to. */}
+      <Button title={cancelLabel} variant="secondary" disabled={isUnderWay} onPress={close} />
     </>
   );
 
   return (
-    <Sheet visible title={title} onClose={onClose} footer={footer}>
+    <Sheet visible title={title} onClose={close} footer={footer}>
       {Boolean(message) && <Text tone="neutral">{message}</Text>}
       {children}
     </Sheet>

@@ -63,7 +63,8 @@ function RequestForm({ query, navigation }) {
   function openBooking({ booking, isEarlierTry }) {
     const title = isEarlierTry ? 'Your first try got through' : 'Request sent';
     showToast(title, { message: 'Nothing is charged until the host accepts.' });
-    navigation.replace('BookingDetail', { bookingId: booking.id });
+    // Once the form is closed, this would replace whichever screen is in front, even the tabs.
+    if (navigation.isFocused()) navigation.replace('BookingDetail', { bookingId: booking.id });
   }
 
   const footer = (

@@ -21,7 +21,7 @@ export function EditProfileScreen({ navigation }) {
     photos: me.photoUrl ? [me.photoUrl] : [],
   });
   const form = useForm(CHECKS, opened);
-  const { displayName, photos } = form.values;
+  const { photos } = form.values;
   const [isAsking, setIsAsking] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
 
@@ -32,7 +32,7 @@ export function EditProfileScreen({ navigation }) {
   }, [isFinished, navigation]);
 
   function finish() {
-    discardAttachments(photos);
+    discardAttachments(form.latest().photos);
     setIsFinished(true);
   }
 
@@ -40,9 +40,11 @@ export function EditProfileScreen({ navigation }) {
     form.submit(async () => {
       // Another device may have changed the rest meanwhile.
       const touched = {};
-      if (displayName.trim() !== opened.displayName) touched.displayName = displayName;
       if (photos[0] !== opened.photos[0])
         touched.photoUrl = (await ensureAllUploaded(photos))[0] ?? null;
+      // The user may have typed on while the photo went up.
+      const { displayName } = form.latest();
+      if (displayName.trim() !== opened.displayName) touched.displayName = displayName;
       if (Object.keys(touched).length > 0) await update.mutateAsync(touched);
       finish();
     });

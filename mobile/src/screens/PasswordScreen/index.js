@@ -1,4 +1,5 @@
 import { credentialChecks } from '@storage/rules';
+import { useState } from 'react';
 import { knownPasswordCheck, PasswordField } from '../../components/account/CredentialFields';
 import { Screen } from '../../components/layout';
 import { Button, Notice, Text } from '../../components/ui';
@@ -13,6 +14,8 @@ export function PasswordScreen({ navigation }) {
   const form = useForm(CHECKS, { currentPassword: '', password: '' });
   const change = useChangePassword();
   const offlineReason = useOfflineReason();
+  const [wasUnanswered, setWasUnanswered] = useState(false);
+  if (change.error?.mayHaveArrived && !wasUnanswered) setWasUnanswered(true);
 
   const save = () =>
     form.submit(async (passwords) => {
@@ -30,6 +33,13 @@ export function PasswordScreen({ navigation }) {
       <Text tone="muted">Your other devices will be signed out.</Text>
       <PasswordField label="Current password" {...form.textProps('currentPassword')} />
       <PasswordField isNew label="New password" {...form.textProps('password')} />
+      {wasUnanswered && (
+        <Notice
+          tone="warning"
+          title="It may have been changed already"
+          message="No answer came. If your old password is now refused, the new one is in place."
+        />
+      )}
       {form.failure && <Notice tone="danger" message={form.failure.message} />}
     </Screen>
   );
