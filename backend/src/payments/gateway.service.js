@@ -97,7 +97,8 @@ export class GatewayService {
     const isKeyRemembered =
       this.clock.now() - toMs(transfer.createdAt) < this.resendHours * HOUR_MS;
     return this.lookUp(transfer.key).then(
-      (answer) => late(answer) ?? (isKeyRemembered ? this.resend(transfer) : undefined),
+      (answer) =>
+        late(answer) ?? (transfer.mayResend && isKeyRemembered ? this.resend(transfer) : undefined),
       () => undefined,
     );
   }

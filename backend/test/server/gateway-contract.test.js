@@ -159,6 +159,18 @@ test('an order whose answer was lost is sent again while its key is remembered',
   expect(server().logs()).not.toContain(PROVIDER_KEY);
 });
 
+test('a charge that never arrived is not sent once its tenant is deleted', async () => {
+  const deal = await acceptedDuring('before');
+  await deal.act('tenant', 'cancel');
+  await bodyOf(deal.tenant.delete('/me'));
+  await skipHours(server(), 0.01);
+  provider.outage = null;
+  await skipHours(server(), 1);
+  const [order] = await unknownOrders();
+  await bodyOf(settle(order, { outcome: 'failed' }));
+  expect([provider.ledger(deal), await queuedAs(deal)]).toEqual([[], []]);
+});
+
 test("a decline of the tenant's own try notifies them only if it comes late", async () => {
   const deal = await acceptedDuring(null, { card: 'expired' });
   await deal.act('tenant', 'pay');

@@ -16,6 +16,15 @@ const FIRST_RECHECK_MS = 5000;
 
 const unansweredTransfers = ({ transfers }) => transfers.filter(({ result }) => !result);
 
+/** Orders from before this change. A charge on a deleted tenant's card is only asked about. */
+function findLeftOpen(change) {
+  const fresh = change.written('Transfer');
+  const hasCards = change.booking.tenant.status !== 'deleted';
+  return unansweredTransfers(change.booking)
+    .filter((transfer) => !fresh.includes(transfer))
+    .map((transfer) => ({ ...transfer, mayResend: hasCards || transfer.kind !== 'charge' }));
+}
+
 /** The next deadline or, if sooner, the next time to ask the gateway about an open order. */
 function nextLookAt(booking, now) {
   const rechecks = unansweredTransfers(booking).map(({ createdAt }) => {
@@ -78,10 +87,6 @@ export class BookingEngine {
   /** The sweep's visit: applies deadlines, and settles orders that a crash or lost reply left open. */
   async advance(id, inTurn) {
     const options = { withHistory: false, inTurn };
-    const findLeftOpen = (change) => {
-      const fresh = change.written('Transfer');
-      return unansweredTransfers(change.booking).filter((transfer) => !fresh.includes(transfer));
-    };
     const { result: leftOpen } = await this.change(id, findLeftOpen, options);
     await this.askGateway('settle', leftOpen, options);
   }
