@@ -32,7 +32,9 @@ test('overdue rent shows to both sides until it is paid or written off', async (
   await fillRequest(page);
   await expect(button(page, 'Submit request')).toBeDisabled();
   await button(page, /^Pay your overdue rent/).click();
-  await page.evaluate(() => (window.open = (url) => void (window.openedUrl = url)) && null);
+  await page.evaluate(() => {
+    window.open = (url) => void (window.openedUrl = url);
+  });
   await button(nextStep(page), 'Contact support').click();
   await expect
     .poll(() => page.evaluate(() => window.openedUrl))

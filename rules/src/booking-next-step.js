@@ -21,7 +21,7 @@ function rate(view) {
 /** A tenant who has stopped paying has often left their things too, and the host needs both. */
 function overstay(view) {
   const [left, unpaid] = [thingsLeftBehind(view), payArrears(view)];
-  return left && unpaid ? { ...left, message: `${left.message} ${unpaid.message}` } : left;
+  return left && unpaid ? { ...left, message: `${left.message}\n\n${unpaid.message}` } : left;
 }
 
 const STEP_BY_STATE = {

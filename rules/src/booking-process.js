@@ -35,7 +35,7 @@ const COVERAGE_ENDED = tellCover(TENANT, 'coverage_ended', 'Your coverage has en
 const AS = {
   declined: { to: 'declined', event: ['declined', 'Declined'], tells: [tell(TENANT, 'booking_declined', 'Request declined', 'bad')] },
   cancelled: { to: 'cancelled', event: ['cancelled', 'Cancelled'], tells: [tell(BOTH, 'booking_cancelled', 'Booking cancelled', 'bad')],
-    otherwise: { active: 'After check-in, give notice instead', ending: 'Notice has been given' } },
+    otherwise: { active: 'After check-in, give notice instead' } },
   expired: { to: 'expired', event: ['expired', 'Expired'], tells: [tell(BOTH, 'booking_expired', 'Request expired', 'bad')] },
   checkedIn: { to: 'active', event: ['checked_in', 'Check-in confirmed'],
     tells: [tell(BOTH, 'check_in_confirmed', 'Check-in confirmed', 'good'), tellCover(TENANT, 'coverage_started', 'Your things are now insured', 'good')],

@@ -52,7 +52,7 @@ test.each([
   [ending('2027-03-02'), 'tenant', 'tenant', 'Send the check-out photos. It is overdue, so rent keeps being charged.'],
   [ending('2027-02-18'), 'host', 'tenant', `The tenant has not checked out. From 4 Mar 2027 support can close the booking. ${KEEP}`, 'support'],
   [ending('2027-02-17'), 'host', 'tenant', `The tenant has not checked out. Support has been asked to step in, and can close the booking. ${KEEP}`, 'support'],
-  [ending('2027-02-17', UNPAID), 'host', 'tenant', expect.stringMatching(/^The tenant has not checked out.* pay €48.00/), 'support'],
+  [ending('2027-02-17', UNPAID), 'host', 'tenant', expect.stringMatching(/^The tenant has not checked out.* pay €48.00/s), 'support'],
 ])('next step %#', (booking, role, actor, message, ...offers) => {
   expect(nextStepOf(booking, role, now)).toMatchObject({
     actor,

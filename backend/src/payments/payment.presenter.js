@@ -38,6 +38,13 @@ function presentPayments(booking, role, now) {
   });
 }
 
+/** A first payment passes the guards of accepting, and each side reads them in its own words. */
+function findPayBlocker(booking, role, now) {
+  return role === 'host' && booking.state === 'requested'
+    ? findMove({ ...booking, hostAcceptedAt: null }, 'accept', 'host', now).blocker
+    : findMove(booking, 'pay', 'tenant', now).blocker;
+}
+
 /** A booking's fields about its payments. */
 export function presentMoney(booking, role, now) {
   const due = amountDue(booking);
@@ -48,7 +55,7 @@ export function presentMoney(booking, role, now) {
     payments: presentPayments(booking, role, now),
     flagged: isFlagged(booking),
     amountDue: due,
-    payBlocker: (due > 0 && findMove(booking, 'pay', 'tenant', now).blocker) || null,
+    payBlocker: (due > 0 && findPayBlocker(booking, role, now)) || null,
     unansweredSince: unanswered?.createdAt ?? null,
     nextCharge: nextCharge(booking, now),
   };

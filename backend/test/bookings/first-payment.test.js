@@ -117,6 +117,18 @@ test('a suspended host cannot accept, but can decline', async () => {
   expect((await deal.act('host', 'decline')).state).toBe('declined');
 });
 
+test('each side reads in its own words why a first payment cannot be made', async () => {
+  const deal = await dealIn(server(), 'requested', { card: 'sandbox_declined' });
+  await deal.act('host', 'accept');
+  const reasons = () =>
+    Promise.all(['tenant', 'host'].map(async (role) => (await deal.get(role)).payBlocker?.code));
+  expect(await reasons()).toEqual([undefined, undefined]);
+  await updateAsSupport(deal.host, { idStatus: 'failed' });
+  expect(await reasons()).toEqual(['host_unavailable', 'id_not_verified']);
+  await updateAsSupport(deal.tenant, { status: 'suspended' });
+  expect(await reasons()).toEqual(['suspended', 'tenant_unavailable']);
+});
+
 test('the newest card is the default, and the last one stays while a booking needs it', async () => {
   const { tenant } = await dealIn(server(), 'requested');
   expect(await refusalOf(tenant.post('/payment-methods', { token: '4242' }))).toEqual([
