@@ -21,7 +21,8 @@ const SHRINKER = ['--max-semi-space-size=1', require.resolve('./shrink-photo')];
 const SHRINKER_OPTIONS = {
   encoding: 'buffer',
   maxBuffer: MEDIA_LIMITS.photoBytes,
-  timeout: 120_000,
+  // Everyone else's photos wait meanwhile. The heaviest real ones take a few seconds.
+  timeout: 45_000,
   // Makes glibc give back the rewriting's buffers before sharp starts.
   env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '32768' },
 };
@@ -73,9 +74,10 @@ export class PhotoConverter {
     // 100 MB for the rows of a 16-bit one. So a large one of either kind is first rewritten.
     const isHeavy = header.isProgressive || header.depth === 'ushort';
     const target = targetOf(header, MEDIA_LIMITS.photoLongEdge);
-    if (pixels > LARGE_PIXELS)
-      return this.shrinkApart(source, { target, rewrite: isHeavy && format });
-    if (isHeavy) return this.shrinkApart(source, { target });
+    const isLarge = pixels > LARGE_PIXELS;
+    // So is a small JPEG: libjpeg would go through any number of scans, and the rewriting won't.
+    const rewrite = isHeavy && (isLarge || format === 'jpeg') && format;
+    if (isLarge || isHeavy) return this.shrinkApart(source, { target, rewrite });
     return shrinkPhoto(source, target).catch(refuseDamaged);
   }
 
@@ -88,6 +90,9 @@ export class PhotoConverter {
       pipeline(streamOf(source), running.child.stdin, () => {});
       const { stdout } = await running.catch((error) => {
         if (error.code === DAMAGED) refuseDamaged();
+        if (error.killed) {
+          throw unusableFile('unreadable', 'This photo takes too long to read. Try a smaller one');
+        }
         throw new Error(`Can't convert a photo: ${error.signal ?? error.stderr}`);
       });
       return stdout;

@@ -80,6 +80,16 @@ describe('photos', () => {
     });
   });
 
+  test('a small JPEG that repeats a scan a thousand times is refused', async () => {
+    const jpeg = await blank(64, 64).jpeg({ progressive: true }).toBuffer();
+    const lastScan = jpeg.subarray(jpeg.lastIndexOf('ffda', 'hex'), -2);
+    const parts = [jpeg.subarray(0, -2), ...Array(1000).fill(lastScan), jpeg.subarray(-2)];
+    // As a first scan of all bits, which libjpeg repeats without a warning.
+    lastScan[9] = 0;
+    const { body } = await upload(Buffer.concat(parts)).expect(400);
+    expect(body.fields.file.code).toBe('unreadable');
+  });
+
   // Held whole, either would add over 140 MB to the 70 that the process starts with.
   test.each([
     ['progressive JPEG', (image) => image.jpeg({ progressive: true, chromaSubsampling: '4:4:4' })],
