@@ -86,24 +86,27 @@ export class ListingsService {
     return toPage(rows, query, presentOwnListing);
   }
 
-  async create(sender, fields) {
+  create(sender, fields) {
+    return this.receipts.once(sender, {
+      kind: 'listing',
+      request: fields,
+      storedAs: { ...fields, accessHours: JSON.stringify(fields.accessHours) },
+      run: (receipt) => this.insert(sender, fields, receipt),
+      replay: (id) => this.get(sender, id),
+    });
+  }
+
+  async insert(sender, fields, receipt) {
     assertNoProblems({
       ...findListingProblems(fields, {}, this.paymentLimits),
       ...(await this.findMediaProblems(sender, fields)),
     });
     const columns = columnsFor(fields, {}, this.gazetteer);
     const data = { ...columns, hostId: sender.id, createdAt: this.clock.now() };
-    const insert = (receipt) => async (tx) => {
+    return this.database.prisma.$transaction(async (tx) => {
       const listing = await tx.listing.create({ data, include: { host: true } });
       if (receipt) await tx.receipt.create({ data: { ...receipt, subjectId: listing.id } });
       return presentOwnListing(listing);
-    };
-    return this.receipts.once(sender, {
-      kind: 'listing',
-      request: fields,
-      storedAs: { ...fields, accessHours: JSON.stringify(fields.accessHours) },
-      run: (receipt) => this.database.prisma.$transaction(insert(receipt)),
-      replay: (id) => this.get(sender, id),
     });
   }
 

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
+import AsyncLock from 'async-lock';
 import { configure } from 'safe-stable-stringify';
 import { DatabaseService } from '../database/database.service';
 import { Refusal } from '../http/refusals';
@@ -20,6 +21,9 @@ function hashOf(request) {
 @Injectable()
 @Dependencies(DatabaseService)
 export class ReceiptsService {
+  // A repeat waits for the first call, so as not to answer while its charge is still under way.
+  queues = new AsyncLock({ maxPending: Infinity });
+
   constructor(database) {
     this.database = database;
   }
@@ -29,9 +33,14 @@ export class ReceiptsService {
    * or on a rule that the first one used up, so the earlier receipt is looked for only then.
    * `replay(subjectId)` answers a repeat. `storedAs` is the request's form in older receipts.
    */
-  async once(sender, { kind, request, storedAs = request, run, replay }) {
+  async once(sender, command) {
+    if (!sender.commandKey) return command.run();
+    const name = `${sender.id} ${sender.commandKey}`;
+    return this.queues.acquire(name, () => this.runOrReplay(sender, command));
+  }
+
+  async runOrReplay(sender, { kind, request, storedAs = request, run, replay }) {
     const key = sender.commandKey;
-    if (!key) return run();
     const receipt = { senderId: sender.id, kind, key, requestHash: hashOf(request) };
     try {
       return await run(receipt);

@@ -14,7 +14,8 @@ describe('an Idempotency-Key', () => {
   test('makes an action happen once, also when it is sent five times at once', async () => {
     const deal = await dealIn(server(), 'requested');
     const accept = () => bodyOf(named('a', deal.host.post(deal.path('accept'))));
-    await Promise.all(Array.from({ length: 5 }, accept));
+    const replies = await Promise.all(Array.from({ length: 5 }, accept));
+    expect(replies.map(({ state }) => state)).toEqual(Array(5).fill('accepted'));
     expect(await accept()).toEqual(await deal.get('host'));
     expect(await deal.ledger()).toEqual([{ kind: 'charge', amount: 3000, currency: 'EUR' }]);
     expect(await named('a', deal.host.post(deal.path('decline')))).toMatchObject(reused(deal.id));
@@ -58,6 +59,8 @@ describe('an Idempotency-Key', () => {
     const { id } = await bodyOf(create({ weekday: 1, from: '08:00', to: '20:00' }));
     expect((await bodyOf(create({ to: '20:00', from: '08:00', weekday: 1 }))).id).toBe(id);
     expect(await create({ weekday: 1, from: '08:00', to: '21:00' })).toMatchObject(reused(id));
+    const notUploaded = { mediaUrls: [`/media/${'0'.repeat(32)}.jpg`] };
+    expect(await named('l', host.post('/listings', notUploaded))).toMatchObject(reused(id));
   });
 });
 
