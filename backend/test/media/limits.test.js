@@ -1,8 +1,9 @@
 // What keeps one upload from costing the others. None of it needs the whole server.
 import { once } from 'node:events';
-import { createServer, request as startRequest } from 'node:http';
+import { Agent, createServer, get, request as startRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
+import { ConnectionDrain, DRAIN_MS } from '../../src/http/connection-drain';
 import { bearWithSlowClients, STALL_MS } from '../../src/http/slow-clients';
 import { baselineJpeg } from '../../src/media/row-by-row/baseline-jpeg';
 import { plainPng } from '../../src/media/row-by-row/plain-png';
@@ -80,6 +81,32 @@ test("a user waits for one of another's six photos, also if that one fails", asy
   await Promise.allSettled([...'aaaaaabbc'].map(convert));
   expect(order.join('')).toBe('abcabaaaa');
 });
+
+test.each([
+  ['a connection whose reply ends meanwhile', (response) => response.end()],
+  ['a download that never ends', () => jest.advanceTimersByTime(DRAIN_MS)],
+])(
+  'a shutdown is not held up by %s',
+  async (_name, goOn) => {
+    jest.useFakeTimers({ doNotFake: ['nextTick'] });
+    const server = createServer();
+    bearWithSlowClients(server);
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    const agent = new Agent({ keepAlive: true });
+    const url = `http://127.0.0.1:${server.address().port}`;
+    get(url, { agent }).on('error', () => {});
+    const [, response] = await once(server, 'request');
+    response.write('The start');
+
+    new ConnectionDrain({
+      httpAdapter: { getHttpServer: () => server },
+    }).beforeApplicationShutdown();
+    const closed = once(server.close(), 'close');
+    goOn(response);
+    await expect(closed.finally(jest.useRealTimers)).resolves.toEqual([]);
+  },
+  30_000,
+);
 
 describe('a slow request', () => {
   let server;
