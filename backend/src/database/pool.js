@@ -38,11 +38,12 @@ export const connectAtStart = (pool) =>
 export async function assertOwnSessions(pool) {
   const clients = [await connectAtStart(pool), await connectAtStart(pool)];
   const sessions = [];
-  for (const client of [...clients, clients[0]]) {
+  // A pooler that reuses its last session shows in `other`, and one that takes turns in `firstAgain`.
+  for (const client of [clients[0], ...clients]) {
     sessions.push((await client.query('SELECT pg_backend_pid() AS pid')).rows[0].pid);
   }
   clients.forEach((client) => client.release());
-  const [first, other, firstAgain] = sessions;
+  const [first, firstAgain, other] = sessions;
   if (first === other || first !== firstAgain) {
     throw new StartupError(
       'DATABASE_URL leads to a pooler in transaction mode, but each connection needs a session of ' +
