@@ -14,7 +14,9 @@ async function readCommittedSchema() {
 }
 
 async function writeMigration(name = 'schema') {
-  const number = String((await readdir('prisma/migrations')).length + 1).padStart(4, '0');
+  // The numbers have gaps, and a migration that sorts before an applied one stops the server.
+  const numbers = (await readdir('prisma/migrations')).map((each) => parseInt(each, 10) || 0);
+  const number = String(Math.max(...numbers) + 1).padStart(4, '0');
   const file = `prisma/migrations/${number}_${name}.sql`;
   const committed = path.join(await mkdtemp(path.join(tmpdir(), 'schema-')), 'schema.prisma');
   await writeFile(committed, await readCommittedSchema());
