@@ -4,6 +4,7 @@ import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { newestFirst, toPage } from '../http/paging';
 import { notFound } from '../http/refusals';
+import { logger } from '../logging/logger';
 import { roleIn, whereSide } from '../users/sides';
 import { presentBooking, presentBookingSummary, presentCheckEvent } from './booking.presenter';
 import { BookingEngine } from './engine/booking.engine';
@@ -47,11 +48,19 @@ export class BookingsService {
     });
     const { items: ids, nextCursor } = toPage(rows, query, ({ id }) => id);
     const stored = await this.reader.findMany(ids);
-    const bookings = await Promise.all(stored.map((booking) => this.engine.upToDate(booking)));
+    const bookings = await Promise.all(stored.map((booking) => this.upToDateOrStored(booking)));
     const now = this.clock.now();
     const items = bookings
       .filter(({ state }) => states?.includes(state) ?? true)
       .map((booking) => presentBookingSummary(booking, roleIn(booking, user, 'Booking'), now));
     return { items, nextCursor };
+  }
+
+  /** One booking whose due work fails must not take the whole list with it. */
+  upToDateOrStored(booking) {
+    return this.engine.upToDate(booking).catch((err) => {
+      logger.error({ err, bookingId: booking.id }, 'A booking is listed without its due work');
+      return booking;
+    });
   }
 }

@@ -47,6 +47,8 @@ test('a booking that throws is tried ever less often, and holds no other up', as
       expect(await statesOf(deals)).toEqual(['requested', 'expired']);
       // From the reminder on: 9 tries in the first 64 minutes, and then one every 64.
       expect(await failures()).toBe(30);
+      const page = await bodyOf(rig.host.get('/bookings?role=host&limit=2'));
+      expect(page.items.map(({ state }) => state)).toEqual(['expired', 'requested']);
     },
   );
   await skipHours(rig.server, 2);

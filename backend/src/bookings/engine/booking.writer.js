@@ -4,7 +4,7 @@ import { DatabaseService } from '../../database/database.service';
 
 const DEADLOCK = '40P01';
 // Another change got there first. Starting again gives the right answer or a clear refusal.
-const RACED_CONSTRAINTS = ['listing_has_room', 'Claim_reference_key'];
+const RACED_CONSTRAINTS = ['listing_has_room', 'Claim_reference_key', 'Attachment_url_fkey'];
 
 /** The columns that `fields` sets. The others keep their value, or get their default. */
 function columnsOf(table, fields) {
