@@ -2,15 +2,16 @@ import {
   BOOKING_EVENT_LABELS,
   bookingReference,
   coverageOf,
+  findChangeBlocker,
   freeArea,
   isPhotoUrl,
   listActions,
   nextStepOf,
+  previewChange,
   RUNNING_STATES,
 } from '@storage/rules';
 import { presentMoney } from '../payments/payment.presenter';
 import { presentPublicUser } from '../users/user.presenter';
-import { presentAgreement } from './agreement.presenter';
 
 function presentListing({ listing, state }, role) {
   const knowsAddress = role !== 'tenant' || RUNNING_STATES.includes(state);
@@ -28,6 +29,22 @@ function presentListing({ listing, state }, role) {
     isPinApproximate: listing.isPinApproximate,
   };
 }
+
+function presentProposal(booking, now) {
+  const { id, proposedBy, changes, note, createdAt, expiresAt } = booking.proposal;
+  const preview = previewChange(booking, changes, now);
+  return { id, proposedBy, ...changes, note, createdAt, expiresAt, preview };
+}
+
+/** The part of a booking's reply that says what is agreed, and what is proposed. */
+const presentAgreement = (booking, role, now) => ({
+  terms: booking.terms.map(({ bookingId, version, ...shown }) => shown),
+  proposal: booking.proposal && presentProposal(booking, now),
+  changeBlocker:
+    (RUNNING_STATES.includes(booking.state) && findChangeBlocker(booking, now, role)) || null,
+  visitAt: booking.visitAt,
+  visitNote: booking.visitNote,
+});
 
 const presentEvent = ({ id, type, actor, detail, at }) => ({
   id,

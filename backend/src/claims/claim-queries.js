@@ -1,5 +1,5 @@
 // A change reads its claims once, in the statement that reads their booking.
-import { claimableItems, NEARBY_CLAIM_DAYS } from '@storage/rules';
+import { ANSWER_DAYS, claimableItems, NEARBY_CLAIM_DAYS } from '@storage/rules';
 import { selectBookingWith } from '../bookings/engine/booking.reader';
 import { jsonRow, jsonRows, withIsoInstants } from '../database/json-rows';
 
@@ -87,3 +87,12 @@ export const findNearbyClaims = (database, { incidentDate }, booking) =>
      ORDER BY c.id`,
     [booking.listingId, booking.id, incidentDate],
   );
+
+/** The claims that wait for support, by kind, as SQL for (id, since). $1 is the time now. */
+export const CLAIM_QUEUE = {
+  claim_to_decide: `
+    SELECT id, CASE WHEN "underAppeal" THEN "appealedAt" ELSE "createdAt" END AS since FROM "Claim"
+    WHERE (status IN ('open', 'reviewing') OR "underAppeal")
+      AND ("askedAt" IS NULL OR "askedAt" <= $1::timestamptz - interval '${ANSWER_DAYS} days')`,
+  claim_to_pay: `SELECT id, "decidedAt" AS since FROM "Claim" WHERE "approvedAmount" > "paidAmount"`,
+};

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { toIso } from '@storage/rules';
 import { BOOKING_QUEUE_KINDS, findStuckBookings } from '../bookings/booking-queue';
-import { CLAIM_QUEUE } from '../claims/claim-queue';
+import { CLAIM_QUEUE } from '../claims/claim-queries';
 import { ClockService } from '../clock/clock.service';
 import { DatabaseService } from '../database/database.service';
 import { pageLimit } from '../http/paging';
 import { PAYMENT_QUEUE } from '../payments/payment-queue';
-import { VERIFICATION_QUEUE } from '../verification/verification-queue';
+import { VERIFICATION_QUEUE } from '../verification/verification.service';
 
 /** kind → SQL that selects an `id` and its `since`. $1 is the time now. */
 const QUERIES = { ...CLAIM_QUEUE, ...VERIFICATION_QUEUE, ...PAYMENT_QUEUE };

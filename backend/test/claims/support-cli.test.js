@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
-import { confirm } from '../../src/support/cli/confirm';
+import { confirm } from '../../src/support/cli/terminal';
 import { dealIn, decideClaim, skipHours } from '../support/bookings';
 import { RECEIPT, uploadReceipt } from '../support/claims';
 import { bodyOf } from '../support/client';

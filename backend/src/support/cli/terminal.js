@@ -1,3 +1,5 @@
+import { createInterface } from 'node:readline';
+
 // Control characters and direction overrides, with which users' text could rewrite the screen.
 const UNSAFE = /[\p{Cc}\p{Bidi_Control}\u2028\u2029]/gu;
 
@@ -31,4 +33,15 @@ export const printFields = (fields) => printColumns(Object.entries(fields));
 export function printTable(rows, whenEmpty = 'Nothing found.') {
   if (rows.length === 0) printLine(whenEmpty);
   else printColumns([Object.keys(rows[0]), ...rows.map(Object.values)]);
+}
+
+/** Says what is about to happen and, in a terminal, throws unless the agent agrees. */
+export async function confirm(summary, { yes, input = process.stdin, output = process.stdout }) {
+  output.write(`${plain(summary)}\n`);
+  if (yes || !input.isTTY) return;
+  output.write('Go ahead? [y/N] ');
+  const lines = createInterface({ input });
+  const { value: answer = '' } = await lines[Symbol.asyncIterator]().next();
+  lines.close();
+  if (!/^y(es)?$/i.test(answer.trim())) throw new Error('Nothing was changed.');
 }

@@ -2,8 +2,7 @@ import { describeOutcome, formatMoney, isUndecided, isUuid, parseAmount } from '
 import { Argument } from 'commander';
 import { agentOption } from '../arguments';
 import { describeClaim } from '../claim-report';
-import { confirm } from '../confirm';
-import { printFields } from '../terminal';
+import { confirm, printFields } from '../terminal';
 
 const REASON = ['--reason <text>', 'why; the tenant sees it'];
 const IN_WHOLE_UNITS = 'in whole units such as 3000.50';
