@@ -32,7 +32,7 @@ export class BookingActionsController {
   }
 
   @Patch()
-  @BookingAction('Tenant: correct the declared value before check-in', DeclaredValueDto)
+  @BookingAction('Tenant: correct the declared value, or raise it after check-in', DeclaredValueDto)
   correctValue(...call) {
     return this.actions.perform('correct-value', ...call);
   }
