@@ -4,12 +4,12 @@ import { beginSession, restoreSession } from '../../src/services/session';
 import { loadTokens } from '../../src/device/tokens';
 import { useSession } from '../../src/stores/session';
 
-const { persister } = persistOptions;
+const { buster, persister } = persistOptions;
 
 afterEach(() => queryClient.clear());
 
 test("cached data beyond Android's 2 MB row is kept, and takes no room from drafts", async () => {
-  const cache = { timestamp: 1, clientState: 'x'.repeat(3 * 2 ** 20) };
+  const cache = { buster, timestamp: 1, clientState: 'x'.repeat(3 * 2 ** 20) };
   await persister.persistClient(cache);
   expect((await persister.restoreClient()).clientState).toHaveLength(3 * 2 ** 20);
   expect(await AsyncStorage.getAllKeys()).not.toContain('storage.queries');

@@ -40,7 +40,8 @@ export class World {
     const ended = await this.deal('ended');
     await ended.act('tenant', 'ratings', { stars: 4 });
     this.running = await this.deal('accepted');
-    this.item = await this.running.addItem(ITEM);
+    // The item holds the tenant's photo, which would otherwise be removed as the days pass.
+    this.item = await this.running.addItem({ ...ITEM, photoUrls: this.tenant.photoUrls });
     await this.running.check('in');
     this.claim = await this.running.claim({ ...CLAIM, amount: 100, itemIds: [this.item.id] });
     await bodyOf(this.tenant.post(`/claims/${this.claim.id}/evidence`, { note: EVIDENCE_NOTE }));
