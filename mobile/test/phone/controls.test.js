@@ -1,5 +1,5 @@
 import { isAndroid, pickDate } from '../support/device';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import {
   AccessibilityInfo,
@@ -59,7 +59,7 @@ test("a sheet closes by Android's back button and by VoiceOver's escape", () => 
   expect(onClose).toHaveBeenCalledTimes(2);
 });
 
-test('a sheet inside a sheet shares its Modal on iOS, and closes alone', () => {
+test('a sheet inside a sheet shares its Modal on iOS, lies above it, and closes alone', () => {
   const sheets = (day) => (
     <Sheet visible title="Give notice" onClose={() => {}}>
       <Sheet visible={Boolean(day)} title="End date" onClose={() => {}}>
@@ -71,6 +71,12 @@ test('a sheet inside a sheet shares its Modal on iOS, and closes alone', () => {
   screen.rerender(sheets('Tuesday'));
   expect(screen.getByText('Tuesday')).toBeTruthy();
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(isAndroid ? 2 : 1);
+
+  if (!isAndroid) {
+    let stackingContext = screen.getByText('Give notice', { includeHiddenElements: true });
+    while (stackingContext.props.collapsable !== false) stackingContext = stackingContext.parent;
+    expect(within(stackingContext).queryByText('Tuesday')).toBeNull();
+  }
 
   screen.rerender(sheets(null));
   expect(screen.queryByText('End date')).toBeNull();

@@ -11,7 +11,10 @@ function LayerHost({ children }) {
   const [layers, setLayers] = useState({});
   return (
     <SetLayersContext value={setLayers}>
-      {children}
+      {/* Flattened, a zIndex in here would lift its view above the later layers. */}
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
       {Object.entries(layers).map(([id, content]) => (
         <View key={id} aria-modal style={StyleSheet.absoluteFill}>
           {content}
