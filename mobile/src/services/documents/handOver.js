@@ -14,8 +14,9 @@ const MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 export async function handOverPage(html, name) {
   const paper = LETTER_REGIONS.includes(getLocales()[0].regionCode) ? LETTER : A4;
   try {
-    const { uri } = await printToFileAsync({ html, ...paper, margins: MARGINS });
-    await shareFile({ uri, name: `${name}.pdf`, mimeType: 'application/pdf' });
+    // Expo Go on Android may not read the file that expo-print writes.
+    const { base64 } = await printToFileAsync({ html, ...paper, margins: MARGINS, base64: true });
+    await shareFile({ base64, name: `${name}.pdf`, mimeType: 'application/pdf' });
   } catch (cause) {
     throw new Error("The PDF couldn't be made. Free some space and try again.", { cause });
   }

@@ -47,10 +47,11 @@ export async function emptyFileCache() {
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
-/** Opens the share sheet for a file on the device, from where it can be viewed, saved or sent. */
-export async function shareFile({ uri, name, mimeType }) {
+/** Opens the share sheet for a file, given by its `uri` on the device or as `base64`. */
+export async function shareFile({ uri, base64, name, mimeType }) {
   const copy = fileIn('shared', name.replace(/[\\/:*?"<>|%#^[\]]/g, '-'));
   if (copy.exists) copy.delete();
-  await new File(uri).copy(copy);
+  if (uri) await new File(uri).copy(copy);
+  else copy.write(base64, { encoding: 'base64' });
   await shareAsync(copy.uri, { mimeType });
 }

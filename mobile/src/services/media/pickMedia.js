@@ -39,6 +39,8 @@ async function chooseDocuments({ limit }) {
     type: PDF,
     multiple: limit > 1,
     base64: false,
+    // Expo Go on Android may not read the picker's copy, but any app may read the original.
+    copyToCacheDirectory: Platform.OS !== 'android',
   }).catch(explainFailure("That file couldn't be opened. Choose a PDF."));
   return { assets: assets?.map((asset) => ({ ...asset, type: 'document' })) };
 }
