@@ -87,15 +87,37 @@ test('social sign-in goes through the provider and finds the same account again'
       await startOwnServer({ env: { OIDC_PROVIDERS: JSON.stringify(providers) } }),
     );
 
+    const abandoned = page.waitForEvent('popup');
+    await page
+      .context()
+      .route('**/authorize?*', (route) => route.fulfill({ body: '' }), { times: 1 });
+    await button(page, 'Continue with Town ID').click();
+    await (await abandoned).waitForURL('**/authorize?*');
+    await (await abandoned).close();
+    await expect(button(page, 'Continue with Town ID')).not.toHaveAttribute('aria-busy', 'true');
+
     await button(page, 'Continue with Town ID').click();
     await field(page, 'Your name').fill('Jo Social');
     await button(page, 'Continue').click();
     await openTab(page, 'Profile');
     await button(page, 'Sign out').click();
 
+    // This time the server answers only once the pop-up is open, and the provider isolates its page.
+    const opening = page.waitForEvent('popup');
+    await page.route('**/auth/social/start', (route) => opening.then(() => route.continue()));
+    const consent = {
+      headers: { 'Content-Type': 'text/html', 'Cross-Origin-Opener-Policy': 'same-origin' },
+      body: '<a href="">Allow</a>',
+    };
+    await page.context().route('**/authorize?*', (route) => route.fulfill(consent), { times: 1 });
+    // Under test, every window believes that it has the focus.
+    await page.evaluate(() => void (document.hasFocus = () => false));
     await button(page, 'Continue with Town ID').click();
+    const popup = await opening;
+    await popup.getByRole('link', { name: 'Allow' }).click();
     await openTab(page, 'Profile');
     await expect(text(page, 'Jo Social')).toBeVisible();
+    await expect.poll(() => popup.isClosed()).toBe(true);
   } finally {
     await provider.stop();
   }

@@ -1,40 +1,40 @@
 // Steps that happen on a web page: sign-in providers, the payment gateway and the ID check.
 import { makeRedirectUri } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import * as WebBrowser from 'expo-web-browser';
 import { startSocialSignIn, startVerification } from '../api/account';
 import { fetchSetupPage } from '../api/payments';
 import { SERVER_URL } from '../device/serverUrl';
+import { showPage, showPageUntilReturn } from './browserWindow';
 
-// In a browser, those pages return to a pop-up that runs this app. This hands the result back.
-WebBrowser.maybeCompleteAuthSession();
+const addressOf = ({ url }) => new URL(url, SERVER_URL).href;
+
+/** The parameters with which a page comes back to the app. None if the user closes it. */
+async function answerFrom(fetchLink) {
+  const returnUrl = makeRedirectUri();
+  const url = await showPageUntilReturn(fetchLink(returnUrl).then(addressOf), returnUrl);
+  return url ? new URL(url).searchParams : new URLSearchParams();
+}
 
 /**
  * Resolves to `{ code, verifier }`, or to nothing if the user backs out. The verifier is in no URL,
  * so another app that catches the return address can't use the code.
  */
 export async function obtainSignInProof({ id, name }) {
-  const [verifier, returnUrl] = [randomUUID(), makeRedirectUri()];
-  const challenge = await digestStringAsync(CryptoDigestAlgorithm.SHA256, verifier);
-  const { url } = await startSocialSignIn({ provider: id, returnUrl, challenge });
-  const result = await WebBrowser.openAuthSessionAsync(url, returnUrl);
-  if (result.type !== 'success') return undefined;
-
-  const answer = new URL(result.url).searchParams;
-  if (answer.has('code')) return { code: answer.get('code'), verifier };
-  if (answer.get('error') === 'cancelled') return undefined;
-  throw new Error(`Signing in with ${name} didn't work. Try again.`);
+  const verifier = randomUUID();
+  const answer = await answerFrom(async (returnUrl) => {
+    const challenge = await digestStringAsync(CryptoDigestAlgorithm.SHA256, verifier);
+    return startSocialSignIn({ provider: id, returnUrl, challenge });
+  });
+  if (answer.get('error') === 'failed') {
+    throw new Error(`Signing in with ${name} didn't work. Try again.`);
+  }
+  return answer.has('code') ? { code: answer.get('code'), verifier } : undefined;
 }
 
 /** Card and bank numbers are typed on the gateway's page, which hands back a token. */
 export async function obtainGatewayToken(kind) {
-  const returnUrl = makeRedirectUri();
-  const { url } = await fetchSetupPage(kind, returnUrl);
-  const result = await WebBrowser.openAuthSessionAsync(url, returnUrl);
-  return result.type === 'success' ? new URL(result.url).searchParams.get('token') : null;
+  const answer = await answerFrom((returnUrl) => fetchSetupPage(kind, returnUrl));
+  return answer.get('token');
 }
 
-export async function openIdCheck() {
-  const { url } = await startVerification();
-  await WebBrowser.openBrowserAsync(new URL(url, SERVER_URL).href);
-}
+export const openIdCheck = () => showPage(startVerification().then(addressOf));
