@@ -56,6 +56,7 @@ test('a declined first payment is made with another card', async ({ server, open
   await button(page, 'Add a card').click();
   await page.getByRole('button', { name: /Always pays/ }).click();
   await expect(page.getByRole('radio', { name: /4242/ })).toBeChecked();
+  await expect(sheet(page)).toContainText('The card is saved, and you can pay');
   await button(page, 'Pay €30.00').click();
 
   await expect(group(page, 'First month: €30.00, Paid')).toBeVisible();

@@ -40,6 +40,14 @@ export function PaySheet({ booking, onClose }) {
   const card = cards.items.find(({ id }) => id === pickedId) ?? cards.items[0];
   const needsSaving = explainArrears(booking).needsSaving && !saving.isSuccess;
   const money = (amount) => showMoney(amount, booking.currency);
+  const standing = saving.isSuccess
+    ? 'The card is saved, and you can pay.'
+    : explainFailure(booking);
+
+  function finishTry(after) {
+    saving.reset();
+    reportOutcome(after);
+  }
 
   return (
     <ActionSheet
@@ -47,10 +55,10 @@ export function PaySheet({ booking, onClose }) {
       action="pay"
       body={{ cardId: card?.id }}
       title="Pay now"
-      message={explainFailure(booking) + explainStakes(booking)}
+      message={standing + explainStakes(booking)}
       confirmLabel={`Pay ${money(booking.amountDue)}`}
       disabledReason={cards.isSuccess && !card && 'Save a card first'}
-      onDone={reportOutcome}
+      onDone={finishTry}
       onClose={onClose}
     >
       <Card>
