@@ -40,6 +40,7 @@ class StrictProvider {
       { message: `Too busy to serve ${authorization} for ana@example.com` },
     ];
     if (authorization !== `Bearer ${PROVIDER_KEY}`) return [401, { message: 'Unknown key' }];
+    if (headers['content-type'] !== 'application/json') return [400, { code: 'invalid_request' }];
     if (this.outage === 'before') return unavailable;
     if (!this.replies.has(key))
       this.replies.set(key, { sent, reply: this.carryOut(path, JSON.parse(sent)) });
