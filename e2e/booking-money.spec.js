@@ -154,7 +154,7 @@ test('the declared value can be corrected before check-in', async ({ server, ope
   await field(page, 'What your things are worth').fill('1.234,50');
   await expect(sheet(page)).toContainText('All €1,234.50 is covered');
   await button(page, 'Save value').click();
-  await expect(group(page, 'Covered from check-in: €1,234.50')).toBeVisible();
+  await expect(group(page, 'Covered once the host confirms: €1,234.50')).toBeVisible();
   expect((await deal.get()).declaredValue).toBe(123_450);
 });
 

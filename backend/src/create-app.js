@@ -1,8 +1,8 @@
 import { NestFactory } from '@nestjs/core';
 import { WsAdapter } from '@nestjs/platform-ws';
-import compression from 'compression';
 import { AppModule } from './app.module';
 import { ClockService } from './clock/clock.service';
+import { compressLargeReplies } from './http/compress-large-replies';
 import { serveApiDocs } from './http/openapi';
 import { RefusalFilter } from './http/refusal.filter';
 import { securityHeaders } from './http/security-headers';
@@ -12,8 +12,6 @@ import { nestLogger } from './logging/nest-logger';
 import { parseSettings } from './settings/settings';
 
 const MAX_JSON_BYTES = 1024 * 1024;
-// A smaller reply fits a connection's first round trip, so compressing it would only cost time.
-const COMPRESS_FROM_BYTES = 14_000;
 
 const stampServerTime = (clock) => (_request, response, next) => {
   response.setHeader('X-Server-Time', clock.now().toISOString());
@@ -44,7 +42,7 @@ export async function createApp() {
     });
   }
   app.use(webApp(settings.WEB_DIR));
-  app.use(compression({ threshold: COMPRESS_FROM_BYTES }));
+  compressLargeReplies(app.getHttpAdapter().getInstance());
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
   app.useGlobalFilters(new RefusalFilter());
   app.useWebSocketAdapter(new WsAdapter(app));

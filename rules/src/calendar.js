@@ -5,6 +5,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
+// Every zone is a whole number of quarter hours from UTC, and less than 16 hours.
 const QUARTER_HOUR_MS = HOUR_MS / 4;
 
 const DAY_PARTS = { day: 'numeric', month: 'short', year: 'numeric' };
@@ -72,24 +73,39 @@ export const toPickerDate = (date) => new Date(`${date}T12:00:00`);
 /** A day that the month lacks becomes its last day: 31 Jan + 1 is 28 Feb. */
 export const addMonthsTo = (date, months) => fromPickerDate(addMonths(toPickerDate(date), months));
 
-export function dateInZone(instant, timeZone) {
-  const [month, day, year] = format('digits', instant, timeZone).match(/\d+/g);
-  return `${year}-${month}-${day}`;
+const MAX_REMEMBERED = 5000;
+
+/** One booking asks for the same few dates dozens of times, and Intl is slow. */
+function remembering(compute) {
+  const answers = new Map();
+  return (first, second) => {
+    const key = `${first} ${second}`;
+    if (answers.size >= MAX_REMEMBERED) answers.clear();
+    if (!answers.has(key)) answers.set(key, compute(first, second));
+    return answers.get(key);
+  };
 }
+
+const dateOfQuarterHour = remembering((quarter, timeZone) => {
+  const [month, day, year] = format('digits', quarter * QUARTER_HOUR_MS, timeZone).match(/\d+/g);
+  return `${year}-${month}-${day}`;
+});
+
+export const dateInZone = (instant, timeZone) =>
+  dateOfQuarterHour(Math.floor(toMs(instant) / QUARTER_HOUR_MS), timeZone);
 
 /**
  * The first instant of a date in a zone, in epoch milliseconds. Found by halving, because the
  * zone libraries read offsets through parts of Intl that Hermes lacks.
  */
-export function startOfDate(date, timeZone) {
-  // Every zone is a whole number of quarter hours from UTC, and less than 16 hours.
+export const startOfDate = remembering((date, timeZone) => {
   let step = 16 * HOUR_MS;
   let lastBefore = toMs(date) - step;
   for (; step >= QUARTER_HOUR_MS; step /= 2) {
     if (dateInZone(lastBefore + step, timeZone) < date) lastBefore += step;
   }
   return lastBefore + QUARTER_HOUR_MS;
-}
+});
 
 /** 'HH:MM' on the zone's clocks. */
 export const timeInZone = (instant, timeZone) => format('time', instant, timeZone);

@@ -98,6 +98,11 @@ CALL hold_files_of('Item', 'nobody');
 CALL hold_files_of('Claim', 'nobody');
 CALL hold_files_of('ClaimEvent', 'nobody');
 
+-- Every accepted booking updates its listing's area, which must not cost a look for files.
+DROP TRIGGER attach_files ON "Listing";
+CREATE TRIGGER attach_files AFTER INSERT OR UPDATE OF "mediaUrls", state OR DELETE ON "Listing"
+  FOR EACH ROW EXECUTE FUNCTION attach_files('everyone');
+
 -- A draft may still name an old upload, so the days are counted from now.
 UPDATE "Media" m SET "wasReleased" = true
 WHERE NOT EXISTS (SELECT FROM "Attachment" a WHERE a.url = m.url);

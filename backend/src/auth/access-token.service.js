@@ -2,17 +2,22 @@ import { createSecretKey } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { JwtService } from '@nestjs/jwt';
+import DataLoader from 'dataloader';
 import { DatabaseService } from '../database/database.service';
+import { jsonRow } from '../database/json-rows';
 
 const LIFETIME = '15m';
 const ALGORITHM = 'HS256';
 
 // A token from before tokens named their session could belong to any that has ended since.
-const FIND_USER = `
-  SELECT id, "displayName", status, "idStatus", "payoutReady", roles
-  FROM "User" WHERE id = $1 AND status <> 'deleted' AND CASE
-    WHEN $2::uuid IS NULL THEN NOT "hasEndedSession"
-    ELSE EXISTS (SELECT FROM "RefreshToken" WHERE "userId" = $1 AND "sessionId" = $2) END`;
+const FIND_USERS = `
+  SELECT ${jsonRow(`
+    SELECT id, "displayName", status, "idStatus", "payoutReady", roles
+    FROM "User" u WHERE id = (claims ->> 'sub')::uuid AND status <> 'deleted' AND CASE
+      WHEN claims ->> 'sid' IS NULL THEN NOT "hasEndedSession"
+      ELSE (SELECT true FROM "RefreshToken"
+            WHERE "userId" = u.id AND "sessionId" = (claims ->> 'sid')::uuid LIMIT 1) END`)} AS "user"
+  FROM json_array_elements($1) WITH ORDINALITY tokens (claims, place) ORDER BY place`;
 
 @Injectable()
 @Dependencies(ConfigService, DatabaseService)
@@ -20,7 +25,11 @@ export class AccessTokenService {
   algorithms = [ALGORITHM];
 
   constructor(config, database) {
-    this.database = database;
+    // Requests that arrive together share one statement.
+    this.subjects = new DataLoader((all) => database.query(FIND_USERS, [JSON.stringify(all)]), {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    });
     // A string secret would be parsed again for every token.
     this.key = createSecretKey(config.get('JWT_SECRET'), 'utf8');
     this.jwt = new JwtService({
@@ -41,7 +50,7 @@ export class AccessTokenService {
 
   /** Read on every request, so that a sign-out, suspension or deletion takes effect at once. */
   async findSubject({ sub, sid }) {
-    const [user] = await this.database.query(FIND_USER, [sub, sid]);
+    const { user } = await this.subjects.load({ sub, sid });
     return user && Object.assign(user, { sessionId: sid });
   }
 }
