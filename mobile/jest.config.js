@@ -6,6 +6,13 @@ function projectFor(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     setupFiles: ['<rootDir>/test/support/setup.js'],
     testMatch: [testMatch],
+    transform: { '\\.[jt]sx?$': '<rootDir>/test/support/transformer.js' },
+    // React's renderer and Expo's streams are large, and compiled already.
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns,
+      '/Renderer/implementations/',
+      '/expo/virtual/streams',
+    ],
     // Under jest-expo, axios's React Native build answers every call with undefined.
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
   };
