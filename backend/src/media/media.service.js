@@ -17,7 +17,6 @@ import { assertWithinLimits, unusableFile } from './file-upload';
 import { MediaFolder, randomName } from './media-folder';
 import { PHOTO_MIME_TYPES, PhotoConverter } from './photo-converter';
 import { createTurns } from './turns';
-import { convertVideo } from './video-converter';
 
 /** Detected type → stored type. */
 const VIDEO_TYPES = { mp4: 'mp4', m4v: 'mp4', mov: 'mov', webm: 'webm' };
@@ -118,6 +117,8 @@ export class MediaService {
   }
 
   async addVideo({ ownerId, path, bytes }, extension) {
+    // Loaded on first use, for a quicker start.
+    const { convertVideo } = await import('./video-converter');
     const url = newUrl(extension);
     await this.inVideoTurn(ownerId, () =>
       this.folder.add(url, (draft) => convertVideo(path, bytes, extension, draft)),

@@ -5,6 +5,12 @@ import { listOperations, Route } from './support/route';
 import { CLAIM, EVIDENCE_NOTE, ITEM, MESSAGE, PLACE, useWorld } from './support/world';
 
 const world = useWorld();
+let findUndescribed;
+
+beforeAll(async () => {
+  findUndescribed = await makeReplyCheck(world);
+});
+
 const OK = 'ok';
 
 /** What each caller gets. `suspended` is the rightful caller, once support has suspended them. */
@@ -133,7 +139,6 @@ const seenByReaders = new Set();
 test.each(Object.entries(EXPECTED))('%s', async (name, expected) => {
   const route = new Route(world, name);
   const secrets = await listSecrets();
-  const findUndescribed = await makeReplyCheck(world);
   const outcomes = {};
   for (const [caller, pick] of Object.entries(CALLERS)) {
     const sample = await route.sample();

@@ -113,7 +113,11 @@ test('a corrected address starts unconfirmed, and the old one is told and loses 
 });
 
 describe('with limits on', () => {
-  beforeAll(() => server.restart({ env: { RATE_LIMITS: 'on', TRUST_PROXY: 'loopback' } }));
+  beforeAll(async () => {
+    await server.stop();
+    server = await startServer({ env: { RATE_LIMITS: 'on', TRUST_PROXY: 'loopback' } });
+    nobody = clientFor(server);
+  });
 
   async function statusFrom(network, email, password) {
     return (await signIn(email, password).set('X-Forwarded-For', `192.0.2.${network}`)).status;

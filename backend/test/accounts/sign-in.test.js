@@ -2,15 +2,15 @@ import { JwtService } from '@nestjs/jwt';
 import { PASSWORD, signUp, updateAsSupport } from '../support/actors';
 import { joinLive, joinThread, startThread } from '../support/chat';
 import { bodyOf, clientFor } from '../support/client';
-import { startServer } from '../support/server';
+import { SHARED_SETTINGS, startServer } from '../support/server';
 
-const JWT_SECRET = 'a secret that only this test knows';
+const { JWT_SECRET } = SHARED_SETTINGS;
 
 let server;
 let nobody;
 
 beforeAll(async () => {
-  server = await startServer({ env: { JWT_SECRET } });
+  server = await startServer();
   nobody = clientFor(server);
 });
 afterAll(() => server.stop());

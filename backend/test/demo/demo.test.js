@@ -94,7 +94,8 @@ describe('the demo', () => {
 });
 
 test('the plain server has no demo, and a seed that was killed is completed', async () => {
-  const server = await startServer();
+  // Not the shared server, which this would use up.
+  const server = await startServer({ entry: 'dist/main.js' });
   const storedFiles = () =>
     readdirSync(path.join(server.dataDir, 'media'), { recursive: true }).filter((name) =>
       name.endsWith('.jpg'),

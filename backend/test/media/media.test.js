@@ -237,6 +237,6 @@ test('a start removes what a crash left, but not an upload under way', async () 
   const [old, fresh] = ['old', 'fresh'].map((name) => path.join(server.dataDir, 'incoming', name));
   await Promise.all([writeFile(old, ''), writeFile(fresh, '')]);
   await utimes(old, 0, 0);
-  await server.restart();
+  await server.restart({ signal: 'SIGKILL' });
   expect(await filesIn('incoming')).toEqual(['fresh']);
 });

@@ -7,7 +7,7 @@ import { History, historyArbitrary, MUST_SEE } from './history';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 20);
 const SEED = Number(process.env.SEED ?? 1);
-// A history lasts months, so each batch gets a new server with its clock at today.
+// A history lasts months, so each batch gets an empty server with its clock at today.
 const BATCH_SIZE = 250;
 const BATCH_TIMEOUT_MS = 30 * 60_000;
 
@@ -32,7 +32,7 @@ async function castOn(server) {
 test.each(batches)(
   '$numRuns random histories from seed $seed keep area, money and coverage right',
   async (batch) => {
-    const server = await startServer({ env: { LOG_LEVEL: 'error' } });
+    const server = await startServer();
     try {
       const cast = await castOn(server);
       const seen = new Set();

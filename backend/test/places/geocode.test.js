@@ -16,7 +16,7 @@ const locate = (ip) => user.get('/geocode/network').set('X-Forwarded-For', ip);
 
 describe('with the bundled data', () => {
   beforeAll(async () => {
-    server = await startServer({ env: { TRUST_PROXY: 'loopback' } });
+    server = await startServer();
     user = await signUp(server);
   });
   afterAll(() => server.stop());

@@ -1,6 +1,10 @@
-import { PASSWORD } from '../support/actors';
+import { CHAT_LIMITS } from '@storage/rules';
+import { PASSWORD, publishListing } from '../support/actors';
+import { Deal, skipHours } from '../support/bookings';
+import { joinThread, startThread } from '../support/chat';
 import { bodyOf, clientFor } from '../support/client';
 import { startServer } from '../support/server';
+import { statusesOf } from '../support/suite';
 
 const from = (address, request) => request.set('X-Forwarded-For', address);
 
@@ -41,6 +45,31 @@ describe('behind a configured proxy', () => {
     expect(await countAllowed(() => busy.post('/devices'))).toBe(300);
     await busy.get('/me').expect(200);
     await neighbour.patch('/me', {}).expect(200);
+  });
+
+  test('sending too fast closes the socket with the limit', async () => {
+    const started = await startThread(server);
+    const socket = await joinThread(started.tenant, started.thread.id);
+    for (let count = 0; count < CHAT_LIMITS.framesPerWindow; count += 1) socket.emit('typing');
+    expect(await socket.closed).toBe(4429);
+    expect(socket.unread.at(-1).data.message).toMatch('60 messages in 10 seconds');
+  });
+
+  test('a tenant has 20 open requests, 3 on one listing, also when they are sent at once', async () => {
+    const deal = await Deal.open(server);
+    const body = await deal.requestBody({ startDate: await deal.dateAhead(5) });
+    const send = ({ id }) => deal.tenant.post('/bookings', { ...body, listingId: id });
+    const times = (count, value) => Array(count).fill(value);
+    expect(await statusesOf(times(5, deal.listing).map(send))).toEqual([201, 201, 201, 409, 409]);
+
+    const spaces = times(8, { mediaUrls: deal.listing.mediaUrls });
+    const others = await Promise.all(spaces.map((space) => publishListing(deal.host, space)));
+    expect(await statusesOf(times(3, others).flat().map(send))).toEqual([
+      ...times(17, 201),
+      ...times(7, 409),
+    ]);
+    await skipHours(server, 48);
+    await send(deal.listing).expect(201);
   });
 });
 

@@ -3,6 +3,9 @@ const fs = require('node:fs');
 const { startEmbeddedDatabase } = require('../../dist/database/embedded-database');
 const { createPool } = require('../../dist/database/pool');
 
+// Optimising the database's WebAssembly would take longer than all the rest.
+require('node:v8').setFlagsFromString('--wasm-tiering-budget=2000000000');
+
 async function count() {
   const { connection, stop } = await startEmbeddedDatabase(process.env.DATA_DIR);
   const pool = createPool(connection);

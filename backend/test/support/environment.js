@@ -1,4 +1,5 @@
 import { TestEnvironment } from 'jest-environment-node';
+import '../../../scripts/test/exit-when-idle';
 import { borrowServer } from './server';
 
 /** Jest loads modules afresh for each test file, but this one once, so a server can outlive a file. */

@@ -10,10 +10,16 @@ import { createDatabase, TEST_DATABASE_URL } from './database';
 const BACKEND = path.join(__dirname, '../..');
 const TEMPLATE = path.join(BACKEND, '.test-template');
 
-const QUICK_START = [
+// Some files need these and the others don't mind them, so all can share a server.
+export const SHARED_SETTINGS = {
+  JWT_SECRET: 'a secret that only the tests know',
+  TRUST_PROXY: 'loopback',
+};
+
+const quickStart = (isLongLived) => [
   ...['--require', path.join(__dirname, 'skip-waits.js')],
   // Optimising the database's WebAssembly costs more than a short-lived server gains from it.
-  '--wasm-tiering-budget=200000000',
+  `--wasm-tiering-budget=${isLongLived ? 2e8 : 2e9}`,
   '--initial-old-space-size=256',
 ];
 
@@ -81,11 +87,19 @@ class TestServer {
 /**
  * Starts the real server in the sandbox, on an empty database.
  * `asShipped` takes no shortcut: the server makes its own database, and syncs and hashes in full.
+ * `isLongLived` is for a server that will answer thousands of requests.
  * `env: other.env` starts a second process on another server's data.
  */
 export async function startServer(options) {
-  if (!options && globalThis.borrowWorkersServer) return globalThis.borrowWorkersServer();
-  const { env = {}, asShipped = false, entry = 'dist/main.js' } = options ?? {};
+  if (!options && globalThis.borrowWorkersServer) {
+    return globalThis.borrowWorkersServer(SHARED_SETTINGS);
+  }
+  const {
+    env = {},
+    asShipped = false,
+    isLongLived = false,
+    entry = 'dist/main.js',
+  } = options ?? {};
   const folder = await mkdtemp(path.join(tmpdir(), 'storage-test-'));
   const database = TEST_DATABASE_URL && !('DATABASE_URL' in env) ? await createDatabase() : null;
   const defaults = {
@@ -99,7 +113,7 @@ export async function startServer(options) {
   const server = new TestServer({
     entry,
     env: { ...defaults, ...env, TMPDIR: folder },
-    execArgv: asShipped ? [] : QUICK_START,
+    execArgv: asShipped ? [] : quickStart(isLongLived),
     async cleanUp() {
       await database?.drop();
       await rm(folder, { recursive: true, force: true });
@@ -118,6 +132,8 @@ export async function startServer(options) {
 }
 
 const spares = new Map();
+const handlesOf = ({ child }) => [child, child.channel, child.stdout, child.stderr];
+const setUpOf = ({ entry, env }) => JSON.stringify([entry, env]);
 
 /**
  * As `startServer({ env })`, but `stop()` empties the server and keeps it for the next caller in
@@ -128,17 +144,19 @@ export async function borrowServer(env = {}) {
   const spare = spares.get(key);
   spares.delete(key);
   const entry = 'test/support/resettable-main.js';
-  const server = spare ?? (await startServer({ entry, env: { ...env, TEST_DATABASE_URL } }));
-  const { child } = server;
-  const handles = [child, child.channel, child.stdout, child.stderr];
-  handles.forEach((handle) => handle.ref());
+  const server =
+    spare ?? (await startServer({ entry, env: { ...env, TEST_DATABASE_URL }, isLongLived: true }));
+  const asLent = setUpOf(server);
+  handlesOf(server).forEach((handle) => handle.ref());
 
   server.stop = async () => {
     delete server.stop;
-    if (child.killed || !child.connected || spares.has(key)) return server.stop();
+    const { child } = server;
+    const isReusable = !child.killed && child.connected && setUpOf(server) === asLent;
+    if (!isReusable || spares.has(key)) return server.stop();
     child.send('reset');
     await once(child, 'message');
-    handles.forEach((handle) => handle.unref());
+    handlesOf(server).forEach((handle) => handle.unref());
     spares.set(key, Object.assign(server, { output: '' }));
   };
   return server;

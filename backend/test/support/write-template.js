@@ -5,6 +5,9 @@ const { startEmbeddedDatabase } = require('../../dist/database/embedded-database
 const { migrate } = require('../../dist/database/migrate');
 const { createPool } = require('../../dist/database/pool');
 
+// Optimising the database's WebAssembly would take longer than all the rest.
+require('node:v8').setFlagsFromString('--wasm-tiering-budget=2000000000');
+
 async function writeTemplate() {
   await rm('.test-template', { recursive: true, force: true });
   const { connection, stop } = await startEmbeddedDatabase('.test-template/database');
