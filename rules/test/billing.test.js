@@ -127,3 +127,7 @@ test.each([
 ])('cancelling with a %s payment gives back %i', (status, amount) => {
   expect(refundOnCancel({ payments: [{ status, amount: 3000 }] })).toBe(amount);
 });
+
+test('a stay that begins on its end date still pays its first month', () => {
+  expect(monthsOfStay('2027-01-31', '2027-01-31')).toEqual(['2027-01-31']);
+});

@@ -66,3 +66,10 @@ test('photos that are due by a date are due when that day ends', () => {
   expect(nextStepOf(ending('2027-03-17'), 'tenant', now).deadline).toBe('2027-03-17T23:00:00.000Z');
   expect(nextStepOf(ending('2027-10-01'), 'tenant', now).deadline).toBeNull();
 });
+
+test('support can close an overstay from the first instant of its 14th day', () => {
+  const at = Date.parse('2027-03-02T23:00:00Z');
+  const messageAt = (instant) => nextStepOf(ending('2027-02-17'), 'host', instant).message;
+  expect(messageAt(at - 1)).toContain('From 3 Mar 2027 support can close');
+  expect(messageAt(at)).toContain('Support has been asked to step in');
+});

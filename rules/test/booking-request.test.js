@@ -107,3 +107,15 @@ test.each(['CL-0A2B3C4D', 'BK-0A2B3C4', 'BK-0A2B3C4D5', 12345678])(
     });
   },
 );
+
+test("an area whose price is below the gateway's minimum is refused", () => {
+  const listing = { ...context.listing, pricePerM2Month: 10, currency: 'EUR' };
+  const paymentLimits = { minimumCharge: { EUR: 50 } };
+  const { areaM2 } = validateBookingRequest(valid, { ...context, listing, paymentLimits });
+  expect(areaM2.code).toBe('below_minimum');
+});
+
+test('a reference is required, and described as text', () => {
+  expect(bookingReferenceCheck(null).message).toBe('Reference is required');
+  expect(bookingReferenceCheck.schema).toEqual({ type: 'string' });
+});

@@ -66,3 +66,7 @@ test.each([
 ])('bad input is named %#', (checks, input, message) => {
   expect(Object.values(findProblems(checks, input)).pop().message).toMatch(message);
 });
+
+test('a submission has at most 2,000 items', () => {
+  expect(submissionChecks.items(Array(2001).fill(photo(bike))).code).toBe('too_many');
+});

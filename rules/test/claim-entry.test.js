@@ -189,3 +189,13 @@ describe('lines', () => {
     expect(linesTotal([bike, {}, chairs])).toBe(100);
   });
 });
+
+test('the last of 200 lines is still held against the inventory', () => {
+  const line = { quantity: 1, loss: 'lost', amount: 1 };
+  const lines = [...Array(199).fill({ ...line, name: 'Box' }), { ...line, itemId: UNKNOWN }];
+  expect(Object.keys(problemsOf({ amount: 200, lines }))).toEqual(['lines', 'lines.199.itemId']);
+});
+
+test('a line that is no object has just that problem', () => {
+  expect(Object.keys(problemsOf({ lines: [7] }))).toEqual(['lines', 'lines.0']);
+});

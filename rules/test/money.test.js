@@ -124,3 +124,7 @@ test('the current currency is offered first, and once', () => {
   const codes = currencyChoices('EUR').map(({ code }) => code);
   expect(codes.lastIndexOf('EUR')).toBe(0);
 });
+
+test('an amount shows the decimals of ISO 4217 where Intl has fewer', () => {
+  expect(formatMoney(1234, 'IQD')).toBe('IQD\u00a01.234');
+});

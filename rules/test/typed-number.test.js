@@ -133,3 +133,15 @@ test('money shows and parses without formatToParts', () => {
   expect(parseAmount(formatMoney(123_450, 'EUR', 'sl'), 'EUR', 'sl')).toEqual({ value: 123_450 });
   absent.mockRestore();
 });
+
+test.each(["12'50", '12’50', '12٬50'])('%s is not read as 1,250', (text) => {
+  expect(parseAmount(text, 'EUR', 'en').problem.code).toBe('bad_separators');
+});
+
+test.each([
+  ['12，50', 'EUR', 'en', 1250],
+  ['CA$12', 'CAD', 'en-CA', 1200],
+  ['¥80', 'JPY', 'en', 80],
+])('%s in %s, on a phone set to %s, is %i', (text, currency, locale, value) => {
+  expect(parseAmount(text, currency, locale)).toEqual({ value });
+});
