@@ -39,7 +39,11 @@ async function leaveNoTrace(app) {
 
 serve({
   beforeListening(app) {
+    // A socket that a test has left open would keep Jest's worker from ending.
+    const sockets = [];
+    app.getHttpServer().on('upgrade', (_request, socket) => sockets.push(socket));
     process.on('message', async () => {
+      for (const socket of sockets.splice(0)) socket.destroy();
       await app.get(DueWorkService).exclusively(() => reset(app));
       process.send('empty');
     });
