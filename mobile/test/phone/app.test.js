@@ -192,6 +192,8 @@ test('the other screens draw, and a message goes out over the socket', async () 
   await visit('ClaimDetail', { claimId });
   navigate('Conversation', { listingId: deal.listing.id });
   await type('Write a message', 'Is there a ramp?');
+  // Send is off for a tick while the draft moves to the thread that the server has named.
+  await waitFor(() => expect(app.queryClient.isFetching()).toBe(0));
   await press('Send');
   const threads = () => bodyOf(deal.host.get('/threads'));
   await waitFor(async () => expect((await threads()).items[0].lastMessage).toBeTruthy());
