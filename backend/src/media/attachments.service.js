@@ -1,4 +1,4 @@
-// All that follows from which records hold a file. See the migration 0061_attachments.sql.
+// All that follows from which records hold a file. See the migration 0019_attachments.sql.
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DAY_MS, findQuotaProblem, MEDIA_LIMITS, toMs } from '@storage/rules';
 import { Prisma } from '../../generated/prisma';
