@@ -21,7 +21,7 @@ const SHRINKER = ['--max-semi-space-size=1', require.resolve('./shrink-photo')];
 const SHRINKER_OPTIONS = {
   encoding: 'buffer',
   maxBuffer: MEDIA_LIMITS.photoBytes,
-  // Everyone else's photos wait meanwhile. The heaviest real ones take a few seconds.
+  // Other heavy photos wait meanwhile. The heaviest real ones take a few seconds.
   timeout: 45_000,
   // Makes glibc give back the rewriting's buffers before sharp starts.
   env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '32768' },
@@ -42,27 +42,30 @@ function targetOf({ autoOrient: { width, height } }, longEdge) {
   return { width: scaled(width), height: scaled(height), quality: MEDIA_LIMITS.photoQuality * 100 };
 }
 
-/** One photo at a time, since each needs tens of megabytes. */
+/** One heavy photo and one light one at a time, since each needs tens of megabytes. */
 @Injectable()
 @Dependencies(MediaFolder)
 export class PhotoConverter {
   inTurn = createTurns();
+  inHeavyTurn = createTurns();
 
   constructor(folder) {
     this.folder = folder;
   }
 
   /** `source` is a path or a buffer. Gives an upright JPEG and its thumbnail, without metadata. */
-  convert(userId, source, bytes) {
+  async convert(userId, source, bytes) {
     assertWithinLimits(findPhotoProblem({ bytes }));
-    return this.inTurn(userId, async () => {
-      const header = await openPhoto(source).metadata().catch(refuseDamaged);
-      const photo = await this.shrink(source, header);
-      return { photo, thumbnail: await shrinkPhoto(photo, targetOf(header, THUMBNAIL_LONG_EDGE)) };
-    });
+    const { header, isApart, ...job } = await this.inTurn(userId, () => this.plan(source));
+    const photo = isApart
+      ? await this.inHeavyTurn(userId, () => this.shrinkApart(source, job))
+      : await this.inTurn(userId, () => shrinkPhoto(source, job.target).catch(refuseDamaged));
+    const small = targetOf(header, THUMBNAIL_LONG_EDGE);
+    return { photo, thumbnail: await this.inTurn(userId, () => shrinkPhoto(photo, small)) };
   }
 
-  async shrink(source, header) {
+  async plan(source) {
+    const header = await openPhoto(source).metadata().catch(refuseDamaged);
     const { format, width, height } = header;
     const pixels = width * height;
     const isHeavyWebp = format === 'webp' && (header.hasAlpha || (await isLossless(source)));
@@ -77,8 +80,7 @@ export class PhotoConverter {
     const isLarge = pixels > LARGE_PIXELS;
     // So is a small JPEG: libjpeg would go through any number of scans, and the rewriting won't.
     const rewrite = isHeavy && (isLarge || format === 'jpeg') && format;
-    if (isLarge || isHeavy) return this.shrinkApart(source, { target, rewrite });
-    return shrinkPhoto(source, target).catch(refuseDamaged);
+    return { header, isApart: isLarge || isHeavy, target, rewrite };
   }
 
   /** glibc keeps what each of sharp's threads once needed. Only a process that ends gives it back. */
