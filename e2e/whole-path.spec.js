@@ -200,5 +200,8 @@ test('two newcomers go from sign-up to a payout and a decided claim, which outli
     const photo = newDevice.getByRole('button', { name: /hoto, 1 of/ }).first();
     await photo.scrollIntoViewIfNeeded();
     await expect(photo.locator('img[src^="blob:"]')).not.toHaveJSProperty('naturalWidth', 0);
+    await newDevice.getByRole('button', { name: 'View coverage' }).click();
+    await expect(picture(newDevice, 'Remaining: €2,000.00')).toBeVisible();
+    expect(await brokenInvariants(server)).toEqual([]);
   });
 });

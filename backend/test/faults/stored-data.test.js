@@ -52,12 +52,17 @@ test("support's changes are logged with their agent", async () => {
 test('a deleted account leaves no personal row', async () => {
   const client = await makeTenant(server);
   await bodyOf(client.post('/devices', { token: 'phone' }));
-  const tables = ['Card', 'Device', 'RefreshToken', 'Notification'];
+  const tables = ['Card', 'Device', 'Notification'];
   const counts = () => Promise.all(tables.map(async (name) => (await rowsOf(name, client)).length));
   expect(await counts()).not.toContain(0);
 
   await client.delete('/me').expect(200);
-  expect(await counts()).toEqual([0, 0, 0, 0]);
+  expect(await counts()).toEqual([0, 0, 0]);
+  // A token's hash stays only to tell the user's other devices.
+  const { body } = await client
+    .post('/auth/refresh', { refreshToken: client.refreshToken })
+    .expect(401);
+  expect(body.code).toBe('account_deleted');
   const row = await sql('SELECT * FROM "User" WHERE id = $1', client.user.id);
   expect(JSON.stringify(row)).not.toMatch(/Tess|@|\$2b\$/);
 });

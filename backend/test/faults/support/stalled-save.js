@@ -1,7 +1,7 @@
 import { Client } from 'pg';
 import { eventually } from './wait';
 
-// Makes an insert wait for an advisory lock that is named after its table and booking.
+// Makes a write wait for an advisory lock that is named after its table and booking.
 const WAIT_FOR_TEST = `
   CREATE OR REPLACE FUNCTION wait_for_test() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
@@ -11,7 +11,7 @@ const WAIT_FOR_TEST = `
   END $$;
   CREATE TRIGGER wait_for_test BEFORE INSERT ON "Transfer" FOR EACH ROW EXECUTE FUNCTION wait_for_test();
   CREATE TRIGGER wait_for_test BEFORE INSERT ON "TransferResult" FOR EACH ROW EXECUTE FUNCTION wait_for_test();
-  CREATE TRIGGER wait_for_test BEFORE INSERT ON "Claim" FOR EACH ROW EXECUTE FUNCTION wait_for_test()`;
+  CREATE TRIGGER wait_for_test BEFORE INSERT OR UPDATE ON "Claim" FOR EACH ROW EXECUTE FUNCTION wait_for_test()`;
 
 const WAITING = `
   SELECT pid FROM pg_locks
