@@ -5,8 +5,14 @@ const path = require('node:path');
 const { startPostgres } = require('../backend/test/support/postgres');
 
 async function runJest(url) {
-  const config = path.join(__dirname, '../backend/jest.config.js');
-  const args = [require.resolve('jest/bin/jest'), '--config', config, ...process.argv.slice(2)];
+  const config = path.join(__dirname, '../jest.config.js');
+  const args = [
+    require.resolve('jest/bin/jest'),
+    '--selectProjects=backend',
+    '--config',
+    config,
+    ...process.argv.slice(2),
+  ];
   const jest = spawn(process.execPath, args, {
     stdio: 'inherit',
     env: { ...process.env, TEST_DATABASE_URL: url },

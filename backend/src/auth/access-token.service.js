@@ -2,7 +2,6 @@ import { createSecretKey } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { JwtService } from '@nestjs/jwt';
-import DataLoader from 'dataloader';
 import { DatabaseService } from '../database/database.service';
 import { jsonRow } from '../database/json-rows';
 
@@ -25,11 +24,7 @@ export class AccessTokenService {
   algorithms = [ALGORITHM];
 
   constructor(config, database) {
-    // Requests that arrive together share one statement.
-    this.subjects = new DataLoader((all) => database.query(FIND_USERS, [JSON.stringify(all)]), {
-      cache: false,
-      batchScheduleFn: setImmediate,
-    });
+    this.subjects = database.loaderOf(FIND_USERS);
     // A string secret would be parsed again for every token.
     this.key = createSecretKey(config.get('JWT_SECRET'), 'utf8');
     this.jwt = new JwtService({

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { PrismaPg } from '@prisma/adapter-pg';
+import DataLoader from 'dataloader';
 import { PrismaClient } from '../../generated/prisma';
 import { ChannelListener } from './channel-listener';
 import { migrate } from './migrate';
@@ -50,6 +51,12 @@ export class DatabaseService {
     } finally {
       client.release();
     }
+  }
+
+  /** Look-ups that come together share one statement, which gives a row for each key in the JSON $1. */
+  loaderOf(text) {
+    const options = { cache: false, batchScheduleFn: setImmediate };
+    return new DataLoader((keys) => this.query(text, [JSON.stringify(keys)]), options);
   }
 
   /** Calls `handler(payload)` for each NOTIFY on the channel, from any server process. */

@@ -46,7 +46,7 @@ const DELETE_UNHELD = `DELETE FROM "Media" m WHERE "ownerId" = $1 AND NOT ${isHe
 
 const FORGOTTEN_HOLDERS = `
   SELECT name FROM unnest($1::text[]) name, to_regclass(quote_ident(name)) holder
-  WHERE EXISTS (SELECT FROM pg_attribute WHERE attrelid = holder AND is_file_field(attname))
+  WHERE EXISTS (SELECT FROM pg_attribute WHERE attrelid = holder AND attname ~* (file_field_pattern() || '$'))
     AND NOT EXISTS (SELECT FROM pg_trigger WHERE tgrelid = holder AND tgname = 'attach_files')`;
 
 const afterGrace = (now) => new Date(toMs(now) + MEDIA_LIMITS.unheldDays * DAY_MS);

@@ -23,7 +23,9 @@ const VIDEO_TYPES = { mp4: 'mp4', m4v: 'mp4', mov: 'mov', webm: 'webm' };
 
 const NOT_UPLOADED = problem('not_uploaded', 'Use only files that you uploaded');
 
-const FIND_OWNED = `SELECT url FROM "Media" WHERE url = ANY($2) AND "ownerId" = $1`;
+const FIND_OWNERS = `
+  SELECT (SELECT "ownerId" FROM "Media" WHERE url = given.url)
+  FROM json_array_elements_text($1) WITH ORDINALITY given (url, place) ORDER BY place`;
 const FIND_UNMEASURED = `SELECT url FROM "Media" WHERE bytes IS NULL LIMIT 500`;
 const SET_SIZES = `
   UPDATE "Media" m SET bytes = s.bytes FROM unnest($1::text[], $2::int[]) s (url, bytes)
@@ -38,6 +40,7 @@ export class MediaService {
 
   constructor(database, attachments, folder, photos) {
     this.database = database;
+    this.owners = database.loaderOf(FIND_OWNERS);
     this.attachments = attachments;
     this.folder = folder;
     this.photos = photos;
@@ -68,10 +71,9 @@ export class MediaService {
 
   /** Takes `{ field: urls }`. Gives `{ field: problem }` where the user didn't upload them all. */
   async findOwnershipProblems(userId, urlsByField) {
-    const all = Object.values(urlsByField).flatMap((urls) => urls ?? []);
-    if (all.length === 0) return {};
-    const rows = await this.database.query(FIND_OWNED, [userId, all]);
-    const owned = new Set(rows.map(({ url }) => url));
+    const all = [...new Set(Object.values(urlsByField).flatMap((urls) => urls ?? []))];
+    const files = await Promise.all(all.map((url) => this.owners.load(url)));
+    const owned = new Set(all.filter((_url, index) => files[index].ownerId === userId));
     const isForeign = (field) => urlsByField[field]?.some((url) => !owned.has(url));
     const badFields = Object.keys(urlsByField).filter(isForeign);
     return Object.fromEntries(badFields.map((field) => [field, NOT_UPLOADED]));
@@ -92,7 +94,6 @@ export class MediaService {
   }
 
   async convert(ownerId, path) {
-    // Not at the top: under @babel/register on Node 20, file-type breaks if loaded before Express.
     const { fileTypeFromFile } = await import('file-type');
     const upload = { ownerId, path, bytes: (await stat(path)).size };
     const type = await fileTypeFromFile(path).catch(() => undefined);

@@ -52,6 +52,9 @@ async function dealWithFiles() {
   const conversation = await joinThread(tenant, thread.id);
   await conversation.say({ mediaUrl: chat });
   await conversation.say({ text: filed.photoUrls[0] });
+  await conversation.say({
+    text: JSON.stringify({ photoUrls: filed.photoUrls }).replace(':', ': '),
+  });
   conversation.socket.close();
   const [submitted, confirmed] = (await deal.get()).checkEvents;
 
