@@ -1,4 +1,4 @@
-// For a longer search: RUNS_PER_FIELD=100 SEED=2 npx jest backend/test/access/bad-input
+// RUNS_PER_FIELD and SEED make the search longer, or another one.
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { brokenInvariants } from '../support/bookings';
