@@ -113,11 +113,9 @@ test('a claim, evidence, an item and a profile wait for photos', async ({ server
     await pick(page, 'Choose from library: Photos', 2);
     await button(page, 'Save item').click();
   });
-  await expect
-    .poll(read(deal.path('items')))
-    .toMatchObject({
-      items: expect.arrayContaining([expect.objectContaining({ photoUrls: urls(2) })]),
-    });
+  await expect.poll(read(deal.path('items'))).toMatchObject({
+    items: expect.arrayContaining([expect.objectContaining({ photoUrls: urls(2) })]),
+  });
 });
 
 test('publishing waits for photos', async ({ server, openApp }) => {
