@@ -44,6 +44,10 @@ function assertPublishable(listing) {
   throw refuse(blockers[0].code, `Not ready to publish. ${steps}`);
 }
 
+// Hours that fail their check were never stored, and may nest without end.
+const storedHours = ({ accessHours }) =>
+  findListingProblems({ accessHours }).accessHours ? undefined : JSON.stringify(accessHours);
+
 @Injectable()
 @Dependencies(
   DatabaseService,
@@ -90,7 +94,7 @@ export class ListingsService {
     return this.receipts.once(sender, {
       kind: 'listing',
       request: fields,
-      storedAs: { ...fields, accessHours: JSON.stringify(fields.accessHours) },
+      storedAs: { ...fields, accessHours: storedHours(fields) },
       run: (receipt) => this.insert(sender, fields, receipt),
       replay: (id) => this.get(sender, id),
     });
