@@ -39,9 +39,9 @@ async function leaveNoTrace(app) {
 
 serve({
   beforeListening(app) {
-    // A socket that a test has left open would keep Jest's worker from ending.
+    // A chat socket or refused upload that is left open would keep Jest's worker from ending.
     const sockets = [];
-    app.getHttpServer().on('upgrade', (_request, socket) => sockets.push(socket));
+    app.getHttpServer().on('connection', (socket) => sockets.push(socket));
     process.on('message', async () => {
       for (const socket of sockets.splice(0)) socket.destroy();
       await app.get(DueWorkService).exclusively(() => reset(app));

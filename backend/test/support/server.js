@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
+import { globalAgent } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createDatabase, TEST_DATABASE_URL } from './database';
@@ -154,6 +155,7 @@ export async function borrowServer(env = {}) {
     const { child } = server;
     const isReusable = !child.killed && child.connected && setUpOf(server) === asLent;
     if (!isReusable || spares.has(key)) return server.stop();
+    globalAgent.destroy();
     child.send('reset');
     await once(child, 'message');
     handlesOf(server).forEach((handle) => handle.unref());
