@@ -80,7 +80,9 @@ async function fallBehind(history, deal, { pick }) {
     await skipHours(history.server, 24 * (31 + (pick % 5)));
     await history.verify(history.deals);
   }
-  if (pick % 2) expect((await writeOff(deal)).status).toBe(deal.last.amountDue > 0 ? 200 : 409);
+  // A first payment that failed is no debt.
+  const isInDebt = deal.last.checkInAt && deal.last.amountDue > 0;
+  if (pick % 2) expect((await writeOff(deal)).status).toBe(isInDebt ? 200 : 409);
 }
 
 /** After a few declines the tenant finds a good card, and so stays within the day's tries. */
