@@ -1,4 +1,5 @@
-import { http, openSocket } from './client';
+import { http } from './client';
+import { openSocket } from './socket';
 
 const PAGE_SIZE = 50;
 
@@ -10,4 +11,4 @@ export const openThread = ({ listingId, tenantId }) =>
 export const fetchMessages = (threadId, cursor) =>
   http.get(`/threads/${threadId}/messages`, { limit: PAGE_SIZE, cursor });
 
-export const openChatSocket = (threadId) => openSocket(`/ws?thread=${threadId}`);
+export const openChatSocket = (threadId, options) => openSocket(`/ws?thread=${threadId}`, options);

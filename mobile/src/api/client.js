@@ -124,5 +124,3 @@ export const ensureDeleted = (url) =>
 
 /** For the sign-in routes, where a 401 means wrong details and not a stale token. */
 export const postSignedOut = (url, data) => send({ method: 'post', url, data });
-
-export const openSocket = (path) => new WebSocket(SERVER_URL.replace(/^http/, 'ws') + path);

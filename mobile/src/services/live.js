@@ -1,8 +1,7 @@
-import { CHAT_CLOSE_CODE_BASE, LIVE_LIMITS, LIVE_TOPICS } from '@storage/rules';
-import { openSocket, renewAccessToken } from '../api/client';
+import { LIVE_LIMITS, LIVE_TOPICS } from '@storage/rules';
 import { queryClient } from '../api/queryClient';
+import { openSocket } from '../api/socket';
 import { isOnline, onOnlineChange, recheckConnection } from '../device/connectivity';
-import { currentTokens } from '../device/tokens';
 import { backoffMs } from '../utils/backoff';
 
 const SILENCE_MS = LIVE_LIMITS.beatSeconds * 1500;
@@ -62,7 +61,7 @@ export function followServerChanges() {
 
   function close() {
     clearTimeout(timer);
-    if (socket) Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+    socket?.close();
     socket = undefined;
   }
 
@@ -94,16 +93,7 @@ export function followServerChanges() {
   function connect() {
     close();
     if (!isOnline()) return;
-    const token = currentTokens()?.accessToken;
-    socket = Object.assign(openSocket('/live'), {
-      onopen: () => socket.send(JSON.stringify({ event: 'auth', data: { token } })),
-      onmessage: ({ data }) => receive(JSON.parse(data)),
-      onclose({ code }) {
-        // If this fails, the next try is refused as well and asks again.
-        if (code === CHAT_CLOSE_CODE_BASE + 401) renewAccessToken(token).catch(() => {});
-        reconnectLater();
-      },
-    });
+    socket = openSocket('/live', { onFrame: receive, onLost: reconnectLater });
     expectFrame();
   }
 

@@ -1,10 +1,7 @@
-import { CHAT_CLOSE_CODE_BASE } from '@storage/rules';
 import { openChatSocket } from '../../api/chat';
-import { renewAccessToken } from '../../api/client';
 import { waitingMessages } from '../../stores/chatOutbox';
 import { backoffMs } from '../../utils/backoff';
 import { ensureUploaded } from '../media';
-import { currentTokens } from '../../device/tokens';
 import { addToHistory, catchUp } from './history';
 import { dropMessage, setMessageProblem, startThread } from './outbox';
 
@@ -32,11 +29,10 @@ export class ThreadConnection {
     const standIn = this.waiting()[0]?.standIn;
     if (standIn) return this.startThread(standIn);
 
-    const token = currentTokens()?.accessToken;
-    this.socket = Object.assign(openChatSocket(this.threadId), {
-      onopen: () => this.emit('auth', { token, sendOnly: this.sendOnly }),
-      onmessage: ({ data }) => this.receive(JSON.parse(data)),
-      onclose: ({ code }) => this.handleClose(code - CHAT_CLOSE_CODE_BASE, token),
+    this.socket = openChatSocket(this.threadId, {
+      auth: { sendOnly: this.sendOnly },
+      onFrame: (frame) => this.receive(frame),
+      onLost: (status) => this.handleLoss(status),
     });
     this.expectAnswer();
   }
@@ -54,8 +50,7 @@ export class ThreadConnection {
 
   close() {
     clearTimeout(this.timer);
-    const silenced = { onopen: null, onmessage: null, onclose: null };
-    if (this.socket) Object.assign(this.socket, silenced).close();
+    this.socket?.close();
     Object.assign(this, { socket: null, isReady: false, sending: null });
   }
 
@@ -73,17 +68,13 @@ export class ThreadConnection {
       if (this.sending !== attempt) return;
       // The user may have deleted the message while its file went up.
       if (!this.waiting().includes(message)) return this.finish(clientId);
-      this.emit('message.send', { clientId, text, mediaUrl });
+      this.socket.emit('message.send', { clientId, text, mediaUrl });
       this.expectAnswer();
     } catch (error) {
       if (this.sending !== attempt) return;
       if (error.isTemporary) this.reconnectLater();
       else this.refuse(clientId, error);
     }
-  }
-
-  emit(event, data) {
-    this.socket.send(JSON.stringify({ event, data }));
   }
 
   /** A connection can die without a word, and only silence shows it. */
@@ -127,11 +118,9 @@ export class ThreadConnection {
     this.sendNext();
   }
 
-  handleClose(status, token) {
-    if (FINAL_STATUSES.includes(status)) return this.giveUp(this.reasonForClosing);
-    // If this fails, the next try is refused as well and asks again.
-    if (status === 401) renewAccessToken(token).catch(() => {});
-    this.reconnectLater();
+  handleLoss(status) {
+    if (FINAL_STATUSES.includes(status)) this.giveUp(this.reasonForClosing);
+    else this.reconnectLater();
   }
 
   giveUp(reason) {
