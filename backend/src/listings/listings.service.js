@@ -94,7 +94,7 @@ export class ListingsService {
     return this.receipts.once(sender, {
       kind: 'listing',
       request: fields,
-      storedAs: { ...fields, accessHours: storedHours(fields) },
+      storedAs: () => ({ ...fields, accessHours: storedHours(fields) }),
       run: (receipt) => this.insert(sender, fields, receipt),
       replay: (id) => this.get(sender, id),
     });

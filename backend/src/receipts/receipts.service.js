@@ -31,7 +31,7 @@ export class ReceiptsService {
   /**
    * `run(receipt)` saves the receipt together with its change. A repeat fails on the receipt's key,
    * or on a rule that the first one used up, so the earlier receipt is looked for only then.
-   * `replay(subjectId)` answers a repeat. `storedAs` is the request's form in older receipts.
+   * `replay(subjectId)` answers a repeat. `storedAs()` is the request's form in older receipts.
    */
   async once(sender, command) {
     if (!sender.commandKey) return command.run();
@@ -39,7 +39,7 @@ export class ReceiptsService {
     return this.queues.acquire(name, () => this.runOrReplay(sender, command));
   }
 
-  async runOrReplay(sender, { kind, request, storedAs = request, run, replay }) {
+  async runOrReplay(sender, { kind, request, storedAs = () => request, run, replay }) {
     const key = sender.commandKey;
     const receipt = { senderId: sender.id, kind, key, requestHash: hashOf(request) };
     try {
@@ -48,7 +48,7 @@ export class ReceiptsService {
       const earlier = await this.find(sender, { kind, key });
       if (!earlier) throw error;
       const { subjectId: id, requestHash } = earlier;
-      if ([receipt.requestHash, hashOf(storedAs)].includes(requestHash)) return replay(id);
+      if ([receipt.requestHash, hashOf(storedAs())].includes(requestHash)) return replay(id);
       const message = 'This was already sent with other details';
       throw new Refusal(409, 'idempotency_key_reused', message, { id });
     }
