@@ -3,6 +3,7 @@ import { WsAdapter } from '@nestjs/platform-ws';
 import { AppModule } from './app.module';
 import { ClockService } from './clock/clock.service';
 import { compressLargeReplies } from './http/compress-large-replies';
+import { QuickExpressAdapter } from './http/express-adapter';
 import { serveApiDocs } from './http/openapi';
 import { RefusalFilter } from './http/refusal.filter';
 import { securityHeaders } from './http/security-headers';
@@ -23,7 +24,8 @@ export async function createApp() {
   const settings = parseSettings(process.env);
   logger.level = settings.LOG_LEVEL;
 
-  const app = await NestFactory.create(await AppModule.forSettings(settings), {
+  const root = await AppModule.forSettings(settings);
+  const app = await NestFactory.create(root, new QuickExpressAdapter(), {
     logger: nestLogger,
     abortOnError: false,
     bodyParser: false,
