@@ -23,7 +23,7 @@ export function describeTotal(sums) {
 /** → the ids of the bookings on which the user has such a sum. */
 export async function wakeBookingsWithOpen(tx, userId, kinds, now) {
   const ids = (await openSumsOf(tx, userId, kinds)).map(({ bookingId }) => bookingId);
-  await wakeBookings(tx, { id: { in: ids } }, now);
+  if (ids.length > 0) await wakeBookings(tx, { id: { in: ids } }, now);
   return ids;
 }
 

@@ -13,24 +13,25 @@ const remotenessAt = (km, extent) => (km < extent ? km / extent : 1 + km - exten
 const kmAt = (remoteness, extent) =>
   remoteness < 1 ? remoteness * extent : extent + remoteness - 1;
 
+let loadedTable;
+
 /** The bundled towns by where they lie, loaded on first use. */
 @Injectable()
 export class Gazetteer {
   get table() {
-    return (this.loadedTable ??= new TownTable());
+    return (loadedTable ??= new TownTable());
   }
 
   /** The least remote town that `fits`. The nearest centre would cost a city its outer districts. */
   townAt(point, fits = () => true) {
-    const { size, lats, lons, populations, isTown } = this.table;
-    this.extents ??= Float32Array.from(populations, extentKm);
+    const { size, lats, lons, extents, isTown } = this.table;
     let best = { remoteness: Infinity };
     for (let index = 0; index < size; index += 1) {
-      const kmToBeat = kmAt(best.remoteness, this.extents[index]);
+      const kmToBeat = kmAt(best.remoteness, extents[index]);
       if (!isTown[index] || Math.abs(lats[index] - point.lat) * KM_PER_DEGREE > kmToBeat) continue;
       const km = distanceKm(point, { lat: lats[index], lon: lons[index] });
       if (km < kmToBeat && fits(this.table.outlineAt(index))) {
-        best = { index, remoteness: remotenessAt(km, this.extents[index]) };
+        best = { index, remoteness: remotenessAt(km, extents[index]) };
       }
     }
     return best.index === undefined ? undefined : this.table.at(best.index);

@@ -2,6 +2,7 @@
 // into typed arrays instead, and decodes a whole town only when one is asked for.
 import { readFileSync } from 'node:fs';
 import Pbf from 'pbf';
+import { extentKm } from './town-size';
 
 const TEXT_FIELDS = { 2: 'name', 3: 'country', 7: 'kind', 8: 'region' };
 const POPULATION_FIELD = 9;
@@ -34,6 +35,7 @@ export class TownTable {
     this.lats = new Float64Array(this.size);
     this.lons = new Float64Array(this.size);
     this.populations = new Uint32Array(this.size);
+    this.extents = new Float32Array(this.size);
     this.isTown = new Uint8Array(this.size);
     this.countries = Buffer.alloc(2 * this.size);
 
@@ -47,6 +49,7 @@ export class TownTable {
       this.lats[index] = lat / STEPS_PER_DEGREE;
       this.lons[index] = lon / STEPS_PER_DEGREE;
       this.populations[index] = population;
+      this.extents[index] = extentKm(population);
       this.isTown[index] = !NOT_A_TOWN.has(kind);
       this.countries[2 * index] = country.charCodeAt(0);
       this.countries[2 * index + 1] = country.charCodeAt(1);

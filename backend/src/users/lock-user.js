@@ -2,8 +2,8 @@ import { conflict, notFound } from '../http/refusals';
 
 /** Changes to one account take turns. → the user as they are once it is ours, or null. */
 export async function lockUser(tx, id) {
-  await tx.$executeRaw`SELECT FROM "User" WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
-  return tx.user.findUnique({ where: { id } });
+  const [user] = await tx.$queryRaw`SELECT * FROM "User" WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
+  return user ?? null;
 }
 
 export async function lockUserForSupport(tx, id) {
