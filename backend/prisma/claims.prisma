@@ -14,6 +14,8 @@ model Claim {
   cause           String?
   /// The named items, as they stood when the claim was filed.
   items           Json
+  /// The database derives it from `items`.
+  itemIds         Json?
   lines           Json      @default("[]")
   flags           String[]  @default([])
   policeReference String?

@@ -70,9 +70,6 @@ export const isCalendarDate = (value) =>
 export const fromPickerDate = (picked) => lightFormat(picked, 'yyyy-MM-dd');
 export const toPickerDate = (date) => new Date(`${date}T12:00:00`);
 
-/** A day that the month lacks becomes its last day: 31 Jan + 1 is 28 Feb. */
-export const addMonthsTo = (date, months) => fromPickerDate(addMonths(toPickerDate(date), months));
-
 const MAX_REMEMBERED = 5000;
 
 /** One booking asks for the same few dates dozens of times, and Intl is slow. */
@@ -85,6 +82,11 @@ function remembering(compute) {
     return answers.get(key);
   };
 }
+
+/** A day that the month lacks becomes its last day: 31 Jan + 1 is 28 Feb. */
+export const addMonthsTo = remembering((date, months) =>
+  fromPickerDate(addMonths(toPickerDate(date), months)),
+);
 
 const dateOfQuarterHour = remembering((quarter, timeZone) => {
   const [month, day, year] = format('digits', quarter * QUARTER_HOUR_MS, timeZone).match(/\d+/g);

@@ -104,11 +104,13 @@ export function problemsByPath(field, found) {
 
 /** The one problem of a list or object, from [key, problem or nothing] for each of its parts. */
 export function problemOfParts(parts) {
-  const inside = parts.flatMap(([key, found]) => {
+  const faulty = parts.filter(([, found]) => found);
+  if (faulty.length === 0) return undefined;
+  const inside = faulty.flatMap(([key, found]) => {
     const paths = Object.entries(problemsByPath(key, found));
-    return found?.inside ? paths.slice(1) : paths;
+    return found.inside ? paths.slice(1) : paths;
   });
-  if (inside.length > 0) return { ...inside[0][1], inside: Object.fromEntries(inside) };
+  return { ...inside[0][1], inside: Object.fromEntries(inside) };
 }
 
 export const listCheck = (label, entryCheck, { min = 0, max }) =>

@@ -48,11 +48,10 @@ export function claimableItems({ checkInItems, inventory, checkOut }) {
     checkOut?.items.filter(({ photoUrls }) => photoUrls.length > 0).map(({ id }) => id),
   );
   return inventory.map((row) => {
+    const { id, absences } = row;
+    const removedAt = earliest(row.retrievedAt, row.deletedAt, collected.has(id) && checkOut.at);
+    if (checkedIn.has(id)) return { addedAt: null, removedAt, absences, ...checkedIn.get(id) };
     const { addedAt, addedQuantity, addedValue, retrievedAt, deletedAt, ...item } = row;
-    const removedAt = earliest(retrievedAt, deletedAt, collected.has(item.id) && checkOut.at);
-    if (checkedIn.has(item.id)) {
-      return { ...checkedIn.get(item.id), addedAt: null, removedAt, absences: item.absences };
-    }
     const [quantity, value] = [addedQuantity ?? item.quantity, addedValue ?? item.value];
     return { ...item, quantity, value, addedAfterCheckIn: true, addedAt, removedAt };
   });
@@ -82,11 +81,10 @@ export function flagClaim(claim, { booking, items = [], claims = [], now }) {
   const isDated = isCalendarDate(incidentDate);
   const dayOf = (instant) => (isDated && instant ? dateInZone(instant, booking.timeZone) : NaN);
   const itemById = new Map(items.map((item) => [item.id, item]));
-  const claimed = new Set(
-    claims
-      .filter((other) => awaitsDecision(other) || other.status === 'approved')
-      .flatMap(({ itemIds }) => itemIds),
-  );
+  const claimed = new Set();
+  claims
+    .filter((other) => awaitsDecision(other) || other.status === 'approved')
+    .forEach(({ itemIds }) => itemIds?.forEach((id) => claimed.add(id)));
 
   const wasAway = ({ removedAt, absences = [] } = {}) =>
     dayOf(removedAt) < incidentDate ||

@@ -1,5 +1,5 @@
 // A claim is written inside a change of its booking, so that two can't take the same coverage.
-import { claimEventName, flagClaim, namedItemIds, trimmedOrNull } from '@storage/rules';
+import { claimEventName, flagClaim, trimmedOrNull } from '@storage/rules';
 import { v7 as newId } from 'uuid';
 
 const BLANK_EVENT = { note: null, photoUrls: [], documentUrls: [], amount: null, reference: null };
@@ -18,12 +18,12 @@ const UNTOUCHED = {
 
 function recordEvent(change, claim, fields, told) {
   const event = change.insert('ClaimEvent', {
-    ...BLANK_EVENT,
-    ...fields,
     id: newId(),
     claimId: claim.id,
     version: change.booking.version,
     at: change.at,
+    ...BLANK_EVENT,
+    ...fields,
   });
   claim.timeline.push(event);
   const news = { claimId: claim.id, amount: event.amount ?? undefined };
@@ -36,11 +36,13 @@ function freezeContents(body, context) {
   const itemById = new Map(context.items.map((item) => [item.id, item]));
   return {
     flags: flagged.flags,
-    items: namedItemIds(body).map((id) => ({ ...itemById.get(id), flags: flagged.items[id] })),
+    items: Object.entries(flagged.items).map(([id, flags]) => ({ flags, ...itemById.get(id) })),
     lines: (body.lines ?? []).map((line, index) => ({
-      ...line,
       itemId: line.itemId ?? null,
       name: line.name?.trim() ?? itemById.get(line.itemId).name,
+      quantity: line.quantity,
+      loss: line.loss,
+      amount: line.amount,
       photoUrls: line.photoUrls ?? [],
       flags: flagged.lines[index],
     })),

@@ -8,11 +8,12 @@ const WHOLE_CLAIMS = `
     ${jsonRows('SELECT * FROM "ClaimEvent" WHERE "claimId" = c.id ORDER BY version, id')} AS timeline
   FROM "Claim" c JOIN "Booking" own ON own.id = c."bookingId" JOIN "Listing" l ON l.id = own."listingId"`;
 
-/** What limits and flags need to know of each claim of the booking. */
-const CLAIMS = `${jsonRows(`
-  SELECT id, reference, status, amount, "approvedAmount", "incidentDate", "withdrawnAt",
-         "underAppeal", "createdAt", jsonb_path_query_array(items, '$[*].id') AS "itemIds"
-  FROM "Claim" WHERE "bookingId" = b.id ORDER BY id DESC`)} AS claims`;
+const FOR_LIMITS = 'id, status, amount, "approvedAmount", "incidentDate"';
+const FOR_FLAGS = `${FOR_LIMITS}, "underAppeal", "itemIds"`;
+const FOR_PEOPLE = `${FOR_FLAGS}, reference, "withdrawnAt", "createdAt"`;
+
+const claimsWith = (columns) =>
+  `${jsonRows(`SELECT ${columns} FROM "Claim" WHERE "bookingId" = b.id ORDER BY id DESC`)} AS claims`;
 
 const lastSubmission = (kind, columns) => `
   SELECT ${columns} FROM "CheckEvent" WHERE "bookingId" = b.id AND kind = '${kind}' AND actor = 'tenant'
@@ -36,14 +37,16 @@ const ITEMS = `
     FROM "Item" WHERE "bookingId" = b.id ORDER BY name, id`)} AS inventory`;
 
 const ONE_CLAIM = selectBookingWith(
-  `${CLAIMS}, ${jsonRow(`${WHOLE_CLAIMS} WHERE c.id = $2`)} AS claim`,
+  claimsWith(FOR_LIMITS),
+  `${jsonRow(`${WHOLE_CLAIMS} WHERE c.id = (ids ->> 1)::uuid`)} AS claim`,
 );
 const BY_IDS = `SELECT row_to_json(r) AS claim FROM (${WHOLE_CLAIMS} WHERE c.id = ANY($1)) r ORDER BY id DESC`;
 
 // Ways for the booking reader to bring claims along.
-export const WITH_CLAIMS = { select: selectBookingWith(CLAIMS) };
-export const WITH_CLAIMS_AND_ITEMS = { select: selectBookingWith(`${CLAIMS}, ${ITEMS}`) };
-export const withClaim = (id) => ({ select: ONE_CLAIM, values: [id] });
+export const WITH_CLAIMS = { select: selectBookingWith(claimsWith(FOR_LIMITS)) };
+export const WITH_CLAIMS_AND_ITEMS = { select: selectBookingWith(claimsWith(FOR_FLAGS), ITEMS) };
+export const WITH_CLAIM_FACTS = { select: selectBookingWith(claimsWith(FOR_PEOPLE), ITEMS) };
+export const withClaim = (id) => ({ select: ONE_CLAIM, otherId: id });
 
 /** → { claims, items } of a booking that was read in one of those ways. */
 export const claimFactsOf = (booking) => ({

@@ -56,7 +56,7 @@ function presentLines({ lines, items }) {
   const itemById = new Map(items.map((item) => [item.id, item]));
   return lines.map((line) => {
     const item = itemById.get(line.itemId);
-    return { ...line, value: item?.value ?? null, checkInPhotoUrls: item?.photoUrls ?? [] };
+    return { value: item?.value ?? null, checkInPhotoUrls: item?.photoUrls ?? [], ...line };
   });
 }
 

@@ -42,8 +42,8 @@ export class ClaimsService {
 
   async present(user, claim) {
     const role = roleIn(claim, user, 'Claim');
-    const documentNames = await findDocumentNames(this.database, claim);
-    return presentClaim({ ...claim, documentNames }, role, this.clock.now());
+    claim.documentNames = await findDocumentNames(this.database, claim);
+    return presentClaim(claim, role, this.clock.now());
   }
 
   list(user, query) {

@@ -17,7 +17,7 @@ import { assertNoProblems, conflict } from '../http/refusals';
 import { presentUserForSupport } from '../users/user.presenter';
 import { moveClaim } from './claim-changes';
 import { eraseIfOrphaned } from './claim-closure';
-import { findNearbyClaims, WITH_CLAIMS_AND_ITEMS } from './claim-queries';
+import { findNearbyClaims, WITH_CLAIM_FACTS } from './claim-queries';
 import { assertNotBlocked, ClaimsService } from './claims.service';
 
 // "Contact" still has the name and email of a deleted tenant who is owed money.
@@ -112,7 +112,7 @@ export class SupportClaimsService {
 
   async present(stored) {
     const [claim] = await this.withTenants([await this.claims.present(SUPPORT, stored)]);
-    const booking = await this.reader.find(claim.bookingId, WITH_CLAIMS_AND_ITEMS);
+    const booking = await this.reader.find(claim.bookingId, WITH_CLAIM_FACTS);
     const { timeline } = await this.reader.find(booking.id);
     return {
       ...claim,

@@ -15,7 +15,12 @@ import { MediaService } from '../media/media.service';
 import { ReceiptsService } from '../receipts/receipts.service';
 import { roleIn } from '../users/sides';
 import { fileClaim, moveClaim } from './claim-changes';
-import { claimFactsOf, WITH_CLAIMS, WITH_CLAIMS_AND_ITEMS } from './claim-queries';
+import {
+  claimFactsOf,
+  WITH_CLAIM_FACTS,
+  WITH_CLAIMS,
+  WITH_CLAIMS_AND_ITEMS,
+} from './claim-queries';
 import { assertNotBlocked, ClaimsService } from './claims.service';
 
 const { perBooking, evidenceEntries } = CLAIM_LIMITS;
@@ -47,7 +52,7 @@ export class TenantClaimsService {
   }
 
   async facts(user, bookingId) {
-    const booking = await this.reader.find(bookingId, WITH_CLAIMS_AND_ITEMS);
+    const booking = await this.reader.find(bookingId, WITH_CLAIM_FACTS);
     assertTenant(booking, user, 'Booking');
     return claimFactsOf(booking);
   }
@@ -57,7 +62,7 @@ export class TenantClaimsService {
     const reading = namesItems ? WITH_CLAIMS_AND_ITEMS : WITH_CLAIMS;
     const claim = await this.receipts.once(user, {
       kind: 'claim',
-      request: { ...body, bookingId },
+      request: { bookingId, ...body },
       run: async (receipt) => {
         const command = (change) => this.fileWithin(change, user, body, receipt);
         return (await this.engine.change(bookingId, command, reading)).result;

@@ -30,9 +30,9 @@ function normalize(value, { format, items, properties } = {}) {
   if (format === 'uuid' && typeof value === 'string') return value.toLowerCase();
   if (items && Array.isArray(value)) return value.map((entry) => normalize(entry, items));
   if (!properties || value?.constructor !== Object) return value;
-  return Object.fromEntries(
-    Object.entries(value).map(([key, entry]) => [key, normalize(entry, properties[key])]),
-  );
+  const copy = { ...value };
+  for (const key in properties) if (key in copy) copy[key] = normalize(copy[key], properties[key]);
+  return copy;
 }
 
 /** Returns the input as a plain object, or throws a 400 that names every bad field. */

@@ -109,7 +109,7 @@ const SenderWithKey = createParamDecorator((_data, context) => {
   const commandKey = headers['idempotency-key'];
   const found = commandKey !== undefined && commandKeyCheck(commandKey);
   if (found) throw badFields({ 'Idempotency-Key': found });
-  return { ...user, commandKey };
+  return { commandKey, ...user };
 });
 
 /** The user or support, with the `commandKey` that names this call if they gave one. */

@@ -98,7 +98,7 @@ export class BookingChange {
       about ?? {};
     const news = { type, subject: listing.title, bookingId, claimId, amount, createdAt: this.at };
     for (const { id: userId, status } of roles.map((role) => this.booking[role])) {
-      if (status !== 'deleted') this.insert('Notification', notificationRow({ ...news, userId }));
+      if (status !== 'deleted') this.insert('Notification', notificationRow({ userId, ...news }));
     }
   }
 
@@ -108,6 +108,6 @@ export class BookingChange {
 
   /** A command without a key has no receipt. */
   keepReceipt(receipt, subjectId = this.booking.id) {
-    if (receipt) this.insert('Receipt', { ...receipt, subjectId });
+    if (receipt) this.insert('Receipt', { subjectId, ...receipt });
   }
 }

@@ -25,7 +25,7 @@ const childrenOf = (table, order) =>
   jsonRows(`SELECT * FROM "${table}" WHERE "bookingId" = b.id ORDER BY ${order}`);
 
 const STATE = `
-  row_to_json(b) AS booking,
+  b.*,
   ${listingOf('b."listingId"')} AS listing,
   ${tenantOf('b."tenantId"')} AS tenant,
   ${hostOf('b."hostId"')} AS host,
@@ -52,44 +52,49 @@ const HISTORY = `
   ${childrenOf('BookingEvent', 'version, id')} AS timeline,
   ${jsonRows(`${checkEventsOf('b.id', 'NOT superseded')} ORDER BY at, id`)} AS "checkEvents"`;
 
-const WITHOUT_HISTORY = `SELECT ${STATE} FROM "Booking" b WHERE id = $1`;
-const WITH_HISTORY = `SELECT ${STATE}, ${HISTORY} FROM "Booking" b WHERE id = $1`;
-const MANY = `SELECT ${STATE} FROM "Booking" b WHERE id = ANY($1) ORDER BY id DESC`;
-
 /** For a feature that reads its own rows of booking `b` along with it. Each column joins the booking. */
-export const selectBookingWith = (columns) =>
-  `SELECT ${STATE}, ${columns} FROM "Booking" b WHERE id = $1`;
+export const selectBookingWith = (...columns) => `
+  SELECT ${jsonRow(`SELECT ${[STATE, ...columns]} FROM "Booking" b WHERE id = (ids ->> 0)::uuid`)} AS booking
+  FROM json_array_elements($1) WITH ORDINALITY asked (ids, place) ORDER BY place`;
+
+const WITHOUT_HISTORY = selectBookingWith();
+const WITH_HISTORY = selectBookingWith(HISTORY);
 
 const PARTIES = `
   SELECT ${listingOf('l.id')} AS listing, ${hostOf('l."hostId"')} AS host, ${tenantOf('$2')} AS tenant,
          ${owesFlaggedRent('$2')} AS "hasOverdueRent"
   FROM "Listing" l WHERE id = $1`;
 
-function toBooking({ booking, ...related }) {
-  for (const rows of Object.values(related)) {
+function toBooking(booking) {
+  for (const rows of Object.values(booking)) {
     if (Array.isArray(rows)) rows.forEach(withIsoInstants);
   }
-  if (related.proposal) withIsoInstants(related.proposal);
-  return Object.assign(withIsoInstants(booking), related);
+  if (booking.proposal) withIsoInstants(booking.proposal);
+  return withIsoInstants(booking);
 }
 
 /** Reads a booking with all that the rules need, in one statement and so as of one instant. */
 @Injectable()
 @Dependencies(DatabaseService)
 export class BookingReader {
+  loaders = new Map();
+
   constructor(database) {
     this.database = database;
   }
 
-  /** `select` comes from `selectBookingWith`, and `values` are its parameters from $2 on. */
-  async find(id, { withHistory = true, select, values = [] } = {}) {
+  /** `select` comes from `selectBookingWith`, and finds `otherId` as `ids ->> 1`. */
+  async find(id, { withHistory = true, select, otherId } = {}) {
     const statement = select ?? (withHistory ? WITH_HISTORY : WITHOUT_HISTORY);
-    const [row] = await this.database.query(statement, [id, ...values]);
-    return row && toBooking(row);
+    if (!this.loaders.has(statement))
+      this.loaders.set(statement, this.database.loaderOf(statement));
+    const { booking } = await this.loaders.get(statement).load([id, otherId]);
+    return booking ? toBooking(booking) : undefined;
   }
 
-  async findMany(ids) {
-    return (await this.database.query(MANY, [ids])).map(toBooking);
+  findMany(ids) {
+    const newestFirst = [...new Set(ids)].sort().reverse();
+    return Promise.all(newestFirst.map((id) => this.find(id, { withHistory: false })));
   }
 
   /** → { listing, host, tenant, hasOverdueRent } for a booking that is yet to be made. */
