@@ -9,7 +9,10 @@ const A_SPACE_IN = {
 test('a newcomer anywhere tries the demo in a few taps', async ({ startOwnServer, openApp }) => {
   // Seeding the demo takes most of the time.
   test.slow();
-  const server = await startOwnServer({ entry: 'dist/demo/main.js' });
+  const server = await startOwnServer({
+    entry: 'dist/demo/main.js',
+    env: { DATABASE_URL: undefined },
+  });
 
   const tenant = await openApp(server, { geolocation: { latitude: -33.9, longitude: 18.4 } });
   await expect(text(tenant, 'Test mode')).toBeVisible();

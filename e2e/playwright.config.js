@@ -34,6 +34,8 @@ export default defineConfig({
         '--disable-background-networking',
         '--disable-component-update',
         '--disable-sync',
+        // No page lives long enough to gain from optimised code, and no core is free to help.
+        '--js-flags=--no-maglev --no-turbofan --single-threaded-gc',
         // The map needs WebGL, which is drawn in software here.
         '--enable-unsafe-swiftshader',
       ],

@@ -10,7 +10,7 @@ let server;
 test.beforeAll(async () => {
   const DATA_DIR = test.info().outputPath('data');
   await writeReleasedServer(DATA_DIR);
-  server = await startServer({ env: { DATA_DIR, WEB_DIR } });
+  server = await startServer({ env: { DATA_DIR, WEB_DIR, DATABASE_URL: undefined } });
 });
 test.afterAll(() => server.stop());
 

@@ -153,7 +153,7 @@ test('two newcomers go from sign-up to a payout and a decided claim, which outli
   openApp,
 }) => {
   test.slow();
-  const server = await startOwnServer();
+  const server = await startOwnServer({});
   const host = await openApp(server, { theme: 'light' });
   const tenant = await openApp(server, IN_GRAZ);
 

@@ -22,6 +22,8 @@ export function newDevice(browser, { server, actor, theme = 'dark', geolocation,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
+    // Over loopback, compressing the app for every new device would only cost time.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     geolocation,
     permissions: geolocation ? ['geolocation'] : [],
     storageState: {

@@ -1,12 +1,10 @@
 import { test as base, expect } from '@playwright/test';
-import { borrowServer, startServer } from '../../backend/test/support/server';
+import { startServer } from '../../backend/test/support/server';
 import { collectErrors, newDevice } from './appContext';
 import { WEB_DIR } from './webBuild';
 
 const startAppServer = (options) =>
-  options
-    ? startServer({ ...options, env: { WEB_DIR, ...options.env } })
-    : borrowServer({ WEB_DIR });
+  startServer(options && { ...options, env: { WEB_DIR, ...options.env } });
 
 // Playwright reads a fixture's needs from its first parameter, even when there are none.
 /* eslint-disable no-empty-pattern */

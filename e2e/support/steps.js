@@ -50,6 +50,9 @@ export async function reloadOffline(page) {
 export const screenshot = (page, name) =>
   page.screenshot({ path: path.join(SCREENSHOTS, `${name}.png`), animations: 'disabled' });
 
+// The default mode opens a second page for each check, to support frames.
+export const axeOn = (page) => new AxeBuilder({ page }).setLegacyMode();
+
 export async function graveViolations(axe) {
   const { violations } = await axe.analyze();
   return violations
@@ -67,5 +70,5 @@ export const animationsEnded = (page) =>
 
 export async function expectAccessible(page) {
   await animationsEnded(page);
-  expect(await graveViolations(new AxeBuilder({ page }))).toEqual([]);
+  expect(await graveViolations(axeOn(page))).toEqual([]);
 }

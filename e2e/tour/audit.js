@@ -1,6 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { animationsEnded, graveViolations, screenshot } from '../support';
+import { animationsEnded, axeOn, graveViolations, screenshot } from '../support';
 
 export const SMALL_PHONE = { width: 320, height: 640 };
 const PHONE = { width: 390, height: 844 };
@@ -95,8 +94,7 @@ export async function audit(page, name) {
   const faults = await page.evaluate(findLayoutFaults, TOUCH_TARGET);
 
   // The themes differ only in colour, so the second needs only that rule.
-  const axe = () => new AxeBuilder({ page }).setLegacyMode();
-  const checks = { light: axe().withRules('color-contrast'), dark: axe() };
+  const checks = { light: axeOn(page).withRules('color-contrast'), dark: axeOn(page) };
   for (const [theme, check] of Object.entries(checks)) {
     await switchTheme(page, theme);
     faults.push(...(await graveViolations(check)).map((fault) => `${theme} ${fault}`));

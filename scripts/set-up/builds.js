@@ -27,7 +27,7 @@ const BUILDS = {
     title: "Making the tests' database",
     workspace: 'backend',
     script: 'test-database',
-    inputs: ['prisma/migrations'],
+    inputs: ['prisma/migrations', 'test/support/write-template.js'],
     output: '.test-template',
   },
   web: {

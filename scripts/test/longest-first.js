@@ -5,7 +5,7 @@ const Sequencer = require('@jest/test-sequencer').default;
 const LONGEST = [
   /^ios .*phone.app\.test/,
   /bad-input/,
-  /start-up/,
+  /embedded-database|start-up/,
   /demo\.test/,
   /matrix\.test/,
   /histories/,

@@ -122,10 +122,15 @@ test('a failed payout is sent again, to the newest account', async () => {
   await deal.check('out');
 });
 
-test('business time and due work outlive a restart', async () => {
-  const deal = await activeSince('2106-01-10');
-  await server().restart({ signal: 'SIGKILL' });
-  expect(await (await Deal.open(server())).dateAhead(0)).toBe('2106-01-10');
-  await goToDate(server(), '2106-03-10');
-  expect(await totalOf(deal, 'charge')).toBe(9000);
+describe('a server that is killed', () => {
+  const killed = auditedServer({ ownProcess: true });
+
+  test('business time and due work outlive a restart', async () => {
+    await goToDate(killed(), '2106-01-10');
+    const deal = await dealIn(killed(), 'active');
+    await killed().restart({ signal: 'SIGKILL' });
+    expect(await deal.dateAhead(0)).toBe('2106-01-10');
+    await goToDate(killed(), '2106-03-10');
+    expect(await totalOf(deal, 'charge')).toBe(9000);
+  });
 });

@@ -38,7 +38,7 @@ async function follow(title, env) {
 
 async function fill(env) {
   // With no secret given, the server generates both and keeps them in its data folder.
-  server = await startServer({ env: { SUPPORT_TOKEN: undefined, ...env } });
+  server = await startServer({ env: { SUPPORT_TOKEN: undefined, ...env }, ownProcess: true });
   server.supportToken = await readFile(path.join(server.dataDir, 'support-token'), 'utf8');
   const deal = await dealIn(server, 'active');
   const { id, photoUrls } = await deal.claim();

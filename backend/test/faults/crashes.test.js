@@ -6,7 +6,7 @@ import { bodyOf } from '../support/client';
 import { CHARGE, PAYOUT, REFUND, useRig } from './support/rig';
 import { allowStalledSaves, stallSave } from './support/stalled-save';
 
-const rig = useRig();
+const rig = useRig({ ownProcess: true });
 beforeAll(() => allowStalledSaves(rig));
 
 const MONEY_STEPS = {

@@ -5,7 +5,7 @@ import { refusalOf } from '../support/suite';
 import { CHARGE, PAYOUT, useRig } from './support/rig';
 import { eventually } from './support/wait';
 
-const rig = useRig();
+const rig = useRig({ ownProcess: true });
 afterEach(() => rig.expectCleanAudit());
 
 test('after 100 days down, the sweep catches up on each booking once', async () => {

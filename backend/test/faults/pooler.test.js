@@ -42,9 +42,9 @@ afterAll(async () => {
 });
 
 test('PgBouncer in transaction mode is named as the reason for not starting', () =>
-  expect(startServer({ env: { DATABASE_URL: through('transaction') } })).rejects.toThrow(
-    /transaction mode.*needs a session/,
-  ));
+  expect(
+    startServer({ env: { DATABASE_URL: through('transaction') }, ownProcess: true }),
+  ).rejects.toThrow(/transaction mode.*needs a session/));
 
 test('PgBouncer in session mode works', async () => {
   const server = await startServer({ env: { DATABASE_URL: through('session') } });

@@ -15,7 +15,7 @@ import { startServer } from '../support/server';
 let server;
 
 beforeAll(async () => {
-  server = await startServer();
+  server = await startServer({});
 });
 afterAll(() => server.stop());
 
@@ -150,12 +150,20 @@ test("support's command line saves a private file, for the agent's eyes only", a
   expect((await stat(file)).mode & 0o777).toBe(0o600);
 });
 
-async function restartAfterSql(input) {
+test('a URL in a text attaches nothing, however it is dressed up', async () => {
+  const user = await signUp(server);
+  const url = await uploadPhoto(user);
+  for (const description of [url, `"photoUrl": "${url}"`, `\\", "mediaUrls": ["${url}"]`]) {
+    await bodyOf(user.post('/listings', { title: 'photoUrl', description }));
+  }
+  expect(await statusOf(clientFor(server), url)).toBe(401);
+});
+
+async function stopAndRunSql(input) {
   await server.kill('SIGTERM');
   const program = [require.resolve('../support/embedded-sql'), storedFile('database')];
   if (server.env.DATABASE_URL) await runSql(server.env.DATABASE_URL, input);
   else execFileSync(process.execPath, ['--liftoff-only', ...program], { input });
-  await server.start();
 }
 
 test("a user has 500 MB of unused files, the first release's included", async () => {
@@ -164,7 +172,8 @@ test("a user has 500 MB of unused files, the first release's included", async ()
   const sizeOf = async (url) => (await stat(storedFile(url))).size;
   const [photoBytes, thumbnailBytes] = [await sizeOf(large), await sizeOf(thumbnailUrl(large))];
   await truncate(storedFile(large), MEDIA_LIMITS.unheldBytes - photoBytes - 2 * thumbnailBytes);
-  await restartAfterSql('UPDATE "Media" SET bytes = NULL');
+  await stopAndRunSql('UPDATE "Media" SET bytes = NULL');
+  await server.start();
 
   const before = await readdir(storedFile('media'));
   const photo = await makePhoto();
@@ -180,6 +189,7 @@ test("a user has 500 MB of unused files, the first release's included", async ()
 });
 
 test('the server will not start with files in a table that does not hold them', async () => {
-  const starting = restartAfterSql('ALTER TABLE "Rating" ADD COLUMN "photoUrls" TEXT[]');
+  await stopAndRunSql('ALTER TABLE "Rating" ADD COLUMN "photoUrls" TEXT[]');
+  const starting = startServer({ env: server.env, ownProcess: true });
   await expect(starting).rejects.toThrow('Rating has files that nothing holds');
 });

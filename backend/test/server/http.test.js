@@ -15,7 +15,8 @@ beforeAll(async () => {
   await mkdir(path.join(webDir, path.dirname(BUNDLE)), { recursive: true });
   await writeFile(path.join(webDir, 'index.html'), '<h1>The app</h1>');
   await writeFile(path.join(webDir, BUNDLE), 'start();'.repeat(1000));
-  server = await startServer({ env: { WEB_DIR: webDir, CORS_ORIGINS: `${FRIEND}/` } });
+  const env = { WEB_DIR: webDir, CORS_ORIGINS: `${FRIEND}/` };
+  server = await startServer({ env, ownProcess: true });
   client = await signUp(server);
 });
 afterAll(() => Promise.all([server.stop(), rm(webDir, { recursive: true })]));

@@ -1,4 +1,4 @@
-import { forkBackend } from './server';
+import { forkBackend } from './server-process';
 
 /** Runs a file of the backend to its end. Resolves to its exit code and all that it printed. */
 export function runBackend(file, args, env) {

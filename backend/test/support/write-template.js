@@ -1,6 +1,6 @@
 // Writes the empty, migrated database that each test server starts from a copy of.
 require('./skip-waits');
-const { rm } = require('node:fs/promises');
+const { appendFile, rm } = require('node:fs/promises');
 const { startEmbeddedDatabase } = require('../../dist/database/embedded-database');
 const { migrate } = require('../../dist/database/migrate');
 const { createPool } = require('../../dist/database/pool');
@@ -15,6 +15,8 @@ async function writeTemplate() {
   await migrate(pool);
   await pool.end();
   await stop();
+  // Each start would otherwise spend its time clearing 128 MB.
+  await appendFile('.test-template/database/postgresql.conf', 'shared_buffers = 16MB\n');
 }
 
 writeTemplate();

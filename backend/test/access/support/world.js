@@ -27,7 +27,7 @@ export class World {
   async start() {
     this.oidc = await startOidcProvider('acme');
     const env = { OIDC_PROVIDERS: JSON.stringify([this.oidc.setting]), TRUST_PROXY: '1' };
-    const server = (this.server = await startServer({ env, isLongLived: true }));
+    const server = (this.server = await startServer({ env }));
     this.support = supportClient(server);
     this.nobody = clientFor(server);
     [this.tenant, this.host, this.stranger, this.deleted] = await Promise.all(

@@ -16,9 +16,9 @@ const ADVANCE_CLOCK = `
 
 /** A server on PostgreSQL with an operator's gateway module, one tenant and one host. */
 export class Rig {
-  async start(env) {
+  async start(env, options) {
     this.provider = await startProvider();
-    this.server = await startServer({ env: { ...this.provider.env, ...env } });
+    this.server = await startServer({ env: { ...this.provider.env, ...env }, ...options });
     [this.tenant, this.host] = await Promise.all([makeTenant(this.server), makeHost(this.server)]);
   }
 
@@ -60,10 +60,10 @@ export class Rig {
   }
 }
 
-/** One rig for a test file. */
-export function useRig() {
+/** One rig for a test file. `options` go to `startServer`. */
+export function useRig(options) {
   const rig = new Rig();
-  beforeAll(() => rig.start());
+  beforeAll(() => rig.start({}, options));
   afterAll(() => rig.stop());
   return rig;
 }
