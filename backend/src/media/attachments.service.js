@@ -49,6 +49,12 @@ const FORGOTTEN_HOLDERS = `
   WHERE EXISTS (SELECT FROM pg_attribute WHERE attrelid = holder AND attname ~* (file_field_pattern() || '$'))
     AND NOT EXISTS (SELECT FROM pg_trigger WHERE tgrelid = holder AND tgname = 'attach_files')`;
 
+// The trigger takes each field named …Url or …Urls for a file, and no other.
+const MISLEADING_COLUMNS = `
+  SELECT attname AS name FROM pg_trigger JOIN pg_attribute ON attrelid = tgrelid
+  WHERE tgname = 'attach_files' AND attname ILIKE '%url%'
+    AND (attname ~ 'Urls?$') <> (attname ~* (file_field_pattern() || '$'))`;
+
 const afterGrace = (now) => new Date(toMs(now) + MEDIA_LIMITS.unheldDays * DAY_MS);
 
 @Injectable()
@@ -68,6 +74,10 @@ export class AttachmentsService {
       throw new StartupError(
         `${table.name} has files that nothing holds. Call hold_files_of for it in a migration.`,
       );
+    }
+    const [column] = await this.database.query(MISLEADING_COLUMNS);
+    if (column) {
+      throw new StartupError(`Rename ${column.name}. Files, and only files, end in Url or Urls.`);
     }
   }
 

@@ -10,7 +10,7 @@ import { uploadReceipt } from '../support/claims';
 import { runSupport } from '../support/cli';
 import { bodyOf, clientFor } from '../support/client';
 import { runSql } from '../support/database';
-import { startServer } from '../support/server';
+import { refusalToStart, startServer } from '../support/server';
 
 let server;
 
@@ -188,8 +188,12 @@ test("a user has 500 MB of unused files, the first release's included", async ()
   await upload().expect(201);
 });
 
+test('the server will not start with a typed address that would pass for a file', async () => {
+  await stopAndRunSql('ALTER TABLE "User" ADD COLUMN "websiteUrl" TEXT');
+  expect(await refusalToStart(server.env)).toContain('Rename websiteUrl');
+});
+
 test('the server will not start with files in a table that does not hold them', async () => {
   await stopAndRunSql('ALTER TABLE "Rating" ADD COLUMN "photoUrls" TEXT[]');
-  const starting = startServer({ env: server.env, ownProcess: true });
-  await expect(starting).rejects.toThrow('Rating has files that nothing holds');
+  expect(await refusalToStart(server.env)).toContain('Rating has files that nothing holds');
 });
