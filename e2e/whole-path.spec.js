@@ -153,7 +153,8 @@ test('two newcomers go from sign-up to a payout and a decided claim, which outli
   openApp,
 }) => {
   test.slow();
-  const server = await startOwnServer({});
+  // On the embedded database, as `npm start` has it.
+  const server = await startOwnServer({ env: { DATABASE_URL: undefined } });
   const host = await openApp(server, { theme: 'light' });
   const tenant = await openApp(server, IN_GRAZ);
 

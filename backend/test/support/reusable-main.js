@@ -7,6 +7,7 @@ const { BearerStrategy } = require('../../dist/auth/bearer.strategy');
 const { ClockService } = require('../../dist/clock/clock.service');
 const { DatabaseService } = require('../../dist/database/database.service');
 const { DueWorkService } = require('../../dist/jobs/due-work.service');
+const { logger } = require('../../dist/logging/logger');
 const { serve } = require('../../dist/serve');
 
 const { TEST_DATABASE_URL } = process.env;
@@ -20,7 +21,7 @@ const EMPTY_TABLES = `
     LOOP EXECUTE format('DELETE FROM %I', name); END LOOP;
   END $$`;
 
-/** Each is { app, env, sockets }. */
+/** Each is { app, env, sockets, logLevel }. */
 let current, kept;
 
 async function empty({ app, env }) {
@@ -39,7 +40,8 @@ const ORDERS = {
     Object.assign(process.env, env);
     if (env.DATA_DIR === kept?.env.DATA_DIR) {
       current = kept;
-      // Passport has one list of strategies, which the servers in between have written to.
+      // A process has one logger and one Passport, and the servers in between have set both.
+      logger.level = kept.logLevel;
       passport.use(kept.app.get(BearerStrategy));
       return process.send({ url: await kept.app.getUrl() });
     }
@@ -47,7 +49,7 @@ const ORDERS = {
       beforeListening(app) {
         const sockets = [];
         app.getHttpServer().on('connection', (socket) => sockets.push(socket));
-        current = { app, env, sockets };
+        current = { app, env, sockets, logLevel: logger.level };
       },
     });
   },

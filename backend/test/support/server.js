@@ -51,8 +51,9 @@ async function prepare(Server, { env = {}, entry = 'dist/main.js', asShipped = f
 
 function serverFor(options) {
   if (!options) return KeptServer.next() ?? prepare(KeptServer, { env: SHARED_SETTINGS });
-  const { ownProcess, asShipped, entry } = options;
-  return prepare(ownProcess || asShipped || entry ? OwnProcessServer : WarmServer, options);
+  const { ownProcess, asShipped, entry, env } = options;
+  const needsOwnProcess = ownProcess || asShipped || entry || env?.NODE_OPTIONS;
+  return prepare(needsOwnProcess ? OwnProcessServer : WarmServer, options);
 }
 
 /**
