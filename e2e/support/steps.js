@@ -47,8 +47,10 @@ export async function reloadOffline(page) {
   await page.reload();
 }
 
-export const screenshot = (page, name) =>
-  page.screenshot({ path: path.join(SCREENSHOTS, `${name}.png`), animations: 'disabled' });
+export async function screenshot(page, name) {
+  if (!process.env.SCREENSHOTS) return;
+  await page.screenshot({ path: path.join(SCREENSHOTS, `${name}.png`), animations: 'disabled' });
+}
 
 // The default mode opens a second page for each check, to support frames.
 export const axeOn = (page) => new AxeBuilder({ page }).setLegacyMode();

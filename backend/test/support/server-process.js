@@ -77,7 +77,8 @@ const handlesOf = (child) => [child, child.channel, child.stdout, child.stderr];
 export class WarmServer extends OwnProcessServer {
   launch() {
     const entry = 'test/support/reusable-main.js';
-    const child = idleProcesses.pop() ?? forkBackend(entry, [], { TEST_DATABASE_URL }, this.execArgv);
+    const child =
+      idleProcesses.pop() ?? forkBackend(entry, [], { TEST_DATABASE_URL }, this.execArgv);
     if (!child.connected) throw new Error("An earlier test's server crashed after it had stopped");
     handlesOf(child).forEach((handle) => handle.ref());
     child.send({ order: 'start', env: withPath(this.env) });
