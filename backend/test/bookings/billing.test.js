@@ -1,12 +1,5 @@
 import { sumOfAmounts } from '@storage/rules';
-import {
-  Deal,
-  dealIn,
-  goToDate,
-  notificationTypes,
-  skipDays,
-  skipHours,
-} from '../support/bookings';
+import { dealIn, goToDate, notificationTypes, skipDays, skipHours } from '../support/bookings';
 import { bodyOf } from '../support/client';
 import { saveCard } from '../support/money';
 import { auditedServer } from '../support/suite';

@@ -4,7 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from '../faults/support/wait';
 import { makeHost, makeTenant, signUp, updateAsSupport } from '../support/actors';
-import { BERLIN, dealIn, skipHours } from '../support/bookings';
+import { BERLIN, dealIn, goToDate, skipHours } from '../support/bookings';
 import { joinThread, startThread } from '../support/chat';
 import { bodyOf } from '../support/client';
 import { confirmEmail, mailTo, resetTokenOf } from '../support/mail';
@@ -14,7 +14,11 @@ const SUPPORT_EMAIL = 'help@example.com';
 
 let server;
 
-beforeAll(async () => (server = await startServer({ env: { SUPPORT_EMAIL } })));
+beforeAll(async () => {
+  server = await startServer({ env: { SUPPORT_EMAIL } });
+  // Far from midnight, when support's summary is sent.
+  await goToDate(server, '2100-01-10');
+});
 afterAll(() => server.stop());
 
 /** All but the first mail, which holds the link to confirm the address. */
