@@ -43,12 +43,15 @@ test('50 claims and corrections at once, over two processes, stay within both li
 test('the database itself refuses a claim beyond any limit, and a rewrite of one', async () => {
   const deal = await raisedDeal(rig.server);
   const { id, incidentDate } = await deal.claim({ amount: 1 });
+  const copied = `"bookingId", "tenantId", "hostId", status, currency, description, "photoUrls", items, "createdAt"`;
   const insert = (amount, date) =>
     rig.sql(
-      `INSERT INTO "Claim" SELECT r.* FROM "Claim" c, jsonb_populate_record(c, $2::jsonb || jsonb_build_object('id', gen_random_uuid())) r
-       WHERE c.id = $1`,
+      `INSERT INTO "Claim" (id, reference, amount, "incidentDate", ${copied})
+       SELECT gen_random_uuid(), $2, $3, $4, ${copied} FROM "Claim" WHERE id = $1`,
       id,
-      { reference: `BY-HAND-${amount}`, amount, incidentDate: date },
+      `BY-HAND-${amount}`,
+      amount,
+      date,
     );
   const refusedBy = (statement) => statement.catch((error) => error.constraint ?? error.message);
   const update = (changes) => rig.sql(`UPDATE "Claim" SET ${changes} WHERE id = $1`, id);
