@@ -8,6 +8,7 @@ import {
   expect,
   expectAccessible,
   field,
+  firstLookAtNews,
   heading,
   makeHost,
   makeTenant,
@@ -27,12 +28,6 @@ async function openFromProfile(page, title) {
   await openTab(page, 'Profile');
   await row(page, title).click();
 }
-
-/** Only what comes after the app's first look at the list is news. */
-const firstLookAtNews = (page) =>
-  expect
-    .poll(() => page.evaluate(() => String(localStorage['storage.push'])))
-    .toContain('"newestId":"');
 
 async function inspect(page, name) {
   await screenshot(page, name);

@@ -6,6 +6,7 @@ import {
   expect,
   expectAccessible,
   field,
+  firstLookAtNews,
   heading,
   makeHost,
   makeTenant,
@@ -124,6 +125,7 @@ test('Acceptance check 6: Request expiry', async ({ startOwnServer, openApp }) =
   await skipHours(server, 47);
   const page = await openBookingList(openApp, deal, 'tenant');
   await expect(heading(page, 'Requested')).toBeVisible();
+  await firstLookAtNews(page);
 
   await skipHours(server, 1);
   await expect(page.getByText('Request expired', { exact: true })).toBeVisible();

@@ -20,6 +20,12 @@ export const text = (scope, words) => scope.getByText(words).filter({ visible: t
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+/** Only what comes after the app's first look at the list is news. */
+export const firstLookAtNews = (page) =>
+  expect
+    .poll(() => page.evaluate(() => String(localStorage['storage.push'])))
+    .toContain('"newestId":"');
+
 export async function photoFile({ width = 640, height = 480, color = 'peru' } = {}) {
   const image = sharp({ create: { width, height, channels: 3, background: color } });
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await image.jpeg().toBuffer() };
