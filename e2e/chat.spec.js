@@ -8,6 +8,7 @@ import {
   expect,
   expectAccessible,
   field,
+  firstLookAtNews,
   fillNotificationsPage,
   openTab,
   publishListing,
@@ -188,6 +189,7 @@ test("a booking's chat is first written to offline, and lets other chats alert",
   await expect(text(messages(page), 'I am at the gate')).toBeVisible();
   await expect(field(page, 'Write a message')).toHaveValue('And');
 
+  await firstLookAtNews(page);
   const attic = await publishListing(host, { title: 'Attic' });
   const other = await bodyOf(tenant.post('/threads', { listingId: attic.id }));
   await (await joinThread(host, other.id)).say({ text: 'The attic is free too' });
