@@ -15,7 +15,6 @@ let user;
 beforeAll(async () => {
   server = await startServer({
     env: { NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('./note-peak-memory'))}` },
-    ownProcess: true,
   });
   user = await signUp(server);
 });

@@ -5,10 +5,7 @@ import { startServer } from '../support/server';
 
 test('a full disk stops the embedded server with its reason, and loses nothing', async () => {
   const NODE_OPTIONS = `--require ${JSON.stringify(require.resolve('../support/fill-disk'))}`;
-  const server = await startServer({
-    env: { DATABASE_URL: undefined, NODE_OPTIONS },
-    ownProcess: true,
-  });
+  const server = await startServer({ env: { DATABASE_URL: undefined, NODE_OPTIONS } });
   try {
     const client = await signUp(server);
     await bodyOf(client.patch('/me', { displayName: 'Saved' }));
